@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Glyph } from '../theme/glyphs';
+import { useLook } from '../theme/look';
+import { radius, space, TOUCH } from '../theme/tokens';
+import Icon from './Icon';
+import IconButton from './IconButton';
+import Tap from './Tap';
+import Text from './Text';
+
+const kinds = {
+  info: { fill: 'tonal', ink: 'onTonal', icon: 'info' },
+  success: { fill: 'successFill', ink: 'onSuccessFill', icon: 'circle-check' },
+  warning: {
+    fill: 'warningFill',
+    ink: 'onWarningFill',
+    icon: 'triangle-alert',
+  },
+  error: { fill: 'dangerFill', ink: 'onDangerFill', icon: 'circle-alert' },
+} as const;
+
+interface Props {
+  message: string;
+  kind?: keyof typeof kinds;
+  icon?: Glyph;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A notice that stays in the page for as long as it is true. */
+export default function Banner({
+  message,
+  kind = 'info',
+  icon = kinds[kind].icon,
+  action,
+  onDismiss,
+  style,
+}: Props) {
+  const { t } = useTranslation();
+  const { colors } = useLook();
+  const { fill, ink } = kinds[kind];
+  return (
+    <View
+      role={kind === 'error' || kind === 'warning' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: colors[fill] }, style]}
+    >
+      <Icon name={icon} size={18} color={ink} />
+      <Text variant="small" color={ink} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Tap onPress={action.onPress} style={styles.action}>
+          <Text variant="section" color={ink}>
+            {action.label}
+          </Text>
+        </Tap>
+      )}
+      {onDismiss && (
+        <IconButton
+          icon="x"
+          color={ink}
+          label={t('common.dismiss')}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH,
+    paddingStart: 14,
+    paddingEnd: space.xs,
+    borderRadius: 14,
+  },
+  message: { flex: 1, padding: 10 },
+  action: {
+    justifyContent: 'center',
+    maxWidth: '40%',
+    minHeight: 44,
+    paddingHorizontal: 12,
+    borderRadius: radius.input,
+  },
+});

@@ -1,0 +1,118 @@
+import { Fragment } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {
+  useOverlay,
+  type Anchor,
+  type MenuRequest,
+} from '../../context/OverlayContext';
+import { useStyles, type Look } from '../../theme/look';
+import { useSize } from '../../theme/size';
+import { radius, space } from '../../theme/tokens';
+import Icon from '../Icon';
+import Row from '../Row';
+import Sheet from '../Sheet';
+import ShortcutHint from '../ShortcutHint';
+import Layer from './Layer';
+
+const WIDTH = 300;
+
+interface Props extends MenuRequest {
+  anchor?: Anchor;
+  onClose: () => void;
+}
+
+/** Beside its control, on the side that has more room. */
+function placeBy(anchor: Anchor, window: { width: number; height: number }) {
+  const below = window.height - anchor.y - anchor.height;
+  const fitsRight = anchor.x + WIDTH + space.sm <= window.width;
+  return {
+    left: fitsRight ? anchor.x : anchor.x + anchor.width - WIDTH,
+    maxHeight: Math.max(below, anchor.y) - space.md,
+    ...(below >= anchor.y
+      ? { top: anchor.y + anchor.height + space.xs }
+      : { bottom: window.height - anchor.y + space.xs }),
+  };
+}
+
+/** A popover on a wide screen, and a sheet on a phone. */
+export default function Menu({ title, items, anchor, onClose }: Props) {
+  const styles = useStyles(styleSheet);
+  const size = useSize();
+  const window = useWindowDimensions();
+  const { attempt } = useOverlay();
+
+  const list = (
+    <View role="menu" aria-label={title} style={styles.list}>
+      {items.map((item, index) => (
+        <Fragment key={index}>
+          {item.divided && index > 0 && (
+            <View role="separator" style={styles.line} />
+          )}
+          <Row
+            role="menuitem"
+            aria-label={item.label}
+            aria-current={item.checked}
+            accessibilityState={{ selected: item.checked }}
+            title={item.label}
+            detail={item.detail}
+            icon={item.icon}
+            danger={item.danger}
+            disabled={item.disabled}
+            style={size === 'desktop' && styles.dense}
+            trailing={
+              item.checked ? (
+                <Icon name="check" size={18} color="accent" />
+              ) : (
+                item.shortcut &&
+                size !== 'phone' && <ShortcutHint shortcut={item.shortcut} />
+              )
+            }
+            onPress={() => {
+              onClose();
+              attempt(item.run);
+            }}
+          />
+        </Fragment>
+      ))}
+    </View>
+  );
+
+  if (size === 'phone' || !anchor) {
+    return (
+      <Sheet visible flush width={380} title={title} onClose={onClose}>
+        {list}
+      </Sheet>
+    );
+  }
+  return (
+    <Layer label={title} dim={false} onClose={onClose}>
+      <ScrollView style={[styles.popover, placeBy(anchor, window)]}>
+        {list}
+      </ScrollView>
+    </Layer>
+  );
+}
+
+const styleSheet = ({ colors, dark }: Look) =>
+  StyleSheet.create({
+    popover: {
+      position: 'absolute',
+      width: WIDTH,
+      borderRadius: radius.card,
+      backgroundColor: dark ? colors.raised : colors.card,
+      boxShadow: `0 8px 32px ${colors.shadow}`,
+    },
+    list: { padding: 6 },
+    dense: { minHeight: 40, paddingHorizontal: 12, gap: 12 },
+    line: {
+      height: 1,
+      marginHorizontal: 12,
+      marginVertical: 6,
+      backgroundColor: colors.line,
+    },
+  });

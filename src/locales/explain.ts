@@ -1,0 +1,10 @@
+import { Refusal } from '../utils/refusal';
+import i18n from './i18n';
+
+/** The sentence to show for a failure. Only a refusal has words of its own: no other error is fit to be read. */
+export function explain(error: unknown): string {
+  const defaultValue = i18n.t('common.failed');
+  return error instanceof Refusal
+    ? i18n.t(error.reason, { ...error.values, defaultValue })
+    : defaultValue;
+}

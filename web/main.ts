@@ -1,0 +1,4 @@
+import { browserAdapters } from '../src/platform/web/adapters';
+import { mount } from './mount';
+
+mount(browserAdapters);

@@ -1,0 +1,45 @@
+@import '@fontsource-variable/inter/wght.css';
+@import '@fontsource-variable/jetbrains-mono/wght.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+html {
+  color-scheme: light dark;
+  background: var(--page, Canvas);
+  overscroll-behavior: none;
+  -webkit-font-smoothing: antialiased;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: thin;
+  scrollbar-color: var(--line) transparent;
+  caret-color: var(--accent);
+}
+
+::selection {
+  background: var(--tonal);
+  color: var(--onTonal);
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 1px;
+}
+
+/* Fields draw their own focus. */
+:is(input, textarea, iframe, [tabindex='-1']):focus-visible {
+  outline: none;
+}
