@@ -1,1 +1,3 @@
-export default {};
+export default {
+  date: { choose: 'Choose a day', clear: 'Clear {{label}}' },
+};

@@ -1,1 +1,27 @@
-export default {};
+export default {
+  title: 'History',
+  snapshots: 'Snapshots',
+  allSnapshots: 'All snapshots',
+  restore: 'Restore',
+  restored: 'Snapshot restored. The text it replaced is in History.',
+  takeNow: 'Take a snapshot now',
+  alreadyKept: 'The newest snapshot already holds this text.',
+  view: { label: 'Preview', changes: 'Changes', text: 'Full text' },
+  changes_one: 'Restoring makes {{count, number}} change to the current text.',
+  changes_other:
+    'Restoring makes {{count, number}} changes to the current text.',
+  same: 'This snapshot is the same as the current text.',
+  sameWords: 'The words are the same. Only the formatting differs.',
+  blank: 'The note was empty.',
+  empty: {
+    title: 'No snapshots yet',
+    message:
+      'Quipu takes one every 10 minutes while you write, and before anything rewrites the note. It keeps the last 30.',
+  },
+  diff: {
+    more: 'Show more',
+    add: 'Add “{{added}}”',
+    remove: 'Remove “{{removed}}”',
+    replace: 'Replace “{{removed}}” with “{{added}}”',
+  },
+};

@@ -1,0 +1,122 @@
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text as Span, StyleSheet, View } from 'react-native';
+import { useStyles, type Look } from '../theme/look';
+import { radius, space, type TextVariant } from '../theme/tokens';
+import type { Difference } from '../utils/difference';
+import { passagesOf } from '../utils/diffPassages';
+import Button from './Button';
+import Icon from './Icon';
+import Text from './Text';
+
+/** Characters drawn at first, and again for each "Show more". */
+const PAGE = 12_000;
+
+interface Props {
+  before: string;
+  /** From `wordDifferences(before, after)`. */
+  changes: readonly Difference[];
+  /** The indexes of the changes that the user has left out. */
+  leftOut?: ReadonlySet<number>;
+  /** Makes each change a checkbox. */
+  onToggle?: (index: number) => void;
+  variant?: TextVariant;
+}
+
+/** A text with what goes struck out and what comes picked out. Long stretches with no change are folded away. */
+export default function WordDiff({
+  before,
+  changes,
+  leftOut,
+  onToggle,
+  variant = 'body',
+}: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles(styleSheet);
+  const [budget, setBudget] = useState(PAGE);
+  const { passages, more } = passagesOf(before, changes, budget);
+
+  const toggle = (index: number, removed: string, added: string) =>
+    onToggle && {
+      role: 'checkbox' as const,
+      tabIndex: 0,
+      'aria-checked': !leftOut?.has(index),
+      'aria-label': t(
+        `history.diff.${removed ? (added ? 'replace' : 'remove') : 'add'}`,
+        { removed, added },
+      ),
+      onPress: () => onToggle(index),
+      onKeyDown: (event: { key: string; preventDefault(): void }) => {
+        if (event.key !== ' ') return;
+        event.preventDefault();
+        onToggle(index);
+      },
+    };
+
+  return (
+    <View style={styles.box}>
+      {passages.map((pieces, place) => (
+        <Fragment key={place}>
+          {place > 0 && <Icon name="ellipsis" size={18} color="muted" />}
+          {pieces.length > 0 && (
+            <Text variant={variant} selectable={!onToggle}>
+              {pieces.map(piece => {
+                if (typeof piece === 'string') return piece;
+                const { index, removed, added } = piece;
+                const kept = !leftOut?.has(index);
+                return (
+                  <Span key={index} {...toggle(index, removed, added)}>
+                    {removed !== '' && (
+                      <Span style={kept ? styles.removed : styles.spared}>
+                        {removed}
+                      </Span>
+                    )}
+                    {removed !== '' && added !== '' && '\u2009'}
+                    {added !== '' && (
+                      <Span style={kept ? styles.added : styles.declined}>
+                        {added}
+                      </Span>
+                    )}
+                  </Span>
+                );
+              })}
+            </Text>
+          )}
+        </Fragment>
+      ))}
+      {more && (
+        <Button
+          kind="text"
+          label={t('history.diff.more')}
+          onPress={() => setBudget(budget + PAGE)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styleSheet = ({ colors }: Look) =>
+  StyleSheet.create({
+    box: {
+      gap: space.sm,
+      padding: 18,
+      borderRadius: radius.card,
+      backgroundColor: colors.page,
+    },
+    removed: {
+      paddingHorizontal: 2,
+      borderRadius: 4,
+      backgroundColor: colors.dangerFill,
+      color: colors.onDangerFill,
+      textDecorationLine: 'line-through',
+    },
+    added: {
+      paddingHorizontal: 2,
+      borderRadius: 4,
+      backgroundColor: colors.successFill,
+      color: colors.onSuccessFill,
+      fontWeight: '600',
+    },
+    spared: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+    declined: { color: colors.muted, textDecorationLine: 'line-through' },
+  });
