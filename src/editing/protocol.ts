@@ -3,6 +3,7 @@
  * Each side implements one interface and calls the other through `channel.ts`. Messages arrive in order.
  */
 import type { RichNode } from '../notes/rich/types';
+import type { LinkTarget } from '../notes/types';
 
 /** A note without its header: text with LF line ends, or top-level blocks. */
 export type Content =
@@ -108,12 +109,6 @@ export interface ToolbarState {
   canRedo: boolean;
 }
 
-/** `[[target]]` is a wiki link. `[words](target)` is a path, which arrives without its percent escapes. */
-export interface Reference {
-  form: 'wiki' | 'path';
-  target: string;
-}
-
 export interface LinkOption {
   kind: 'note' | 'alias' | 'heading' | 'create';
   /** For `create`, the title of the note to be. */
@@ -190,7 +185,8 @@ export interface PageCalls {
   jump(spot: Spot): void;
   /** Notes or files have changed: links, embeds and media are asked for again. */
   refresh(): void;
-  insertMedia(media: InNote & { links: MediaLink[] }): void;
+  /** False if that note is no longer the open one. */
+  insertMedia(media: InNote & { links: MediaLink[] }): boolean;
   /** At the cursor, as one undo step. A rich note reads it as Markdown. */
   insertText(text: InNote & { text: string }): void;
   /** A part of a file that was offered last, as base64. */
@@ -225,7 +221,7 @@ export interface HostCalls {
   /** The cursor was moved up out of the first line. */
   leftTop(note: InNote): void;
   /** Open the note or the file, or create the missing note. */
-  follow(link: InNote & Reference & { anchor: string | null }): void;
+  follow(link: InNote & LinkTarget & { anchor: string | null }): void;
   /** Only ever http, https, mailto, tel or quipu. */
   followUrl(url: string): void;
   followTag(tag: string): void;
@@ -237,11 +233,11 @@ export interface HostCalls {
   /** `query` is all that follows `[[`, so it may be `Note#Head` or `#Head`. */
   complete(request: InNote & { query: string }): LinkOption[];
   /** For each link the id of its note, or null. */
-  resolve(request: InNote & { links: Reference[] }): (string | null)[];
+  resolve(request: InNote & { links: LinkTarget[] }): (string | null)[];
   /** A note to show inside another. */
   embedded(note: InNote): (Content & { title: string }) | null;
   /** For each link a `blob:` or `file:` address, or null. */
-  locate(request: InNote & { links: Reference[] }): (string | null)[];
+  locate(request: InNote & { links: LinkTarget[] }): (string | null)[];
   /** The user asked for a remote image: a `blob:`, `file:` or `data:` address of it, or null if it can't be had. */
   fetchImage(url: string): string | null;
 }

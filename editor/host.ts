@@ -1,0 +1,39 @@
+import {
+  openChannel,
+  type Envelope,
+  type Handlers,
+} from '../src/editing/channel';
+import type { HostCalls, PageCalls } from '../src/editing/protocol';
+
+declare global {
+  interface Window {
+    ReactNativeWebView: { postMessage(json: string): void };
+  }
+}
+
+export const inWebView = window.parent === window;
+
+const calls = {} as Handlers<PageCalls>;
+
+export const host = openChannel<PageCalls, HostCalls>(envelope => {
+  if (inWebView)
+    window.ReactNativeWebView.postMessage(JSON.stringify(envelope));
+  else window.parent.postMessage(envelope, location.origin);
+}, calls);
+
+export function serve(handlers: Handlers<PageCalls>) {
+  Object.assign(calls, handlers);
+  window.addEventListener(
+    'message',
+    ({ source, origin, data }) => {
+      if (inWebView) {
+        if (!source) host.receive(JSON.parse(data as string) as Envelope);
+      } else if (source === window.parent && origin === location.origin) {
+        host.receive(data as Envelope);
+      }
+    },
+    // Android's WebView sends the event to the document, and it does not bubble.
+    { capture: true },
+  );
+  host.tell('ready');
+}
