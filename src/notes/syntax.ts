@@ -19,6 +19,7 @@ const WIKI_LINK =
   /\[\[([^[\]\n]{0,2000}(?:\[[^[\]\n]{0,200}\][^[\]\n]{0,2000}){0,4})\]\]/y;
 // The sign in "C#" and "F# minor" belongs to the name.
 const ANCHOR_MARK = /(?<!(?:^|[\s/(])[A-Ga-g])#|#(?![\s#),]|$)/;
+const ADDRESS = /^(?:https?:|#|\.{0,2}\/)/;
 
 function trimmedSpan(text: string, from: number, to: number): Span {
   const part = text.slice(from, to);
@@ -36,6 +37,10 @@ export function wikiLinkAt(text: string, at: number): WikiLink | null {
   if (!inside || /^\[[^\]]*\]$/.test(inside)) return null;
 
   const end = start + inside.length;
+  // [[1]](https://example.com) is a Markdown link whose text is in brackets.
+  if (text[end + 2] === '(' && ADDRESS.test(text.slice(end + 3, end + 9))) {
+    return null;
+  }
   const pipe = inside.indexOf('|');
   const place = pipe < 0 ? inside : inside.slice(0, pipe).replace(/\\$/, '');
   const hash = place.includes('#') ? place.search(ANCHOR_MARK) : -1;
@@ -59,8 +64,8 @@ export function wikiLinkAt(text: string, at: number): WikiLink | null {
 
 const TAG =
   /#((?:[\p{L}\p{N}_]|(?![©®™‼⁉])\p{Extended_Pictographic})(?:(?![©®™‼⁉])[\p{L}\p{M}\p{N}\p{Extended_Pictographic}_/-]|\p{Emoji_Modifier}|\u200c|\u200d){0,255})/uy;
-// Not "(": in [text](#part) and url(#id) the sign begins an address.
-const BEFORE_TAG = /(?:^|[\s>|，。、；：！？（])[*_~=]{0,3}$/;
+// A bracket counts only after a space: in [text](#part) and url(#id) the sign begins an address.
+const BEFORE_TAG = /(?:^|[\s>|,，。、；：！？（])[*_~=("'“‘]{0,3}$/;
 
 /** A tag as it is stored: lower case, without `#`, with hyphens for spaces. Empty if nothing is left. */
 export const normalizeTag = (written: string) =>

@@ -107,6 +107,8 @@ export interface ParsedNote {
   readOnly: boolean;
   /** The body without its markup. */
   plainText: string;
+  /** `plainText`, followed by the words that markup hides: addresses, the targets of labelled links, comments. */
+  searchText: string;
   snippet: string;
   wordCount: number;
 }

@@ -1,0 +1,95 @@
+// The keys that mean something to Quipu.
+import { readDay } from '../days';
+import { scanInline, normalizeTag } from '../syntax';
+import { wikiReference } from '../links/references';
+import type { NoteLink } from '../types';
+import type { HeaderEntry, Quote } from './layout';
+import { entryOf, type Header } from './read';
+
+export const isTagEntry = ({ key }: HeaderEntry) => /^tags?$/i.test(key);
+
+const isAliasEntry = ({ key }: HeaderEntry) => /^alias(?:es)?$/i.test(key);
+
+/** The text of a scalar, or of each scalar in a list. */
+function textsOf(header: Header, { key, value }: HeaderEntry): string[] {
+  if (value.kind === 'scalar') return [value.text];
+  if (value.kind === 'list' && value.items.every(i => i.kind === 'scalar')) {
+    return value.items.map(item => item.text);
+  }
+  return [header.properties[key]]
+    .flat()
+    .flatMap(item => (typeof item === 'object' ? [] : String(item)));
+}
+
+/** What parts the tags of one string: commas, or else spaces. */
+export const tagSeparator = (text: string) =>
+  /[,，]/.test(text) ? /[,，]/ : /\s+/;
+
+export const headerTag = (written: string) =>
+  normalizeTag(written.replace(/\[\[|\]\]/g, ''));
+
+/** The tags under one key, as they are written. */
+export function writtenTags(header: Header, entry: HeaderEntry): string[] {
+  const { value } = entry;
+  return value.kind === 'scalar'
+    ? value.text.split(tagSeparator(value.text))
+    : textsOf(header, entry);
+}
+
+export const headerTags = (header: Header) =>
+  header.entries
+    .filter(isTagEntry)
+    .flatMap(entry => writtenTags(header, entry))
+    .map(headerTag)
+    .filter(Boolean);
+
+export function textOfKey(header: Header, key: string): string {
+  const entry = entryOf(header, key);
+  const texts = entry ? textsOf(header, entry) : [];
+  return texts.length === 1 ? texts[0].replace(/\s+/g, ' ').trim() : '';
+}
+
+export function headerFields(header: Header) {
+  const title = textOfKey(header, 'title');
+  const aliases = header.entries.filter(isAliasEntry).flatMap(entry => {
+    const { value } = entry;
+    // Unquoted, "Stove, Range" may be one name or two; all three lead to the note.
+    return value.kind === 'scalar' && !value.quote
+      ? [value.text, ...value.text.split(',')]
+      : textsOf(header, entry);
+  });
+  const names = [title, ...aliases].map(name => name.trim()).filter(Boolean);
+  const date = readDay(textOfKey(header, 'date'));
+  return {
+    headerTitle: title || null,
+    aliases: [...new Set(names)],
+    favorite: /^(?:true|yes)$/i.test(textOfKey(header, 'favorite')),
+    day: date.day,
+    ambiguousDays: date.ambiguousDays,
+    createdDay: readDay(textOfKey(header, 'created')).day,
+  };
+}
+
+function unquoted(text: string, quote: Quote): string {
+  if (quote === "'") return text.replaceAll("''", "'");
+  return quote ? text.replace(/\\(["\\/])/g, '$1') : text;
+}
+
+/** The wiki-links in a header's values. In a malformed header they are taken from wherever they stand. */
+export function headerLinks(yaml: string | null, header: Header) {
+  const found: NoteLink[] = [];
+  if (yaml?.includes('[[')) {
+    const whole = { from: 0, to: yaml.length, quote: '' as const };
+    for (const part of header.warning ? [whole] : header.scalars) {
+      for (const link of scanInline(yaml.slice(part.from, part.to)).links) {
+        const target = unquoted(link.target, part.quote);
+        found.push({
+          ...wikiReference(link, part.from),
+          target,
+          inHeader: true,
+        });
+      }
+    }
+  }
+  return found;
+}

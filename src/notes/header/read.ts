@@ -1,0 +1,97 @@
+import {
+  constructFromEvents,
+  EVENT_ID,
+  parseEvents,
+  YAMLException,
+} from 'js-yaml';
+import { exceedsBytes } from '../encoding';
+import { LIMITS } from '../limits';
+import type { NoteWarning, Properties, PropertyValue } from '../types';
+import { layOut, type HeaderEntry, type HeaderLayout } from './layout';
+
+export interface Header extends HeaderLayout {
+  properties: Properties;
+  warning: NoteWarning | null;
+}
+
+// Wiki-links and template placeholders are text to their authors, but lists, maps or errors to YAML.
+const TEXT_IN_BRACKETS =
+  /\[\[[^[\]\n]{1,1000}\]\]|\{\{[^{}\n]{1,200}\}\}|\$\{[^{}\n]{1,200}\}|<%[^%\n]{1,200}%>/g;
+
+const unread = (warning: NoteWarning | null): Header => ({
+  entries: [],
+  scalars: [],
+  properties: {},
+  warning,
+});
+
+const tooLarge = () =>
+  unread({
+    reason: 'notes.warning.headerTooLarge',
+    values: { limit: LIMITS.headerBytes / 1024 },
+  });
+
+const malformed = (line: number, cause: string) =>
+  unread({ reason: 'notes.warning.malformedHeader', values: { line, cause } });
+
+/** Whether a value stays within the header's limits once its aliases are written out. */
+function fitsExpanded(root: unknown): boolean {
+  let room: number = LIMITS.headerBytes;
+  const fits = (value: unknown, depth: number): boolean => {
+    room -= typeof value === 'string' ? value.length + 1 : 1;
+    if (room < 0 || depth > LIMITS.nesting) return false;
+    if (typeof value !== 'object' || value === null) return true;
+    const parts = Array.isArray(value) ? value : Object.entries(value).flat();
+    return parts.every(part => fits(part, depth + 1));
+  };
+  return fits(root, 0);
+}
+
+/** Reads a header's YAML, which has LF line ends. A fault comes back as a warning. */
+export function readHeader(yaml: string | null): Header {
+  if (!yaml) return unread(null);
+  if (exceedsBytes(yaml, LIMITS.headerBytes)) return tooLarge();
+  try {
+    // The structure is read from a masked copy of the same length, and the values from the real text.
+    const masked = yaml.replace(TEXT_IN_BRACKETS, text =>
+      text.replace(/[[\]{},:#]/g, 'x'),
+    );
+    const events = parseEvents(masked, { maxDepth: LIMITS.nesting });
+    const [value = null] = constructFromEvents(events, { source: yaml });
+    if (value === null) return unread(null);
+    if (typeof value !== 'object' || Array.isArray(value)) {
+      return malformed(1, 'expected "key: value"');
+    }
+    const hasAliases = events.some(event => event.type === EVENT_ID.ALIAS);
+    if (hasAliases && !fitsExpanded(value)) return tooLarge();
+    const { entries, scalars } = layOut(yaml, events);
+    return { entries, scalars, properties: value as Properties, warning: null };
+  } catch (error) {
+    return error instanceof YAMLException
+      ? malformed((error.mark?.line ?? 0) + 1, error.reason)
+      : malformed(1, String(error));
+  }
+}
+
+/** A key as the header spells it: exactly so, or else in another letter case. */
+function spelledKey(properties: Properties, key: string) {
+  const keys = Object.keys(properties);
+  const lower = key.toLowerCase();
+  return keys.includes(key)
+    ? key
+    : keys.find(own => own.toLowerCase() === lower);
+}
+
+/** A top-level property, whatever the letter case of its key. */
+export function propertyOf(
+  properties: Properties,
+  key: string,
+): PropertyValue | undefined {
+  const spelled = spelledKey(properties, key);
+  return spelled === undefined ? undefined : properties[spelled];
+}
+
+export function entryOf(header: Header, key: string): HeaderEntry | undefined {
+  const spelled = spelledKey(header.properties, key);
+  return header.entries.find(entry => entry.key === spelled);
+}

@@ -1,0 +1,171 @@
+// A rich note as one string, so that links, tags, search and edits work on it as they do on the other formats.
+import { pathReference, wikiReference } from '../links/references';
+import { takeBlockId } from '../scan/blockId';
+import { emptyScan, type BodyScan } from '../scan/types';
+import { byPosition, indexAfter, shifted, splice } from '../splice';
+import { scanInline } from '../syntax';
+import type { Span, TextEdit } from '../types';
+import type { RichAttrs, RichNode } from './types';
+
+/** A part of the flat text, and how to put a new value for it into the blocks. */
+interface Piece extends Span {
+  text: string;
+  write: (text: string) => void;
+}
+
+interface AddressUse extends Span {
+  attrs: RichAttrs;
+  key: 'href' | 'src';
+  written: string;
+}
+
+export interface FlatRich {
+  /** The text of the blocks, each on a line of its own. */
+  body: string;
+  scan: BodyScan;
+  /** The text nodes, and past the end of the body the addresses of links and media. */
+  pieces: Piece[];
+}
+
+const isInline = ({ type }: RichNode) =>
+  type === 'text' || type === 'hardBreak';
+
+/** An attribute that should hold text, or '' if it does not. */
+export function textAttr(node: { attrs?: RichAttrs }, key: string): string {
+  const value = node.attrs?.[key];
+  return typeof value === 'string' ? value : '';
+}
+
+export function flatten(blocks: readonly RichNode[]): FlatRich {
+  const scan = emptyScan();
+  const pieces: Piece[] = [];
+  const addresses: AddressUse[] = [];
+  const lines: string[] = [];
+  let at = 0;
+  let previous: Span | null = null;
+
+  function takeAddress(
+    owner: { attrs?: RichAttrs },
+    key: 'href' | 'src',
+    to: number,
+  ) {
+    const written = textAttr(owner, key);
+    if (owner.attrs && written) {
+      addresses.push({ from: at, to, attrs: owner.attrs, key, written });
+    }
+  }
+
+  function scanProse(text: string, offset: number) {
+    const { links, tags } = scanInline(text);
+    for (const link of links) {
+      const end = link.label ? link.shownSpan.from : link.shownSpan.to;
+      scan.references.push(wikiReference(link, offset));
+      scan.addresses.push({
+        from: offset + link.targetSpan.from,
+        to: offset + end,
+      });
+    }
+    for (const tag of tags) scan.tags.push(shifted(tag, offset));
+    if (!text.includes('://')) return;
+    for (const url of text.matchAll(/\b[a-z]{2,12}:\/\/\S+/gi)) {
+      const from = offset + url.index;
+      scan.addresses.push({ from, to: from + url[0].length });
+    }
+  }
+
+  function readLine(block: RichNode, nodes: RichNode[]) {
+    const from = at;
+    let line = '';
+    let prose = '';
+    const read = (node: RichNode) => {
+      const text = node.type === 'hardBreak' ? '\n' : (node.text ?? '');
+      const to = at + text.length;
+      let isCode = block.type === 'codeBlock';
+      for (const mark of node.marks ?? []) {
+        if (mark.type === 'code') isCode = true;
+        if (mark.type === 'link') takeAddress(mark, 'href', to);
+      }
+      takeAddress(node, 'src', to);
+      if (node.text) {
+        pieces.push({ from: at, to, text, write: next => (node.text = next) });
+      }
+      if (isCode) scan.code.push({ from: at, to });
+      line += text;
+      prose += isCode ? '`'.repeat(text.length) : text;
+      at = to;
+      node.content?.forEach(read);
+    };
+    nodes.forEach(read);
+
+    const span = { from, to: at };
+    scanProse(prose, from);
+    takeBlockId(scan, prose, span, previous);
+    if (block.type === 'heading') {
+      const level = Number(block.attrs?.level) || 1;
+      scan.headings.push({ ...span, level, text: line.trim() });
+    }
+    previous = span;
+    lines.push(line);
+    at++;
+  }
+
+  function readBlock(block: RichNode) {
+    const content = block.content ?? [];
+    if (block.type === 'taskItem') {
+      scan.tasks.push({ at, done: block.attrs?.checked === true });
+    }
+    if (content.some(isInline)) readLine(block, content);
+    else if (content.length) content.forEach(readBlock);
+    else readLine(block, [block]);
+  }
+
+  blocks.forEach(readBlock);
+  for (const use of addresses) {
+    const { attrs, key, written: text } = use;
+    const span = { from: at, to: at + text.length };
+    const reference = pathReference(text, at, use, key === 'src');
+    if (reference) scan.references.push(reference);
+    if (!text.startsWith('data:')) scan.hidden.push(text);
+    pieces.push({ ...span, text, write: next => (attrs[key] = next) });
+    at = span.to + 1;
+  }
+  scan.references.sort(byPosition);
+  return { body: lines.join('\n'), scan, pieces };
+}
+
+function dropEmptyText(node: RichNode): void {
+  if (!node.content?.length) return;
+  node.content = node.content.filter(
+    ({ type, text }) => type !== 'text' || text,
+  );
+  node.content.forEach(dropEmptyText);
+  if (!node.content.length) delete node.content;
+}
+
+/** Applies ordered edits of the flat text to the blocks, in place. New text takes the marks of what it replaces first. */
+export function spliceBlocks(
+  blocks: RichNode[],
+  edits: readonly TextEdit[],
+): void {
+  const { pieces } = flatten(blocks);
+  const changes = new Map<Piece, TextEdit[]>();
+  for (const edit of edits) {
+    let { insert } = edit;
+    // A pure insertion goes on with the text before it, as typing does.
+    const isInsertion = edit.from === edit.to;
+    let index = indexAfter(pieces, edit.from - (isInsertion ? 1 : 0));
+    for (; index < pieces.length && pieces[index].from <= edit.to; index++) {
+      const piece = pieces[index];
+      const own = changes.get(piece) ?? [];
+      changes.set(piece, own);
+      own.push({
+        from: Math.max(edit.from - piece.from, 0),
+        to: Math.min(edit.to, piece.to) - piece.from,
+        insert,
+      });
+      insert = '';
+    }
+  }
+  changes.forEach((own, piece) => piece.write(splice(piece.text, own)));
+  blocks.forEach(dropEmptyText);
+}

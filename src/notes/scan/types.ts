@@ -1,0 +1,58 @@
+import type {
+  BlockId,
+  Heading,
+  NoteLink,
+  Span,
+  TagUse,
+  TextEdit,
+} from '../types';
+
+export interface TaskMark {
+  /** The position of the sign between the brackets. */
+  at: number;
+  done: boolean;
+}
+
+/** The marks on either side of bold, italic, struck or highlighted text. */
+export interface MarkPair {
+  opening: Span;
+  closing: Span;
+}
+
+/** What one pass over a body finds. */
+export interface BodyScan {
+  /** To notes, to files and to places in this note. */
+  references: NoteLink[];
+  /** Each `[label]: address` line, whether or not a link uses it. */
+  definitions: NoteLink[];
+  tags: TagUse[];
+  headings: Heading[];
+  blockIds: BlockId[];
+  tasks: TaskMark[];
+  /** `%% comments %%` and HTML comments, with their marks, in order. */
+  comments: Span[];
+  /** Code and maths. */
+  code: Span[];
+  /** All that says where a link leads: targets with their anchors, web addresses, and labels of definitions. */
+  addresses: Span[];
+  /** The edits that turn the body into plain text, in order. */
+  markup: TextEdit[];
+  emphasis: MarkPair[];
+  /** Words that `markup` removes but a search should find. */
+  hidden: string[];
+}
+
+export const emptyScan = (): BodyScan => ({
+  references: [],
+  definitions: [],
+  tags: [],
+  headings: [],
+  blockIds: [],
+  tasks: [],
+  comments: [],
+  code: [],
+  addresses: [],
+  markup: [],
+  emphasis: [],
+  hidden: [],
+});

@@ -1,0 +1,64 @@
+import type { Span, TextEdit } from './types';
+
+export const byPosition = (a: Span, b: Span) => a.from - b.from || a.to - b.to;
+
+/** Applies edits that are in order of position. Of one that overlaps an earlier one, only the removal counts. */
+export function splice(text: string, edits: readonly TextEdit[]): string {
+  const pieces: string[] = [];
+  let at = 0;
+  for (const { from, to, insert } of edits) {
+    if (from > at) pieces.push(text.slice(at, from));
+    if (insert && from >= at) pieces.push(insert);
+    if (to > at) at = to;
+  }
+  pieces.push(text.slice(at));
+  return pieces.join('');
+}
+
+export const shifted = <Placed extends Span>(span: Placed, by: number) => ({
+  ...span,
+  from: span.from + by,
+  to: span.to + by,
+});
+
+/** Among ordered spans that do not overlap, the index of the first that ends after `position`. */
+export function indexAfter(spans: readonly Span[], position: number): number {
+  let low = 0;
+  let high = spans.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (spans[middle].to > position) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** The spans in order, with those that overlap or touch joined. */
+export function merged(spans: readonly Span[]): Span[] {
+  const joined: Span[] = [];
+  for (const { from, to } of [...spans].sort(byPosition)) {
+    const last = joined.at(-1);
+    if (last && from <= last.to) last.to = Math.max(last.to, to);
+    else joined.push({ from, to });
+  }
+  return joined;
+}
+
+/** Gives a quick test of whether a span overlaps any of these, which may come in any order. */
+export function overlapTest(spans: readonly Span[]): (span: Span) => boolean {
+  const ordered = merged(spans);
+  return ({ from, to }) => {
+    const index = indexAfter(ordered, from);
+    return index < ordered.length && ordered[index].from < to;
+  };
+}
+
+/** A position moved back, if need be, so as not to split a surrogate pair. */
+export const wholeCharacter = (text: string, at: number) =>
+  at > 0 && (text.charCodeAt(at) & 0xfc00) === 0xdc00 ? at - 1 : at;
+
+/** Runs a sticky or global pattern from a position. */
+export function matchAt(pattern: RegExp, text: string, at: number) {
+  pattern.lastIndex = at;
+  return pattern.exec(text);
+}
