@@ -1,0 +1,36 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { EditorSession, type PageRequests } from '../editing/session';
+import { useObserved } from '../hooks/useObserved';
+import { requiredContext } from './required';
+
+const [SessionContext, useEditorSession] =
+  requiredContext<EditorSession>('OpenNote');
+
+export { useEditorSession };
+
+/** The note in the editor as it was last saved, or null, and the session that edits it. */
+export function useOpenNote() {
+  const session = useEditorSession();
+  const opening = useObserved(session.opening);
+  return opening.status === 'open'
+    ? { session, note: opening.note, readOnly: opening.readOnly }
+    : { session, note: null, readOnly: true };
+}
+
+/** Handles these requests of the editor page while the caller is mounted. */
+export function usePageRequests(requests: Partial<PageRequests>) {
+  const session = useEditorSession();
+  useEffect(() => session.serve(requests));
+}
+
+export function OpenNoteProvider({ children }: { children: ReactNode }) {
+  const [session] = useState(() => new EditorSession());
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', state => {
+      if (state !== 'active') void session.suspend();
+    });
+    return () => watch.remove();
+  }, [session]);
+  return <SessionContext value={session}>{children}</SessionContext>;
+}
