@@ -1,0 +1,12 @@
+import { accountRoutes } from './account';
+import { billingRoutes } from './billing';
+import { healthRoutes } from './health';
+import type { Route } from './route';
+import { supportRoutes } from './support';
+
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...accountRoutes,
+  ...billingRoutes,
+  ...supportRoutes,
+];

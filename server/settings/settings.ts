@@ -1,0 +1,11 @@
+import type { z } from 'zod';
+import { coreSettings } from './core';
+import { modelSettings } from './model';
+import { readEnvironment, type Environment } from './read';
+
+const allSettings = coreSettings.and(modelSettings);
+
+export type ServerSettings = z.infer<typeof allSettings>;
+
+export const readSettings = (env: Environment): ServerSettings =>
+  readEnvironment(allSettings, env);
