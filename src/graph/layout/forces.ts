@@ -1,0 +1,195 @@
+import {
+  blankPoints,
+  distanceBetween,
+  type Points,
+  radiusFor,
+  TURN,
+} from '../geometry';
+import { degreeOf, type Network } from '../network';
+import { inBatches, type Work } from '../work';
+import { Repulsion } from './repulsion';
+import { meanLinkLength } from './sketch';
+
+const MOMENTUM = 0.6;
+const STEP = 0.9;
+const LONGEST_STRIDE = 0.5;
+/** The share of nodes that have room where the forces leave them. The rest are nudged aside. */
+const ROOMY = 0.7;
+
+/** A tree has no stray links, and under the usual forces would be mostly long bare boughs. */
+const TREE = { slack: 0, gravity: 2, near: 40 };
+const WEB = { slack: 0.55, gravity: 0.5, near: 8 };
+
+const between = (from: number, to: number, share: number) =>
+  from + (to - from) * share;
+
+/** Links pull, nodes push, and gravity keeps the whole round, at a constant size with a spread of 1 on each axis. */
+class Forces {
+  readonly repulsion: Repulsion;
+  private readonly network: Network;
+  private readonly speeds: Points;
+  /** A link is as strong as its busier end, which keeps a hub's notes around it. */
+  private readonly strengths: Float64Array;
+  /** The share of a link's pull that does not grow with its length, so that a stray link does not draw a note out of its topic. */
+  private readonly slack: number;
+  private readonly gravity: number;
+  private readonly spacing: number;
+  private readonly near: number;
+  private linkLength: number;
+  /** Each link's pull times its length, summed. */
+  private tension = 0;
+  private lengths = 0;
+
+  constructor(network: Network, start: Points) {
+    const { size, neighbours } = network;
+    this.network = network;
+    this.repulsion = new Repulsion(size);
+    this.repulsion.centres.x.set(start.x);
+    this.repulsion.centres.y.set(start.y);
+    this.speeds = blankPoints(size);
+    this.strengths = new Float64Array(size);
+    for (let node = 0; node < size; node++) {
+      const degree = degreeOf(network, node);
+      this.repulsion.masses[node] = Math.sqrt(degree + 1);
+      this.strengths[node] = Math.min(degree, 60) ** 0.42;
+    }
+    const cycles = neighbours.length / 2 - size + 1;
+    const woven = Math.min(1, (5 * cycles) / size);
+    this.slack = between(TREE.slack, WEB.slack, woven);
+    this.gravity = between(
+      Math.min(TREE.gravity, size / 60),
+      WEB.gravity,
+      woven,
+    );
+    this.spacing = 3.5 / Math.sqrt(size);
+    this.near = this.spacing * between(TREE.near, WEB.near, woven);
+    this.linkLength = meanLinkLength(network, start);
+  }
+
+  /** `heat`, from 1 down to 0, limits how far a node may move. At 0 the pass only takes the links' measure. */
+  *pass(heat: number, angle: number): Work {
+    const { size, neighbours } = this.network;
+    this.normalise();
+    yield* this.repulsion.measure(angle, this.near, 0.3 * this.spacing);
+    // Push and gravity are scaled to balance the links, so no constant depends on the graph's size or density.
+    const push = (this.tension * (1 + this.gravity)) / this.expansion();
+    const mass = this.repulsion.masses[2 * size - 2];
+    const pull = (this.tension * this.gravity) / (2 * mass);
+    const limit = LONGEST_STRIDE * heat * (heat + this.spacing);
+    this.tension = this.lengths = 0;
+    yield* inBatches(size, (from, to) => {
+      for (let node = from; node < to; node++) {
+        this.move(node, push, pull, limit);
+      }
+    });
+    this.linkLength = this.lengths / neighbours.length;
+  }
+
+  private normalise() {
+    const { size } = this.network;
+    const { x, y } = this.repulsion.centres;
+    let meanX = 0;
+    let meanY = 0;
+    let squares = 0;
+    for (let node = 0; node < size; node++) {
+      meanX += x[node];
+      meanY += y[node];
+      squares += x[node] * x[node] + y[node] * y[node];
+    }
+    meanX /= size;
+    meanY /= size;
+    const scale = Math.sqrt(2 / (squares / size - meanX ** 2 - meanY ** 2));
+    for (let node = 0; node < size; node++) {
+      x[node] = (x[node] - meanX) * scale;
+      y[node] = (y[node] - meanY) * scale;
+    }
+  }
+
+  private expansion() {
+    const { size } = this.network;
+    const { masses, centres, pushes } = this.repulsion;
+    let sum = 0;
+    for (let node = 0; node < size; node++) {
+      sum +=
+        masses[node] *
+        (pushes.x[node] * centres.x[node] + pushes.y[node] * centres.y[node]);
+    }
+    return sum;
+  }
+
+  private move(node: number, push: number, pull: number, limit: number) {
+    const { strengths, speeds, slack, linkLength } = this;
+    const { starts, neighbours } = this.network;
+    const { masses, pushes, centres } = this.repulsion;
+    const { x, y } = centres;
+    const nodeX = x[node];
+    const nodeY = y[node];
+    const own = strengths[node];
+    let stiffness = masses[node] * pull;
+    let forceX = masses[node] * push * pushes.x[node] - stiffness * nodeX;
+    let forceY = masses[node] * push * pushes.y[node] - stiffness * nodeY;
+    let tension = 0;
+    let lengths = 0;
+    for (let at = starts[node], end = starts[node + 1]; at < end; at++) {
+      const other = neighbours[at];
+      const dx = x[other] - nodeX;
+      const dy = y[other] - nodeY;
+      const length = Math.sqrt(dx * dx + dy * dy);
+      const spring =
+        (strengths[other] > own ? strengths[other] : own) *
+        (1 - slack + (slack * linkLength) / (0.3 * linkLength + length));
+      forceX += spring * dx;
+      forceY += spring * dy;
+      stiffness += spring;
+      tension += spring * length * length;
+      lengths += length;
+    }
+    this.tension += tension / 2;
+    this.lengths += lengths;
+
+    const speedX = MOMENTUM * speeds.x[node] + (STEP * forceX) / stiffness;
+    const speedY = MOMENTUM * speeds.y[node] + (STEP * forceY) / stiffness;
+    const speed = Math.sqrt(speedX * speedX + speedY * speedY);
+    const brake = speed > limit ? limit / speed : 1;
+    x[node] += speeds.x[node] = speedX * brake;
+    y[node] += speeds.y[node] = speedY * brake;
+  }
+}
+
+/** The scale at which most nodes have room beside their nearest fellow, taken from the cells that hold just two. */
+function roomyScale(network: Network, { lows, highs, centres }: Repulsion) {
+  const { size } = network;
+  const gap = 6 + 40 / Math.sqrt(size);
+  const scales = [];
+  for (let cell = size; cell < lows.length; cell++) {
+    const a = lows[cell];
+    const b = highs[cell];
+    if (a >= size || b >= size) continue;
+    const room =
+      radiusFor(degreeOf(network, a)) + radiusFor(degreeOf(network, b)) + gap;
+    scales.push(room / Math.max(distanceBetween(centres, a, b), 1 / size));
+  }
+  return Float64Array.from(scales).sort()[Math.floor(scales.length * ROOMY)];
+}
+
+/** Settles the sketch of a connected network, and returns it in the map's units. */
+export function* relax(
+  network: Network,
+  start: Points,
+  random: () => number,
+): Work<Points> {
+  const { size } = network;
+  const passes = Math.min(4 * size, 120, Math.max(28, 1500 / Math.sqrt(size)));
+  const forces = new Forces(network, start);
+  yield* forces.pass(0, 0);
+  for (let pass = 0; pass < passes; pass++) {
+    yield* forces.pass(1 - pass / passes, random() * TURN);
+    yield pass / passes;
+  }
+  const scale = roomyScale(network, forces.repulsion);
+  const { x, y } = forces.repulsion.centres;
+  return {
+    x: x.subarray(0, size).map(value => value * scale),
+    y: y.subarray(0, size).map(value => value * scale),
+  };
+}

@@ -1,0 +1,137 @@
+/**
+ * An undirected graph of the nodes 0 to size - 1. The neighbours of a node are
+ * `neighbours[starts[node]]` up to `neighbours[starts[node + 1]]`, each once and never the node itself.
+ */
+export interface Network {
+  size: number;
+  starts: Int32Array;
+  neighbours: Int32Array;
+}
+
+/** `ends` holds the two nodes of each link in turn. Repeats and self-links are dropped. */
+export function buildNetwork(size: number, ends: ArrayLike<number>): Network {
+  const starts = new Int32Array(size + 1);
+  for (let at = 0; at < ends.length; at++) starts[ends[at] + 1]++;
+  for (let node = 0; node < size; node++) starts[node + 1] += starts[node];
+
+  const neighbours = new Int32Array(ends.length);
+  const filled = starts.slice(0, size);
+  for (let at = 0; at < ends.length; at++) {
+    neighbours[filled[ends[at]]++] = ends[at ^ 1];
+  }
+
+  const seenFrom = new Int32Array(size).fill(-1);
+  let kept = 0;
+  for (let node = 0; node < size; node++) {
+    const first = starts[node];
+    starts[node] = kept;
+    seenFrom[node] = node;
+    for (let at = first; at < filled[node]; at++) {
+      const other = neighbours[at];
+      if (seenFrom[other] === node) continue;
+      seenFrom[other] = node;
+      neighbours[kept++] = other;
+    }
+  }
+  starts[size] = kept;
+  return { size, starts, neighbours: neighbours.subarray(0, kept) };
+}
+
+export const degreeOf = ({ starts }: Network, node: number) =>
+  starts[node + 1] - starts[node];
+
+export const neighboursOf = ({ starts, neighbours }: Network, node: number) =>
+  neighbours.subarray(starts[node], starts[node + 1]);
+
+/**
+ * Walks breadth first from `source` through the nodes whose `hops` is -1, filling in their distance.
+ * Writes the nodes reached to `order`, nearest first, and returns how many they are.
+ */
+export function walkFrom(
+  { starts, neighbours }: Network,
+  source: number,
+  hops: Int32Array,
+  order: Int32Array,
+): number {
+  hops[source] = 0;
+  order[0] = source;
+  let reached = 1;
+  for (let head = 0; head < reached; head++) {
+    const node = order[head];
+    const next = hops[node] + 1;
+    for (let at = starts[node], end = starts[node + 1]; at < end; at++) {
+      const other = neighbours[at];
+      if (hops[other] !== -1) continue;
+      hops[other] = next;
+      order[reached++] = other;
+    }
+  }
+  return reached;
+}
+
+/** The number of links from `source` to each node (-1 where none leads), and the nodes reached, nearest first. */
+export function hopsFrom(network: Network, source: number) {
+  const hops = new Int32Array(network.size).fill(-1);
+  const order = new Int32Array(network.size);
+  const reached = walkFrom(network, source, hops, order);
+  return { hops, order: order.subarray(0, reached) };
+}
+
+/** The connected parts of two nodes or more, largest first. */
+export function islandsOf(network: Network): Int32Array[] {
+  const hops = new Int32Array(network.size).fill(-1);
+  let unused = new Int32Array(network.size);
+  const islands = [];
+  for (let node = 0; node < network.size; node++) {
+    if (hops[node] !== -1 || degreeOf(network, node) === 0) continue;
+    const reached = walkFrom(network, node, hops, unused);
+    islands.push(unused.subarray(0, reached));
+    unused = unused.subarray(reached);
+  }
+  return islands.sort((a, b) => b.length - a.length);
+}
+
+export const degreesOf = (network: Network) =>
+  new Float64Array(network.size).map((_, node) => degreeOf(network, node));
+
+/** Every node, those with the most neighbours first. */
+export function busiestFirst(network: Network): Int32Array {
+  const { size } = network;
+  // Sorting numbers that hold both rank and node is far quicker than sorting with a comparison.
+  const ranked = degreesOf(network)
+    .map((degree, node) => (size - degree) * size + node)
+    .sort();
+  return new Int32Array(ranked.map(key => key % size));
+}
+
+/**
+ * The links among `nodes`, which are numbered anew in the order given.
+ * Many calls can share one `numbering`: it holds -1 for every node, before and after.
+ */
+export function partOf(
+  { size, starts, neighbours }: Network,
+  nodes: Int32Array,
+  numbering = new Int32Array(size).fill(-1),
+): Network {
+  let most = 0;
+  nodes.forEach((node, at) => {
+    numbering[node] = at;
+    most += starts[node + 1] - starts[node];
+  });
+  const keptStarts = new Int32Array(nodes.length + 1);
+  const kept = new Int32Array(most);
+  let count = 0;
+  nodes.forEach((node, rank) => {
+    for (let at = starts[node]; at < starts[node + 1]; at++) {
+      const other = numbering[neighbours[at]];
+      if (other !== -1) kept[count++] = other;
+    }
+    keptStarts[rank + 1] = count;
+  });
+  for (const node of nodes) numbering[node] = -1;
+  return {
+    size: nodes.length,
+    starts: keptStarts,
+    neighbours: kept.subarray(0, count),
+  };
+}
