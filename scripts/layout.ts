@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { layOut } from '../src/graph/layout/layOut';
 import { buildNetwork } from '../src/graph/network';
-import { finish } from '../src/graph/work';
+import { finish } from '../src/utils/work';
 
 const node = z.int().min(0).max(1_000_000);
 const graphFile = z

@@ -6,7 +6,7 @@ import {
   TURN,
 } from '../geometry';
 import { degreeOf, type Network } from '../network';
-import { inBatches, type Work } from '../work';
+import { inBatches, type Work } from '../../utils/work';
 import { Repulsion } from './repulsion';
 import { meanLinkLength } from './sketch';
 

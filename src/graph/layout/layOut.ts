@@ -13,7 +13,7 @@ import {
   type Network,
   partOf,
 } from '../network';
-import { inBatches, type Work } from '../work';
+import { inBatches, type Work } from '../../utils/work';
 import { relax } from './forces';
 import { Ground } from './ground';
 import { onRings } from './rings';

@@ -1,5 +1,5 @@
 import { blankPoints, type Points } from '../geometry';
-import { inBatches, type Work } from '../work';
+import { inBatches, type Work } from '../../utils/work';
 
 /** Two cells push as wholes once the square of their summed radii is under this share of their squared distance. */
 const FAR_APART = 0.6;

@@ -1,6 +1,6 @@
 import { blankPoints, distanceBetween, type Points, TURN } from '../geometry';
 import { degreeOf, hopsFrom, type Network, walkFrom } from '../network';
-import { inBatches, type Work } from '../work';
+import { inBatches, type Work } from '../../utils/work';
 
 const PIVOTS = 36;
 const POWER_STEPS = 30;

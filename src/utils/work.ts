@@ -1,4 +1,4 @@
-import { pause } from '../utils/pause';
+import { pause } from './pause';
 
 /** Long work that can be set aside at each `yield`, where it may tell the share of it that is done. */
 export type Work<Result = void> = Generator<number | void, Result, void>;
