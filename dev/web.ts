@@ -1,4 +1,5 @@
 import { browserAdapters } from '../src/platform/web/adapters';
 import { mount } from '../web/mount';
+import { withStandIns } from './standIns';
 
-mount({ ...browserAdapters });
+mount(withStandIns(browserAdapters));

@@ -82,6 +82,7 @@ function createOverlay() {
     toast: observable<ToastRequest | null>(null),
     menu: observable<(MenuRequest & { anchor?: Anchor }) | null>(null),
     dialog: observable<DialogRequest | null>(null),
+    sheet: observable<ReactNode>(null),
   };
 
   function ask<Value>(
@@ -111,6 +112,9 @@ function createOverlay() {
   return {
     shown,
     choose,
+    /** Shows a sheet from code that draws nothing itself, such as a command. */
+    present: (draw: (close: () => void) => ReactNode) =>
+      shown.sheet.set(draw(() => shown.sheet.set(null))),
     toast: (message: string, action?: ToastRequest['action']) =>
       shown.toast.set({ message, action }),
     fail,

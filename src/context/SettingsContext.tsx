@@ -18,7 +18,7 @@ export interface DeviceSettings {
   /** The format of notes that a link, a shortcut or a view creates. */
   defaultFormat: 'markdown' | 'rich' | 'plain';
   markdownView: 'write' | 'split' | 'read';
-  textSize: number;
+  textSize: 14 | 16 | 18 | 21;
   wordWrap: boolean;
   focusMode: boolean;
   spellCheck: boolean;

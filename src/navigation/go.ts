@@ -3,7 +3,8 @@ import {
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
-import type { NotePlace, Routes, ViewName, ViewRoutes } from './routes';
+import type { Spot } from '../editing/protocol';
+import type { Routes, ViewName, ViewRoutes } from './routes';
 
 /** The navigator, for the sidebar, the editor pane, sheets and commands, none of which is inside a screen. */
 export const pilot = createNavigationContainerRef<Routes>();
@@ -23,7 +24,7 @@ export function showView<Name extends ViewName>(
   goTo('Library', { screen, params } as Routes['Library']);
 }
 
-export function showNote(id: string, place?: NotePlace) {
+export function showNote(id: string, place?: Spot) {
   const top = pilot.getCurrentRoute();
   const open = top?.name === 'Note' && (top.params as Routes['Note']).id === id;
   pilot.dispatch(

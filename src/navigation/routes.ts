@@ -4,9 +4,6 @@ import type {
 } from '@react-navigation/native';
 import type { Spot } from '../editing/protocol';
 
-/** Where a note opens: at a spot in it, or, being new, ready for its title or its first words. */
-export type NotePlace = Spot | { start: 'title' | 'body' };
-
 export type ViewRoutes = {
   List: undefined;
   Calendar: undefined;
@@ -20,7 +17,7 @@ export type ViewName = keyof ViewRoutes;
 export type Routes = {
   Onboarding: undefined;
   Library: NavigatorScreenParams<ViewRoutes> | undefined;
-  Note: { id: string; place?: NotePlace };
+  Note: { id: string; place?: Spot };
   Search: { query?: string } | undefined;
   Replace: { noteId?: string } | undefined;
   Audit: undefined;

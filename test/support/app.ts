@@ -2,12 +2,17 @@ import { after, afterEach, before } from 'node:test';
 import { expect } from 'expect';
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { launchChromium } from './chromium';
-import { serveSite } from './site';
+import { serveSite, SITE } from './site';
 import { createWorkspace, devices, type Device } from './steps';
 
-interface Setup {
-  /** The address of a server that an earlier `before` hook started. */
-  api?: () => string | Promise<string>;
+interface Site {
+  url: string;
+  close: () => Promise<unknown>;
+}
+
+interface Setup<Served> {
+  /** Serves the built app from this folder, for tests that need the whole server. */
+  serve?: (folder: string) => Promise<Served>;
   chromiumArgs?: string[];
 }
 
@@ -17,13 +22,16 @@ interface Visit extends BrowserContextOptions {
 }
 
 /** Starts the site and Chromium for one test file. Each page has its own storage, and an uncaught error in it fails the test. */
-export function appUnderTest({ api, chromiumArgs }: Setup = {}) {
+export function appUnderTest<Served extends Site>({
+  serve,
+  chromiumArgs,
+}: Setup<Served> = {}) {
   let browser: Browser;
-  let site: Awaited<ReturnType<typeof serveSite>>;
+  let site: Served;
   const uncaught: string[] = [];
 
   before(async () => {
-    site = await serveSite(await api?.());
+    site = (await (serve?.(SITE) ?? serveSite())) as Served;
     browser = await launchChromium(chromiumArgs);
   });
   afterEach(async () => {
@@ -59,6 +67,9 @@ export function appUnderTest({ api, chromiumArgs }: Setup = {}) {
       const page = await install(device, visit);
       await createWorkspace(page);
       return page;
+    },
+    get server() {
+      return site;
     },
     get url() {
       return site.url;

@@ -1,27 +1,25 @@
-import { devSite } from '../../dev/site';
+import { rename } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import fastify from 'fastify';
+import { addSecurityHeaders, serveWebApp } from '../../server/webApp';
 
-const outDir = '.cache/site';
+export const SITE = resolve('.cache/site');
 
-/** Builds the app as for production, from the dev entry page, so that the local stand-ins are handed in. */
+/** Builds the app as for production, but from the dev entry page, so that the local stand-ins are handed in. */
 export async function buildSite() {
   const { build } = await import('vite');
   await build({
     logLevel: 'error',
-    build: { outDir, rolldownOptions: { input: ['dev/index.html'] } },
+    build: { outDir: SITE, rolldownOptions: { input: ['dev/index.html'] } },
   });
+  await rename(`${SITE}/dev/index.html`, `${SITE}/index.html`);
 }
 
-/** Serves that build on a free loopback port, with the server at `api` under the same origin. */
-export async function serveSite(api?: string, port = 0) {
-  const { preview } = await import('vite');
-  const server = await preview({
-    ...devSite(port, api),
-    configFile: false,
-    logLevel: 'silent',
-    build: { outDir },
-  });
-  return {
-    url: server.resolvedUrls!.local[0].replace(/\/$/, ''),
-    close: () => server.close(),
-  };
+/** Serves that build on loopback, with the production server's headers and none of its routes. */
+export async function serveSite(port = 0) {
+  const server = fastify({ forceCloseConnections: true });
+  await addSecurityHeaders(server, false);
+  await serveWebApp(server, SITE);
+  const url = await server.listen({ host: '127.0.0.1', port });
+  return { url, close: () => server.close() };
 }

@@ -31,7 +31,7 @@ export const noteBody = (page: Page) =>
 
 /** A note's card in a list. */
 export const tile = (page: Page, title: string) =>
-  page.getByRole('link', { name: title, exact: true });
+  page.getByTestId('note-tile').and(button(page, title));
 
 /** Repeats a check until it stops throwing. */
 export async function eventually(check: () => unknown, patience = 20_000) {

@@ -19,7 +19,6 @@ export default function Dialog({ request }: { request: DialogRequest }) {
   const [text, setText] = useState(prompt?.initial ?? '');
   const cancel = () => request.settle(null);
   const submit = useMutation({
-    networkMode: 'always',
     mutationFn: async () => {
       await prompt?.submit?.(text.trim());
       request.settle(text.trim());

@@ -13,8 +13,10 @@ const Requests = memo(function Requests() {
   const { shown } = useOverlay();
   const menu = useObserved(shown.menu);
   const dialog = useObserved(shown.dialog);
+  const sheet = useObserved(shown.sheet);
   return (
     <>
+      {sheet}
       {menu && <Menu {...menu} onClose={() => shown.menu.set(null)} />}
       {dialog && <Dialog key={dialog.title} request={dialog} />}
     </>

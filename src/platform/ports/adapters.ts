@@ -1,8 +1,18 @@
+import type { AccountAdapters } from './account';
+import type { Database } from './database';
+import type { DatePicker } from './datePicker';
+import type { EditorSurface } from './editorSurface';
+import type { Files } from './files';
 import type { Gradient, HardwareKeys, PaintFrame } from './shell';
 
 /** Everything that differs between a phone and a browser. Each entry point builds one and hands it to the app. */
 export interface Adapters {
-  Gradient: Gradient;
+  account: AccountAdapters;
+  database: Database;
+  files: Files;
   keys: HardwareKeys;
   paintFrame: PaintFrame;
+  DatePicker: DatePicker;
+  EditorSurface: EditorSurface;
+  Gradient: Gradient;
 }

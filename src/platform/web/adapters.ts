@@ -1,10 +1,20 @@
 import type { Adapters } from '../ports/adapters';
+import { webAccount } from './account';
+import { webDatabase } from './database';
+import DatePicker from './DatePicker';
+import EditorSurface from './EditorSurface';
+import { webFiles } from './files';
 import { Gradient } from './Gradient';
 import { keys } from './keys';
 import { paintFrame } from './paintFrame';
 
 export const browserAdapters: Adapters = {
-  Gradient,
+  account: webAccount,
+  database: webDatabase,
+  files: webFiles,
   keys,
   paintFrame,
+  DatePicker,
+  EditorSurface,
+  Gradient,
 };

@@ -1,0 +1,146 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Anchor } from '../context/OverlayContext';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
+import { useNewNote } from '../hooks/useNewNote';
+import { useLook, useStyles, type Look } from '../theme/look';
+import { useSize, type Size } from '../theme/size';
+import { radius, space } from '../theme/tokens';
+import AccentFill from './AccentFill';
+import { formatIcons, formatsOnOffer } from './formatIcons';
+import Icon from './Icon';
+import Layer from './overlay/Layer';
+import Row from './Row';
+import Tap from './Tap';
+import Text from './Text';
+
+const unmeasured = { x: 0, y: 0, width: 0, height: 0 };
+
+interface Props {
+  /** The layout that this one is for: it floats on a phone, and stands in the rail or the sidebar elsewhere. */
+  on?: Size;
+}
+
+/** "New note", with its three formats. */
+export default function ComposeButton({ on = 'phone' }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles(styleSheet);
+  const window = useWindowDimensions();
+  const newNote = useNewNote();
+  const button = useRef<View>(null);
+  const [anchor, setAnchor] = useState<Anchor | null>(null);
+  const tonal = useLook().tone === 'chic' && on === 'phone';
+  const covered = useKeyboardShown() && on === 'phone';
+  if (useSize() !== on || covered) return null;
+
+  const ink = tonal ? 'onTonal' : 'onAccent';
+  const open = () => {
+    setAnchor(unmeasured);
+    button.current?.measureInWindow((x, y, width, height) =>
+      setAnchor({ x, y, width, height }),
+    );
+  };
+
+  return (
+    <>
+      <Tap
+        ref={button}
+        aria-label={t('library.newNote')}
+        aria-expanded={anchor !== null}
+        tooltip={on === 'tablet' ? t('library.newNote') : undefined}
+        onPress={open}
+        style={[styles.button, styles[on]]}
+      >
+        {!tonal && <AccentFill />}
+        <Icon name="plus" color={ink} />
+        {on !== 'tablet' && (
+          <Text variant="button" color={ink}>
+            {t('library.newNote')}
+          </Text>
+        )}
+      </Tap>
+      {anchor && (
+        <Layer
+          label={t('library.chooseFormat')}
+          dim={on === 'phone'}
+          onClose={() => setAnchor(null)}
+        >
+          <View
+            style={[
+              styles.choices,
+              anchor === unmeasured && styles.unplaced,
+              on === 'phone'
+                ? {
+                    right: space.md,
+                    bottom: window.height - anchor.y - anchor.height,
+                  }
+                : { left: anchor.x, top: anchor.y + anchor.height + 6 },
+            ]}
+          >
+            {formatsOnOffer.map(format => (
+              <Row
+                key={format}
+                strong
+                aria-label={t(`common.format.${format}`)}
+                title={t(`common.format.${format}`)}
+                detail={t(`library.formatHint.${format}`)}
+                style={styles.choice}
+                leading={
+                  <View style={styles.badge}>
+                    <Icon
+                      name={formatIcons[format]}
+                      size={20}
+                      color="onTonal"
+                    />
+                  </View>
+                }
+                onPress={() => {
+                  setAnchor(null);
+                  newNote({ format });
+                }}
+              />
+            ))}
+          </View>
+        </Layer>
+      )}
+    </>
+  );
+}
+
+const styleSheet = ({ colors, dark }: Look) =>
+  StyleSheet.create({
+    button: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      minHeight: 56,
+      borderRadius: 16,
+      backgroundColor: colors.tonal,
+    },
+    phone: {
+      position: 'absolute',
+      right: space.md,
+      bottom: space.md,
+      paddingStart: space.md,
+      paddingEnd: 20,
+      boxShadow: `0 4px 14px ${colors.shadow}`,
+    },
+    tablet: { width: 56, justifyContent: 'center' },
+    desktop: { minHeight: 52, paddingHorizontal: 14 },
+    choices: {
+      position: 'absolute',
+      width: 260,
+      padding: 6,
+      borderRadius: radius.card,
+      backgroundColor: dark ? colors.raised : colors.card,
+      boxShadow: `0 8px 32px ${colors.shadow}`,
+    },
+    unplaced: { opacity: 0 },
+    choice: { paddingHorizontal: 10, paddingVertical: 10 },
+    badge: {
+      padding: 10,
+      borderRadius: radius.input,
+      backgroundColor: colors.tonal,
+    },
+  });

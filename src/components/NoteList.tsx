@@ -1,0 +1,104 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { periodOf } from '../locales/dates';
+import { showNote } from '../navigation/go';
+import type { NoteSummary } from '../store/types';
+import { space } from '../theme/tokens';
+import NoteTile, { type NoteTileProps } from './NoteTile';
+import SectionTitle from './SectionTitle';
+import { useNoteMenu } from './useNoteActions';
+
+type Line = NoteSummary | string;
+
+interface Props
+  extends
+    Partial<Pick<NoteTileProps, 'onPress' | 'onLongPress' | 'onMenu'>>,
+    Pick<
+      FlashListProps<Line>,
+      'onEndReached' | 'ListHeaderComponent' | 'ListEmptyComponent'
+    > {
+  notes: readonly NoteSummary[];
+  /** Groups the notes under date headings, by the time that they are sorted on. */
+  datedBy?: 'updatedAt' | 'createdAt';
+  openId?: string | null;
+  /** Set while notes are being selected. */
+  selection?: ReadonlySet<string> | null;
+  inset?: number;
+}
+
+function withHeadings(notes: Props['notes'], datedBy: Props['datedBy']) {
+  if (!datedBy) return notes;
+  const lines: Line[] = [];
+  let lastDay, lastPeriod;
+  for (const note of notes) {
+    const day = new Date(note[datedBy]).setHours(0, 0, 0, 0);
+    if (day !== lastDay) {
+      const period = periodOf(day);
+      if (period !== lastPeriod) lines.push(period);
+      [lastDay, lastPeriod] = [day, period];
+    }
+    lines.push(note);
+  }
+  return lines;
+}
+
+const open = (note: NoteSummary) => showNote(note.id);
+const keyOf = (line: Line, index: number) =>
+  typeof line === 'string' ? `${index} ${line}` : line.id;
+const typeOf = (line: Line) => typeof line;
+
+/** A note that moves to the top must be seen there, not scrolled out of sight. */
+const notAnchored = { disabled: true };
+
+/** Cards that open their notes and offer the note menu. */
+export default function NoteList({
+  notes,
+  datedBy,
+  openId,
+  selection,
+  inset = space.md,
+  onPress = open,
+  onLongPress,
+  onMenu,
+  ...list
+}: Props) {
+  const noteMenu = useNoteMenu();
+  const lines = useMemo(() => withHeadings(notes, datedBy), [notes, datedBy]);
+  return (
+    <FlashList<Line>
+      {...list}
+      data={lines}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      onEndReachedThreshold={3}
+      maintainVisibleContentPosition={notAnchored}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) => (
+        <View style={{ paddingHorizontal: inset }}>
+          {typeof item === 'string' ? (
+            <SectionTitle title={item} />
+          ) : (
+            <NoteTile
+              note={item}
+              time={datedBy && item[datedBy]}
+              open={item.id === openId}
+              checked={selection?.has(item.id)}
+              onPress={onPress}
+              onLongPress={onLongPress}
+              onMenu={onMenu ?? noteMenu}
+              style={styles.tile}
+            />
+          )}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Room for the "New note" button.
+  content: { paddingBottom: 84 },
+  tile: { marginBottom: 10 },
+});

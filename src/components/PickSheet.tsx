@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+import { space } from '../theme/tokens';
+import Row, { type RowProps } from './Row';
+import SearchBar from './SearchBar';
+import Sheet from './Sheet';
+import Text from './Text';
+import { useSize } from '../theme/size';
+
+export interface PickOption extends Omit<RowProps, 'onPress'> {
+  pick: () => void;
+}
+
+interface Props {
+  title: string;
+  searchLabel: string;
+  typed: string;
+  onType: (text: string) => void;
+  options: readonly PickOption[];
+  /** Shown when there is no option. */
+  hint: string;
+  onClose: () => void;
+}
+
+/** A sheet in which one option is picked from a list that narrows as you type. Enter takes the first. */
+export default function PickSheet({
+  title,
+  searchLabel,
+  typed,
+  onType,
+  options,
+  hint,
+  onClose,
+}: Props) {
+  const take = (option: PickOption) => {
+    onClose();
+    option.pick();
+  };
+  return (
+    <Sheet visible scroll={false} width={440} title={title} onClose={onClose}>
+      <SearchBar
+        autoFocus={useSize() === 'desktop'}
+        label={searchLabel}
+        value={typed}
+        onChangeText={onType}
+        onSubmitEditing={() => typed.trim() && options[0] && take(options[0])}
+      />
+      <FlashList
+        data={options}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <Text color="muted" style={styles.hint}>
+            {hint}
+          </Text>
+        }
+        renderItem={({ item }) => {
+          const { pick, ...row } = item;
+          return (
+            <Row aria-label={row.title} {...row} onPress={() => take(item)} />
+          );
+        }}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { padding: space.lg, textAlign: 'center' },
+});

@@ -1,0 +1,83 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
+import OverlayHost from '../components/overlay/OverlayHost';
+import { useWorkspaceIfAny } from '../context/WorkspaceContext';
+import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
+import { useLook } from '../theme/look';
+import { useSize } from '../theme/size';
+import { pilot } from './go';
+import LibraryTabs from './LibraryTabs';
+import { linking } from './linking';
+import { pages } from './pages';
+import type { Routes } from './routes';
+import { inScene } from './Scene';
+import Shell from './shell/Shell';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** The route only says which note is open. The shell draws it, in the one editor that it keeps warm. */
+const NoteRoute = () => null;
+
+export default function Navigator() {
+  const { t } = useTranslation();
+  const ws = useWorkspaceIfAny();
+  const { colors, dark } = useLook();
+  const phone = useSize() === 'phone';
+  const slides = !useReducedMotion() && phone;
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        primary: colors.accent,
+        background: colors.page,
+        card: colors.card,
+        text: colors.text,
+        border: colors.line,
+        notification: colors.danger,
+      },
+    }),
+    [colors, dark],
+  );
+
+  return (
+    <NavigationContainer
+      ref={pilot}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <OverlayHost>
+        <Stack.Navigator
+          layout={({ state, children }) => (
+            <Shell state={state}>{children}</Shell>
+          )}
+          screenLayout={inScene}
+          screenOptions={{
+            headerShown: false,
+            animation: slides ? 'default' : 'none',
+          }}
+        >
+          {ws ? (
+            <Stack.Group navigationKey={ws.id}>
+              <Stack.Screen name="Library" component={LibraryTabs} />
+              <Stack.Screen
+                name="Note"
+                component={NoteRoute}
+                options={{ animation: 'none' }}
+              />
+              {pages.map(({ name, screen }) => (
+                <Stack.Screen key={name} name={name} component={screen} />
+              ))}
+            </Stack.Group>
+          ) : (
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          )}
+        </Stack.Navigator>
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import ComposeButton from '../../components/ComposeButton';
+import IconButton from '../../components/IconButton';
+import { useOpenDrawer } from '../../context/DrawerContext';
+import { space } from '../../theme/tokens';
+import ViewTabs from './ViewTabs';
+
+export default function Rail({ here }: { here: string }) {
+  const { t } = useTranslation();
+  const openDrawer = useOpenDrawer();
+  return (
+    <ScrollView
+      showsVerticalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.rail}
+      contentContainerStyle={styles.content}
+    >
+      <IconButton
+        icon="menu"
+        label={t('library.drawer')}
+        onPress={openDrawer}
+      />
+      <ComposeButton on="tablet" />
+      <ViewTabs here={here} style={styles.tabs} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { flexGrow: 0, flexShrink: 0, width: 80 },
+  content: { alignItems: 'center', gap: 12, paddingVertical: 18 },
+  tabs: { alignSelf: 'stretch', gap: space.xs, padding: space.xs },
+});

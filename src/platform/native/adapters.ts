@@ -1,0 +1,20 @@
+import type { Adapters } from '../ports/adapters';
+import { nativeAccount } from './account';
+import { nativeDatabase } from './database';
+import DatePicker from './DatePicker';
+import EditorSurface from './EditorSurface';
+import { nativeFiles } from './files';
+import { Gradient } from './Gradient';
+import { keys } from './keys';
+import { paintFrame } from './paintFrame';
+
+export const phoneAdapters: Adapters = {
+  account: nativeAccount,
+  database: nativeDatabase,
+  files: nativeFiles,
+  keys,
+  paintFrame,
+  DatePicker,
+  EditorSurface,
+  Gradient,
+};
