@@ -10,7 +10,7 @@ async function receiptsAt(key: string): Promise<Receipt[]> {
   const proof = await AsyncStorage.getItem(key);
   const waiting = (await AsyncStorage.getItem(outcome)) === 'pending';
   const finish = () => AsyncStorage.removeItem(unfinished);
-  return proof && !waiting ? [{ proof, pending: false, finish }] : [];
+  return proof && !waiting ? [{ proof, finish }] : [];
 }
 
 /** A store that charges nothing and keeps its purchases on the device. A pending one settles once `outcome` is cleared. */

@@ -1,7 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import type { Db } from '../db/database';
+import { hasApple } from '../settings/billing';
 import type { ServerSettings } from '../settings/settings';
+import { appStore } from './billing/appStore';
+import { googlePlay } from './billing/googlePlay';
 import type { Shops } from './billing/shop';
 import { smtpMailer, type Mailer } from './mail';
 import { connectModel, type Model } from './model';
@@ -17,7 +20,12 @@ export interface Outside {
 export const realOutside = (settings: ServerSettings): Outside => ({
   mailer: smtpMailer(settings),
   model: connectModel(settings),
-  shops: {},
+  shops: {
+    appStore: hasApple(settings) ? appStore(settings) : undefined,
+    googlePlay:
+      settings.GOOGLE_PLAY_KEY_FILE &&
+      googlePlay(settings.GOOGLE_PLAY_KEY_FILE, settings.PUBLIC_URL),
+  },
 });
 
 export interface Services extends Outside {

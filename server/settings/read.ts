@@ -15,15 +15,16 @@ export const commaList = <T>(item: z.ZodType<T, string>) =>
     .transform(list => list.split(',').map(part => part.trim()))
     .pipe(z.array(item));
 
-/** A setting that names a file, and stands for its bytes. */
-export const fileBytes = z.string().transform((path, context) => {
-  try {
-    return readFileSync(path);
-  } catch {
-    context.addIssue(`names a file that cannot be read: ${path}`);
-    return z.NEVER;
-  }
-});
+/** A setting that names a file, and stands for what `read` makes of it. */
+export const fileHolding = <T>(what: string, read: (bytes: Buffer) => T) =>
+  z.string().transform((path, context) => {
+    try {
+      return read(readFileSync(path));
+    } catch {
+      context.addIssue(`must name a readable file that holds ${what}`);
+      return z.NEVER;
+    }
+  });
 
 /** For settings that make sense only together. */
 export const allOrNone =

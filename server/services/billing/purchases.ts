@@ -97,5 +97,11 @@ export async function heedNotification(
   token?: string,
 ): Promise<void> {
   const key = await shopFor(services, source).keyOfNotification(payload, token);
-  if (key) await followSubscription(services, source, key);
+  if (!key) return;
+  await followSubscription(services, source, key).catch((error: unknown) => {
+    // A failed reply makes the store send it again, which is of no use if it is about some other product.
+    const foreign =
+      error instanceof Problem && error.code === 'purchaseInvalid';
+    if (!foreign) throw error;
+  });
 }

@@ -1,6 +1,8 @@
 import type { ShopName } from '../../../contract/billing';
 import type { EntitlementState } from '../../db/migrations/002-entitlements';
 
+export const SHOP_PATIENCE_MS = 10_000;
+
 /** What a store says of a subscription to Pro, as of now. */
 export interface Subscription {
   state: Exclude<EntitlementState, 'replaced'>;

@@ -4,8 +4,6 @@ import type { Offer } from './billing';
 export interface Receipt {
   /** What the server verifies. */
   proof: string;
-  /** Not paid for yet. */
-  pending: boolean;
   /** Tells the store, where it wants to hear that from the device, that the server has the purchase. */
   finish?: () => Promise<void>;
 }
