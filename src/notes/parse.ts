@@ -17,6 +17,8 @@ export interface ScannedNote {
   yaml: string | null;
   header: Header;
   body: string;
+  /** What the scan's spans point into: the body and, in a rich note, the addresses after it. */
+  source: string;
   scan: BodyScan;
   /** Why the note cannot be edited, if so. */
   lock: NoteWarning | null;
@@ -25,14 +27,28 @@ export interface ScannedNote {
 export function scanNote(note: NoteText): ScannedNote {
   if (note.format === 'rich') {
     const { file, warning } = readRich(note.text);
-    const { body, scan } = flatten(file.blocks);
+    const { body, source, scan } = flatten(file.blocks);
     const yaml = file.header || null;
-    return { yaml, header: readHeader(yaml), body, scan, lock: warning };
+    return {
+      yaml,
+      header: readHeader(yaml),
+      body,
+      source,
+      scan,
+      lock: warning,
+    };
   }
   const yaml = headerOf(note);
   const body = bodyOf(note);
   const scan = scanText(body, note.format);
-  return { yaml, header: readHeader(yaml), body, scan, lock: null };
+  return {
+    yaml,
+    header: readHeader(yaml),
+    body,
+    source: body,
+    scan,
+    lock: null,
+  };
 }
 
 /** The opening words. A top heading, which as a rule repeats the title, is left out if anything follows it. */
@@ -48,8 +64,7 @@ function snippetOf(plainText: string, { headings }: BodyScan): string {
   return words.slice(0, wholeCharacter(words, SNIPPET_LENGTH)).trim();
 }
 
-/** All that Quipu knows about a note from its text. Never throws: a fault comes back as `warning`. */
-export function parseNote(note: NoteText): ParsedNote {
+function parseAfresh(note: NoteText): ParsedNote {
   const { yaml, header, body, scan, lock } = scanNote(note);
   const references = headerLinks(yaml, header)
     .concat(scan.references)
@@ -80,4 +95,18 @@ export function parseNote(note: NoteText): ParsedNote {
     wordCount: countWords(plainText),
     ...headerFields(header),
   };
+}
+
+// After a save, the store and the open editor both ask about the same text.
+let latest: (NoteText & { parsed: ParsedNote }) | undefined;
+
+/**
+ * All that Quipu knows about a note from its text. Never throws: a fault comes back as `warning`.
+ * The result may be shared with other callers, so it must not be changed.
+ */
+export function parseNote({ format, text }: NoteText): ParsedNote {
+  if (latest?.format !== format || latest.text !== text) {
+    latest = { format, text, parsed: parseAfresh({ format, text }) };
+  }
+  return latest.parsed;
 }

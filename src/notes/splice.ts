@@ -22,7 +22,7 @@ export const shifted = <Placed extends Span>(span: Placed, by: number) => ({
 });
 
 /** Among ordered spans that do not overlap, the index of the first that ends after `position`. */
-export function indexAfter(spans: readonly Span[], position: number): number {
+function indexAfter(spans: readonly Span[], position: number): number {
   let low = 0;
   let high = spans.length;
   while (low < high) {
@@ -61,4 +61,33 @@ export const wholeCharacter = (text: string, at: number) =>
 export function matchAt(pattern: RegExp, text: string, at: number) {
   pattern.lastIndex = at;
   return pattern.exec(text);
+}
+
+/**
+ * Applies ordered edits to a text that is held in ordered pieces, and gives the new text of those that change.
+ * What an edit inserts goes into the first piece that it touches.
+ */
+export function splicePieces<Piece extends Span & { text: string }>(
+  pieces: readonly Piece[],
+  edits: readonly TextEdit[],
+): Map<Piece, string> {
+  const changes = new Map<Piece, TextEdit[]>();
+  for (const edit of edits) {
+    let { insert } = edit;
+    let index = indexAfter(pieces, edit.from);
+    for (; index < pieces.length && pieces[index].from < edit.to; index++) {
+      const piece = pieces[index];
+      const own = changes.get(piece) ?? [];
+      changes.set(piece, own);
+      own.push({
+        from: Math.max(edit.from - piece.from, 0),
+        to: Math.min(edit.to, piece.to) - piece.from,
+        insert,
+      });
+      insert = '';
+    }
+  }
+  return new Map(
+    Array.from(changes, ([piece, own]) => [piece, splice(piece.text, own)]),
+  );
 }

@@ -10,20 +10,17 @@ export const isTagEntry = ({ key }: HeaderEntry) => /^tags?$/i.test(key);
 
 const isAliasEntry = ({ key }: HeaderEntry) => /^alias(?:es)?$/i.test(key);
 
-/** The text of a scalar, or of each scalar in a list. */
+/** The text of a scalar, or of each item of a list: '' for one that has none. */
 function textsOf(header: Header, { key, value }: HeaderEntry): string[] {
   if (value.kind === 'scalar') return [value.text];
-  if (value.kind === 'list' && value.items.every(i => i.kind === 'scalar')) {
-    return value.items.map(item => item.text);
-  }
-  return [header.properties[key]]
-    .flat()
-    .flatMap(item => (typeof item === 'object' ? [] : String(item)));
+  return [header.properties[key]].flat().map((item, index) => {
+    const node = value.kind === 'list' ? value.items.at(index) : undefined;
+    if (node?.kind === 'scalar') return node.text;
+    return typeof item === 'object' ? '' : String(item);
+  });
 }
 
-/** What parts the tags of one string: commas, or else spaces. */
-export const tagSeparator = (text: string) =>
-  /[,，]/.test(text) ? /[,，]/ : /\s+/;
+export const TAG_COMMA = /[,，]/;
 
 export const headerTag = (written: string) =>
   normalizeTag(written.replace(/\[\[|\]\]/g, ''));
@@ -32,7 +29,7 @@ export const headerTag = (written: string) =>
 export function writtenTags(header: Header, entry: HeaderEntry): string[] {
   const { value } = entry;
   return value.kind === 'scalar'
-    ? value.text.split(tagSeparator(value.text))
+    ? value.text.split(TAG_COMMA.test(value.text) ? TAG_COMMA : /\s+/)
     : textsOf(header, entry);
 }
 

@@ -38,7 +38,7 @@ export interface HeaderEntry {
 export interface HeaderLayout {
   /** The top-level keys, in order. */
   entries: HeaderEntry[];
-  /** Every scalar at any depth, in order. */
+  /** Every scalar that is not a key, at any depth, in order. */
   scalars: YamlScalar[];
 }
 
@@ -77,15 +77,13 @@ export function layOut(yaml: string, events: Event[]): HeaderLayout {
       to = from + yaml.slice(from, to).trimEnd().length;
     }
     cursor = to;
-    const node: YamlScalar = {
+    return {
       kind: 'scalar',
       from,
       to,
       text: !quote && NULL.test(text) ? '' : text,
       quote,
     };
-    scalars.push(node);
-    return node;
   }
 
   /** `mark` is the sign that stands before this node. */
@@ -109,7 +107,11 @@ export function layOut(yaml: string, events: Event[]): HeaderLayout {
       return items.length % 2 && yaml[cursor] !== '\n' ? ':' : '';
     };
     cursor = event.start;
-    for (let item; (item = next(markOfNext()));) items.push(item);
+    for (let item; (item = next(markOfNext()));) {
+      const isKey = kind === 'map' && items.length % 2 === 0;
+      if (item.kind === 'scalar' && !isKey) scalars.push(item);
+      items.push(item);
+    }
     // The pair in [a: b] is a map without braces.
     if (flow && (kind === 'list' || yaml[event.start] === '{')) passSign(']}');
     return { kind, from: event.start, to: cursor, flow, items };

@@ -11,7 +11,7 @@ export interface LinkCandidate {
 }
 
 /** A name as a wiki-link can spell it: with hyphens for the signs that would end the target. */
-export const spellable = (name: string) => name.replace(/[#|[\]\n]/g, '-');
+export const spellable = (name: string) => name.replace(/[#|[\]\\\n]/g, '-');
 
 /** The one key under which the candidates for a link's target are looked up. */
 export function linkKey(target: string): string {
@@ -77,7 +77,7 @@ function ranking({ kind, target }: LinkTarget, folder: string) {
     const names = [title, ...(candidate.aliases ?? []).map(nameKey)];
     if (names.includes(wanted)) return folderOf(path) === here ? 7 : 8;
     const bare = formatOf(wanted) ? withoutNoteExtension(wanted) : null;
-    if (title === bare) return 9;
+    if (bare !== null && spellable(title) === spellable(bare)) return 9;
     return [...names, ...spellings].some(name => spellable(name) === wanted)
       ? 10
       : Infinity;

@@ -64,7 +64,7 @@ export function readRich(text: string): RichReading {
   const file = {
     ...json,
     version,
-    header: hasHeader ? toLf(header) : '',
+    header: hasHeader && header ? toLf(header).replace(/\n?$/, '\n') : '',
     blocks: hasBlocks ? blocks : [],
   };
   if (version > VERSION) {

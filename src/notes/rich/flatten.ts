@@ -2,7 +2,7 @@
 import { pathReference, wikiReference } from '../links/references';
 import { takeBlockId } from '../scan/blockId';
 import { emptyScan, type BodyScan } from '../scan/types';
-import { byPosition, indexAfter, shifted, splice } from '../splice';
+import { byPosition, shifted, splicePieces } from '../splice';
 import { scanInline } from '../syntax';
 import type { Span, TextEdit } from '../types';
 import type { RichAttrs, RichNode } from './types';
@@ -22,8 +22,9 @@ interface AddressUse extends Span {
 export interface FlatRich {
   /** The text of the blocks, each on a line of its own. */
   body: string;
+  /** The body, and after it the address of each link and each medium on a line of its own. */
+  source: string;
   scan: BodyScan;
-  /** The text nodes, and past the end of the body the addresses of links and media. */
   pieces: Piece[];
 }
 
@@ -125,12 +126,16 @@ export function flatten(blocks: readonly RichNode[]): FlatRich {
     const span = { from: at, to: at + text.length };
     const reference = pathReference(text, at, use, key === 'src');
     if (reference) scan.references.push(reference);
+    scan.linked.push(use);
+    scan.addresses.push(span);
     if (!text.startsWith('data:')) scan.hidden.push(text);
     pieces.push({ ...span, text, write: next => (attrs[key] = next) });
     at = span.to + 1;
   }
   scan.references.sort(byPosition);
-  return { body: lines.join('\n'), scan, pieces };
+  const body = lines.join('\n');
+  const source = `${body}\n${addresses.map(use => use.written).join('\n')}`;
+  return { body, source, scan, pieces };
 }
 
 function dropEmptyText(node: RichNode): void {
@@ -147,25 +152,8 @@ export function spliceBlocks(
   blocks: RichNode[],
   edits: readonly TextEdit[],
 ): void {
-  const { pieces } = flatten(blocks);
-  const changes = new Map<Piece, TextEdit[]>();
-  for (const edit of edits) {
-    let { insert } = edit;
-    // A pure insertion goes on with the text before it, as typing does.
-    const isInsertion = edit.from === edit.to;
-    let index = indexAfter(pieces, edit.from - (isInsertion ? 1 : 0));
-    for (; index < pieces.length && pieces[index].from <= edit.to; index++) {
-      const piece = pieces[index];
-      const own = changes.get(piece) ?? [];
-      changes.set(piece, own);
-      own.push({
-        from: Math.max(edit.from - piece.from, 0),
-        to: Math.min(edit.to, piece.to) - piece.from,
-        insert,
-      });
-      insert = '';
-    }
-  }
-  changes.forEach((own, piece) => piece.write(splice(piece.text, own)));
+  splicePieces(flatten(blocks).pieces, edits).forEach((text, piece) =>
+    piece.write(text),
+  );
   blocks.forEach(dropEmptyText);
 }

@@ -1,7 +1,7 @@
 import type { Span } from '../types';
 import type { BodyScan } from './types';
 
-const BLOCK_ID = /(?:^|\s)\^([a-z\d-]{1,60})[ \t]{0,8}$/i;
+export const BLOCK_ID = /(?:^|\s)\^([a-z\d-]{1,60})[ \t]{0,8}$/i;
 
 /** Records the `^id` that ends a paragraph, and returns how long it is. Alone, it names the block before it. */
 export function takeBlockId(

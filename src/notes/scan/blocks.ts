@@ -264,6 +264,7 @@ class BlockScanner {
       const words = splice(text, cuts.sort(byPosition)).replace(/\s+/g, ' ');
       scan.headings.push({ from: block.from, to, level, text: words.trim() });
     }
+    if (this.inTable) scan.tables.push(block);
     this.previous = block;
     this.paragraph = null;
     this.inTable = false;

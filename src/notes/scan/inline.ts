@@ -1,4 +1,5 @@
 import { decodeHTMLStrict } from 'entities/decode';
+import { LIMITS } from '../limits';
 import { matchAt } from '../splice';
 import { tagAt } from '../syntax';
 import type { Span } from '../types';
@@ -241,7 +242,9 @@ export class InlineScanner {
     }
     const opens =
       !isBlank(after) && (sign !== '_' || !WORD_CHARACTER.test(before));
-    if (opens && from < end) open.push({ from, to: end });
+    if (opens && from < end && open.push({ from, to: end }) > LIMITS.nesting) {
+      open.shift();
+    }
     return end;
   }
 }

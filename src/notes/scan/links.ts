@@ -57,6 +57,7 @@ export class LinkScanner {
 
   /** Leaves only `shown` of a link in the plain text. */
   private show(whole: Span, from: number, to: number): void {
+    this.scan.linked.push(whole);
     this.scan.markup.push(
       { from: whole.from, to: from, insert: '' },
       { from: to, to: whole.to, insert: '' },

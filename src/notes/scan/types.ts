@@ -31,10 +31,13 @@ export interface BodyScan {
   tasks: TaskMark[];
   /** `%% comments %%` and HTML comments, with their marks, in order. */
   comments: Span[];
+  tables: Span[];
   /** Code and maths. */
   code: Span[];
   /** All that says where a link leads: targets with their anchors, web addresses, and labels of definitions. */
   addresses: Span[];
+  /** Each whole link with its shown words, also those to the web. */
+  linked: Span[];
   /** The edits that turn the body into plain text, in order. */
   markup: TextEdit[];
   emphasis: MarkPair[];
@@ -50,8 +53,10 @@ export const emptyScan = (): BodyScan => ({
   blockIds: [],
   tasks: [],
   comments: [],
+  tables: [],
   code: [],
   addresses: [],
+  linked: [],
   markup: [],
   emphasis: [],
   hidden: [],
