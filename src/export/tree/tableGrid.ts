@@ -1,0 +1,81 @@
+import { isElement, visitParts, wordsOf, type ElementPart } from './parts';
+
+export interface GridCell {
+  part: ElementPart;
+  column: number;
+  columns: number;
+  rows: number;
+}
+
+export interface TableGrid {
+  rows: GridCell[][];
+  /** Each column's share of the page's width. */
+  shares: number[];
+  /** How far the text must shrink on paper for words to stay whole, from 1 down to a half. */
+  scale: number;
+}
+
+// In average letters of a table's text.
+const PAGE_WIDTH = 86;
+const CELL_PADDING = 4;
+const LONGEST_WHOLE_WORD = 24;
+const LONGEST_LINE = 60;
+const PICTURE_WIDTH = 10;
+
+const sum = (numbers: number[]) => numbers.reduce((all, one) => all + one, 0);
+
+const rowsOf = (part: ElementPart): ElementPart[] =>
+  part.tag === 'tr'
+    ? [part]
+    : part.children.filter(child => isElement(child)).flatMap(rowsOf);
+
+function measure({ children }: ElementPart) {
+  const text = wordsOf(children).slice(0, 2000);
+  // Chinese and Japanese break anywhere, and each sign is two letters wide.
+  const letters = text.replace(/[\u2e80-\u9fff\uff00-\uffef]/g, 'x ');
+  let word = Math.max(...letters.split(/\s/).map(one => one.length));
+  visitParts(children, part => {
+    if (part.kind === 'media') word = Math.max(word, PICTURE_WIDTH);
+  });
+  const least = Math.min(word, LONGEST_WHOLE_WORD);
+  const most = Math.max(least, Math.min(letters.length, LONGEST_LINE));
+  return { least: least + CELL_PADDING, most: most + CELL_PADDING };
+}
+
+/** Places a table's cells, and fits its columns to a page. */
+export function tableGrid(table: ElementPart): TableGrid {
+  const least: number[] = [];
+  const most: number[] = [];
+  const takenUntil: number[] = [];
+  const rows = rowsOf(table).map((row, index) => {
+    let next = 0;
+    const cells = row.children.filter(child => isElement(child));
+    return cells.map(part => {
+      while (takenUntil[next] > index) next++;
+      const cell = {
+        part,
+        column: next,
+        columns: Number(part.attributes?.colspan ?? 1),
+        rows: Number(part.attributes?.rowspan ?? 1),
+      };
+      const width = measure(part);
+      for (; next < cell.column + cell.columns; next++) {
+        takenUntil[next] = index + cell.rows;
+        least[next] = Math.max(least[next] ?? 0, width.least / cell.columns);
+        most[next] = Math.max(most[next] ?? 0, width.most / cell.columns);
+      }
+      return cell;
+    });
+  });
+
+  const needed = sum(least);
+  const spare = Math.max(0, PAGE_WIDTH - needed);
+  const stretch = Math.min(1, spare / (sum(most) - needed || 1));
+  const widths = least.map((own, at) => own + (most[at] - own) * stretch);
+  const total = sum(widths);
+  return {
+    rows,
+    shares: widths.map(width => width / total),
+    scale: Math.max(0.5, Math.min(1, PAGE_WIDTH / needed)),
+  };
+}
