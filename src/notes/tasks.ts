@@ -1,20 +1,16 @@
 import { bodyOf, withEdits } from './parts';
 import { editRich } from './rich/file';
-import type { RichNode } from './rich/types';
+import { everyNode } from './rich/nodes';
 import { scanText } from './scan/blocks';
 import type { NoteText } from './types';
-
-const taskItems = (nodes: RichNode[]): RichNode[] =>
-  nodes.flatMap(node => [
-    ...(node.type === 'taskItem' ? [node] : []),
-    ...taskItems(node.content ?? []),
-  ]);
 
 /** Ticks or clears one checkbox, counted from 0 in reading order. */
 export function toggleTask(note: NoteText, index: number): string {
   if (note.format === 'rich') {
     return editRich(note.text, file => {
-      const item = taskItems(file.blocks).at(index);
+      const item = everyNode(file.blocks)
+        .filter(node => node.type === 'taskItem')
+        .at(index);
       if (item) item.attrs = { ...item.attrs, checked: !item.attrs?.checked };
     });
   }

@@ -5,6 +5,7 @@ import { emptyScan, type BodyScan } from '../scan/types';
 import { byPosition, shifted, splicePieces } from '../splice';
 import { scanInline } from '../syntax';
 import type { Span, TextEdit } from '../types';
+import { isInline, textAttr } from './nodes';
 import type { RichAttrs, RichNode } from './types';
 
 /** A part of the flat text, and how to put a new value for it into the blocks. */
@@ -26,15 +27,6 @@ export interface FlatRich {
   source: string;
   scan: BodyScan;
   pieces: Piece[];
-}
-
-const isInline = ({ type }: RichNode) =>
-  type === 'text' || type === 'hardBreak';
-
-/** An attribute that should hold text, or '' if it does not. */
-export function textAttr(node: { attrs?: RichAttrs }, key: string): string {
-  const value = node.attrs?.[key];
-  return typeof value === 'string' ? value : '';
 }
 
 export function flatten(blocks: readonly RichNode[]): FlatRich {
