@@ -36,7 +36,7 @@ export default {
   markdownView: 'Open Markdown notes in',
   markdownViews: { write: 'Write', split: 'Split', read: 'Read' },
   textSize: 'Text size',
-  textSizes: { 14: 'Small', 16: 'Usual', 18: 'Large', 21: 'Huge' },
+  textSizes: { px14: 'Small', px16: 'Usual', px18: 'Large', px21: 'Huge' },
   spellCheck: 'Check spelling',
   spellCheckDetail: 'With this device’s own dictionary',
   wordWrap: 'Word wrap',

@@ -55,7 +55,7 @@ export default function PreferencesScreen() {
           setting="textSize"
           label={t('settings.textSize')}
           values={[14, 16, 18, 21]}
-          labelOf={size => t(`settings.textSizes.${size}`)}
+          labelOf={size => t(`settings.textSizes.px${size}`)}
         />
         {(['spellCheck', 'wordWrap', 'focusMode'] as const).map(setting => (
           <SwitchRow
