@@ -71,3 +71,15 @@ export async function summariesOf(
   );
   return rows.map(toSummary);
 }
+
+export async function noteIdsIn(
+  ws: WorkspaceStore,
+  filter?: NoteFilter,
+): Promise<string[]> {
+  const { sql, params } = filterSql(ws, filter);
+  const rows = await ws.store.all<{ id: string }>(
+    `SELECT n.id FROM notes n WHERE ${sql}`,
+    params,
+  );
+  return rows.map(row => row.id);
+}

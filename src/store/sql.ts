@@ -60,3 +60,17 @@ export function pageOf<Item>(
 /** True of the paths inside a folder. Takes the folder's path twice; "0" is the character after "/". */
 export const inside = (column: string) =>
   `(${column} > ? || '/' AND ${column} < ? || '0')`;
+
+const BATCH = 500;
+
+/** Works through many notes a part at a time, so that their texts are never all in memory. */
+export async function inBatches<Item, Result>(
+  items: readonly Item[],
+  work: (batch: Item[]) => Promise<Result[]>,
+): Promise<Result[]> {
+  const results: Result[][] = [];
+  for (let start = 0; start < items.length; start += BATCH) {
+    results.push(await work(items.slice(start, start + BATCH)));
+  }
+  return results.flat();
+}

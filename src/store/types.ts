@@ -112,11 +112,14 @@ export interface NoteSummary {
   tasksTotal: number;
   /** Rises with every write. */
   revision: number;
+  /** The notes that it links to plus those that link to it. Counted only for lists. */
+  linkCount?: number;
 }
 
 export interface Note extends NoteSummary {
   /** The whole file. */
   text: string;
+  aliases: string[];
 }
 
 export interface NoteFilter {

@@ -2,6 +2,7 @@ import { Refusal } from '../utils/refusal';
 import { removeMedia } from './mediaUses';
 import { SEARCH_TABLES } from './noteIndex';
 import { newIds } from './sql';
+import { typedName } from './typedName';
 import type {
   Reader,
   Store,
@@ -31,16 +32,7 @@ const SELECT = `SELECT id, key, note_count AS noteCount, favorite_count AS favor
     .map(([field, column]) => `${column} AS ${field}`)
     .join()} FROM workspaces`;
 
-function cleanName(typed: string): string {
-  const name = typed.replace(/\s+/g, ' ').trim();
-  if (!name) throw new Refusal('store.refused.emptyName');
-  if (Array.from(name).length > WORKSPACE_NAME_LENGTH) {
-    throw new Refusal('store.refused.longName', {
-      limit: WORKSPACE_NAME_LENGTH,
-    });
-  }
-  return name;
-}
+const cleanName = (typed: string) => typedName(typed, WORKSPACE_NAME_LENGTH);
 
 async function workspaceWithId(db: Reader, id: string): Promise<Workspace> {
   const workspace = await db.first<Workspace>(`${SELECT} WHERE id = ?`, [id]);

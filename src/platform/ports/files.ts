@@ -1,7 +1,8 @@
 /** A file that can be read piece by piece, so that it never has to fit in memory. */
 export interface SourceFile {
-  /** Its name, or its path with `/` inside the folder that was picked. */
+  /** Its name or, in a folder that was picked, its path with `/`, starting with the name of that folder. */
   path: string;
+  /** -1 for a file or folder that could not be listed. */
   size: number;
   modifiedAt: number | null;
   /** Where a phone keeps it, so that it can be copied without passing through JavaScript. */
@@ -28,7 +29,7 @@ export interface MediaFiles {
   copyIn(key: string, source: SourceFile): Promise<void>;
   /** Null when the bytes are not on this device. */
   open(key: string): Promise<SourceFile | null>;
-  /** An address that an image, a player or the editor page can load: `file:` on phones, `blob:` in a browser. */
+  /** An address that an image, a player or the editor page can load: `file:` on phones, `blob:` or `data:` in a browser. */
   url(key: string, mime: string): Promise<string | null>;
   remove(key: string): Promise<void>;
 }

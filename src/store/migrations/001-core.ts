@@ -109,6 +109,7 @@ export default [
   `CREATE TABLE drafts (
     note INTEGER PRIMARY KEY REFERENCES notes ON DELETE CASCADE,
     saved_at INTEGER NOT NULL,
+    format TEXT NOT NULL,
     text TEXT NOT NULL
   )`,
 
@@ -215,4 +216,5 @@ export default [
     PRIMARY KEY (note, leaf)
   ) WITHOUT ROWID`,
   `CREATE INDEX media_uses_leaf ON media_uses (workspace, leaf)`,
+  `CREATE INDEX media_uses_dropped ON media_uses (dropped_at) WHERE dropped_at IS NOT NULL`,
 ];

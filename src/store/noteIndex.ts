@@ -1,0 +1,109 @@
+import { indexText } from '../notes/search/tokens';
+import type { ParsedNote, PropertyValue } from '../notes/types';
+import { insertRows, LIST, list } from './sql';
+import type { Note, Transaction, WorkspaceStore } from './types';
+
+export interface Written {
+  before: Note | null;
+  note: Note;
+  parsed: ParsedNote;
+  /** It came, went, or changed its path, title or aliases. */
+  renamed: boolean;
+}
+
+export const SEARCH_TABLES = ['search_text', 'search_titles'];
+
+const MOST_ITEMS_OF_A_PROPERTY = 100;
+
+function tagRows(ws: WorkspaceStore, { note }: Written) {
+  const own = new Set(note.tags);
+  const all = new Set(own);
+  for (const tag of own) {
+    for (let end = tag.indexOf('/'); end > 0; end = tag.indexOf('/', end + 1)) {
+      all.add(tag.slice(0, end));
+    }
+  }
+  return Array.from(all, tag => [note.key, tag, Number(own.has(tag)), ws.key]);
+}
+
+const textsOf = (value: PropertyValue): string[] =>
+  (Array.isArray(value)
+    ? value.slice(0, MOST_ITEMS_OF_A_PROPERTY)
+    : [value]
+  ).flatMap(item =>
+    typeof item === 'object' || item === '' ? [] : String(item),
+  );
+
+const propertyRows = (ws: WorkspaceStore, { note, parsed }: Written) =>
+  Object.entries(parsed.properties).flatMap(([name, value]) =>
+    textsOf(value).map((text, position) => [
+      note.key,
+      name.toLowerCase(),
+      position,
+      text,
+      ws.key,
+    ]),
+  );
+
+/** The words by which a note is found: its text, then what its header says. */
+export function searchableText({ searchText, properties }: ParsedNote): string {
+  const values = Object.values(properties)
+    .filter(value => typeof value !== 'boolean')
+    .flatMap(textsOf);
+  return values.length > 0
+    ? `${searchText}\n${values.join(' · ')}`
+    : searchText;
+}
+
+export const namesOf = (note: Note) => [note.title, ...note.aliases].join('\n');
+
+const isLive = ({ note }: Written) => note.deletedAt === null;
+
+export function indexFacets(
+  tx: Transaction,
+  ws: WorkspaceStore,
+  written: readonly Written[],
+): void {
+  const known = written.flatMap(({ before }) => (before ? before.key : []));
+  if (known.length > 0) {
+    for (const table of ['note_tags', 'properties']) {
+      tx.run(`DELETE FROM ${table} WHERE note IN ${LIST}`, [list(known)]);
+    }
+  }
+  const live = written.filter(isLive);
+  insertRows(
+    tx,
+    'INSERT INTO note_tags',
+    live.flatMap(one => tagRows(ws, one)),
+  );
+  insertRows(
+    tx,
+    'INSERT OR IGNORE INTO properties',
+    live.flatMap(one => propertyRows(ws, one)),
+  );
+}
+
+/** A statement for each row: before any statement that may change several, FTS5 writes out a new segment. */
+export function indexWords(tx: Transaction, written: readonly Written[]): void {
+  function replace(table: string, one: Written, text: () => string) {
+    const { key } = one.note;
+    if (one.before?.deletedAt === null)
+      tx.run(`DELETE FROM ${table} WHERE rowid = ?`, [key]);
+    if (isLive(one)) {
+      tx.run(`INSERT INTO ${table} (rowid, words) VALUES (?, ?)`, [
+        key,
+        indexText(text()),
+      ]);
+    }
+  }
+
+  // It also does so whenever a key is lower than the last.
+  for (const one of [...written].sort((a, b) => a.note.key - b.note.key)) {
+    replace(
+      'search_text',
+      one,
+      () => `${one.note.title}\n${searchableText(one.parsed)}`,
+    );
+    if (one.renamed) replace('search_titles', one, () => namesOf(one.note));
+  }
+}
