@@ -11,6 +11,7 @@ import { NO_PRO, proStatus, type ProStatus } from '../../contract/billing';
 import { checkHealth } from '../../contract/health';
 import type { AccountAdapters } from '../platform/ports/account';
 import type { Billing } from '../platform/ports/billing';
+import { observable } from '../utils/observable';
 import { Refusal } from '../utils/refusal';
 import { connect, type ServerConnection } from './connection';
 import { ServerProblem, exchange } from './http';
@@ -83,10 +84,9 @@ export async function openAccountKeeper(
   { defaultServer, secrets, billingFor }: AccountAdapters,
   storage: DeviceStorage,
 ) {
-  const listeners = new Set<() => void>();
   let record = await recall(storage);
   let current = linksFor(record.session);
-  let state = describe();
+  const state = observable(describe());
 
   function linksFor(session: RememberedAccount['session']) {
     // A late answer for an account that has since signed out changes nothing.
@@ -129,14 +129,14 @@ export async function openAccountKeeper(
 
   function update(change: Partial<RememberedAccount>): Promise<void> {
     record = { ...record, ...change };
-    state = describe();
-    listeners.forEach(listener => listener());
+    state.set(describe());
     return storage.setItem(ACCOUNT_KEY, JSON.stringify(record));
   }
 
   function chosenServer(): string {
-    if (!state.server) throw new Refusal('account.refused.noServer');
-    return state.server;
+    const { server } = state.get();
+    if (!server) throw new Refusal('account.refused.noServer');
+    return server;
   }
 
   async function leave(change?: Partial<RememberedAccount>) {
@@ -201,31 +201,24 @@ export async function openAccountKeeper(
           );
         });
       }
-      if (server !== state.server) await signOut();
+      if (server !== state.get().server) await signOut();
       await update({ ownServer: server === defaultServer ? null : server });
     },
 
-    markAiCall: () => update({ lastAiCallAt: Date.now() }),
+    markAiCall: () => void update({ lastAiCallAt: Date.now() }).catch(() => {}),
 
     /** For when the app comes to the front or back online. Without Pro there is nothing to check, and no request. */
     catchUp: async () => {
       if (record.untold) {
         await tellServer(exchange(record.untold, closeSession, { body: {} }));
       }
-      if (record.pro.proActive && !state.lapsed) {
+      if (record.pro.proActive && !record.session?.lapsed) {
         await current.billing.getStatus().catch(() => {});
       }
     },
   };
 
-  return {
-    actions,
-    read: () => state,
-    subscribe: (listener: () => void) => {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
+  return { actions, get: state.get, subscribe: state.subscribe };
 }
 
 export type AccountKeeper = Awaited<ReturnType<typeof openAccountKeeper>>;

@@ -47,7 +47,7 @@ test('tokens are in the keychain and nowhere else, and outlast a restart', async
   expect(stored).not.toContain(tokens.accessToken);
   expect(stored).not.toContain(tokens.refreshToken);
   await letPass('89 days');
-  await ask((await device.launch()).read().connection);
+  await ask((await device.launch()).get().connection);
 });
 
 test('calls that get a 401 together share one refresh', async () => {
@@ -58,15 +58,15 @@ test('calls that get a 401 together share one refresh', async () => {
 });
 
 test('a second 401 is not refreshed again', async () => {
-  const { connection, read } = await signedInDevice(server);
+  const { connection, get } = await signedInDevice(server);
   const refreshes = await letPass('0');
   server.network.fail('signedOut', /billing/);
   await expect(ask(connection)).rejects.toMatchObject(SIGNED_OUT);
-  expect([refreshes(), read().lapsed]).toEqual([1, true]);
+  expect([refreshes(), get().lapsed]).toEqual([1, true]);
 });
 
 test('a refresh that is lost, or meets a failing server, signs nobody out', async () => {
-  const { connection, read } = await signedInDevice(server);
+  const { connection, get } = await signedInDevice(server);
   await letPass('15 minutes');
   for (const fault of [
     'lostReply',
@@ -78,7 +78,7 @@ test('a refresh that is lost, or meets a failing server, signs nobody out', asyn
     await expect(ask(connection)).rejects.not.toMatchObject(SIGNED_OUT);
   }
   await ask(connection);
-  expect(read().lapsed).toBe(false);
+  expect(get().lapsed).toBe(false);
 });
 
 test('a keychain that fails at a refresh signs nobody out', async () => {
@@ -88,7 +88,7 @@ test('a keychain that fails at a refresh signs nobody out', async () => {
   secrets.write = () => Promise.reject(new Error('locked'));
   await expect(ask(connection)).rejects.toThrow('locked');
   secrets.write = write;
-  await ask((await launch()).read().connection);
+  await ask((await launch()).get().connection);
 });
 
 test('a reused refresh token fails, and ends its session', async () => {
@@ -111,18 +111,18 @@ test('neither kind of token does the work of the other', async () => {
 });
 
 test('a session unused for 90 days lapses, and signing in reconnects the same account', async () => {
-  const { connection, read, actions, email } = await signedInDevice(server);
+  const { connection, get, actions, email } = await signedInDevice(server);
   await letPass('90 days');
   await expect(ask(connection)).rejects.toMatchObject(SIGNED_OUT);
-  expect(read()).toMatchObject({ lapsed: true, account: { email } });
+  expect(get()).toMatchObject({ lapsed: true, account: { email } });
 
   await actions.mailCode(email);
   await actions.signIn(email, server.mailbox.codeFor(email));
-  expect(read()).toMatchObject({
+  expect(get()).toMatchObject({
     lapsed: false,
     account: { id: connection.accountId },
   });
-  await ask(read().connection);
+  await ask(get().connection);
 });
 
 test("a browser's refresh token is only ever in an HttpOnly cookie", async () => {
@@ -158,7 +158,7 @@ test("signing out ends this device's session and no other", async () => {
   const other = await signedInDevice(server, { email: device.email });
   const [stored] = device.keychain.values();
   await device.actions.signOut();
-  expect([device.keychain.size, device.read().account]).toEqual([0, null]);
+  expect([device.keychain.size, device.get().account]).toEqual([0, null]);
   expect((await refresh(JSON.parse(stored).refreshToken)).status).toBe(401);
   await ask(other.connection);
 });
@@ -168,7 +168,7 @@ test('signing out works offline', async () => {
   server.network.fail('offline', /./);
   await device.actions.signOut();
   expect(device.keychain.size).toBe(0);
-  expect((await device.launch()).read().account).toBeNull();
+  expect((await device.launch()).get().account).toBeNull();
 });
 
 test('a lost device can be signed out from another', async () => {
@@ -195,21 +195,21 @@ test('deleting an account leaves no row that names it', async () => {
   await device.actions.eraseAccount();
   expect(await everything()).not.toMatch(traces);
   expect((await other.send('GET /billing/status')).status).toBe(401);
-  expect([device.keychain.size, device.read().account]).toEqual([0, null]);
+  expect([device.keychain.size, device.get().account]).toEqual([0, null]);
 });
 
 test('a token goes only to the server that issued it', async context => {
   const own = await startTestServer();
   context.after(own.close);
-  const { connection, actions, read, launch, email } =
+  const { connection, actions, get, launch, email } =
     await signedInDevice(server);
 
   // An update of the app that names another server leaves the session where it was.
-  await ask((await launch(own.url)).read().connection);
+  await ask((await launch(own.url)).get().connection);
   expect(own.network.requests).toEqual([]);
 
   await actions.chooseServer(`${own.url}/settings`);
-  expect(read()).toMatchObject({ server: own.url, account: null });
+  expect(get()).toMatchObject({ server: own.url, account: null });
   await actions.mailCode(email);
   await expect(ask(connection)).rejects.toMatchObject(SIGNED_OUT);
   expect(
@@ -224,28 +224,28 @@ test('a token goes only to the server that issued it', async context => {
 });
 
 test('an address where no Quipu server answers changes nothing', async () => {
-  const { actions, read, connection } = await signedInDevice(server);
+  const { actions, get, connection } = await signedInDevice(server);
   await expect(
     actions.chooseServer(server.model.env.AI_BASE_URL),
   ).rejects.toThrow('account.refused.noAnswer');
-  expect(read().server).toBe(server.url);
+  expect(get().server).toBe(server.url);
   await ask(connection);
 });
 
 test('coming to the front asks the server about Pro, and nothing for a free account', async () => {
-  const { actions, read, email } = await signedInDevice(server);
+  const { actions, get, email } = await signedInDevice(server);
   await server.grantPro(email);
   const asked = server.network.requests.length;
   await actions.catchUp();
   expect(server.network.requests).toHaveLength(asked);
 
-  await read().billing.restore();
+  await get().billing.restore();
   server.network.fail('offline', /billing/, 1);
   await actions.catchUp();
-  expect(read().pro.proActive).toBe(true);
+  expect(get().pro.proActive).toBe(true);
   await sql`UPDATE entitlements SET expires_at = now()`.execute(
     server.services.db,
   );
   await actions.catchUp();
-  expect(read().pro.proActive).toBe(false);
+  expect(get().pro.proActive).toBe(false);
 });

@@ -1,1 +1,124 @@
-export default {};
+export default {
+  title: 'Account',
+  section: 'Account and Pro',
+  why: 'For sync and Pro. On-device notes need no account.',
+  on: 'On {{server}}',
+  offline: 'You’re offline. Connect to the internet to go on.',
+  lapsed: 'Your session has ended. Sign in again to use sync and Pro.',
+  reconnect: 'Reconnect',
+  signIn: {
+    title: 'Sign in',
+    heading: 'No password needed',
+    intro:
+      'We’ll mail you a code. If the address is new here, that makes your account.',
+    email: 'Email address',
+    emailExample: 'you@example.com',
+    notAnEmail: 'Enter an address such as you@example.com.',
+    send: 'Send code',
+    sentHeading: 'Check your mail',
+    sent: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    code: 'Sign-in code',
+    notACode: 'Enter the {{digits}} digits from the mail.',
+    sendAgain: 'Send a new code',
+    sentAgain: 'A new code is on its way',
+    otherEmail: 'Use another address',
+    server: 'Server: {{server}}',
+  },
+  signOut: 'Sign out',
+  signOutDetail: 'Your notes stay on this device',
+  signedOut: 'Signed out',
+  signOutOthers: 'Sign out other devices',
+  signOutOthersDetail: 'If one is lost or no longer yours',
+  signedOutOthers: 'Every other device is signed out',
+  erase: {
+    title: 'Delete my account',
+    question: 'Delete your account?',
+    message:
+      'This deletes {{email}} and everything that the server holds for it, for good. Notes on this device, on your drives and on your shares stay.',
+    stillBilled:
+      'It does not cancel your subscription. Cancel that in {{shop}}, or it will renew.',
+    done: 'Your account is deleted',
+  },
+  server: {
+    title: 'Server',
+    none: 'None yet',
+    choose: 'Choose a server',
+    intro:
+      'If you run your own Quipu server, enter its address. Sign-in, sync and AI then go there, and nowhere else.',
+    address: 'Server address',
+    example: 'notes.example.com',
+    signsOut: 'An account belongs to its server, so changing it signs you out.',
+    use: 'Use this server',
+    useDefault: 'Use default',
+  },
+  refused: {
+    noServer: 'Choose a server first.',
+    notAnAddress: 'Enter an address such as notes.example.com.',
+    notEncrypted:
+      'Use an https address. Over http, others on the network could read your notes.',
+    noAnswer:
+      'No Quipu server answers there. Check the address and your connection.',
+    noAnswerToBrowser:
+      'No Quipu server answers there. Check the address, and that the server lists this site in WEB_ORIGINS.',
+  },
+  problem: {
+    unreachable:
+      'The server can’t be reached. Check your connection and try again.',
+    invalid: 'The server didn’t understand that. Update Quipu and try again.',
+    wrongCode: 'That code is wrong or has expired. Check it, or get a new one.',
+    signedOut: 'Your session has ended. Sign in again.',
+    proRequired: 'This needs Quipu Pro, which isn’t active on your account.',
+    notFound: 'The server doesn’t have that. It may have been deleted.',
+    purchaseOfAnother:
+      'This subscription belongs to another Quipu account. Sign in with that one.',
+    tooLarge: 'That is too large to send.',
+    purchaseInvalid:
+      'The store didn’t confirm this purchase. If you were charged, write to support.',
+    purchaseEnded: 'This subscription has ended. Purchase Pro to get it back.',
+    tooOften: 'Too many tries. Try again in {{wait}}.',
+    quotaUsed:
+      'AI unavailable, try again in {{wait}}. You’ve used today’s allowance.',
+    failed: 'The server ran into a problem. Try again in a moment.',
+    notSetUp: 'This server isn’t set up for that. Ask whoever runs it.',
+    aiUnavailable: 'AI unavailable, try again',
+    mailUnavailable: 'The mail couldn’t be sent. Try again in a moment.',
+    storeUnavailable: 'The store isn’t answering. Try again in a moment.',
+    unavailable: 'The server is unavailable. Try again in a moment.',
+  },
+  privacy: {
+    title: 'Privacy',
+    detail: 'What leaves this device, and when',
+    heading: 'We collect no data',
+    promise:
+      'No analytics, no tracking and no crash reports. A workspace kept on this device sends nothing anywhere, and the banner in the Library is our own.',
+    when: 'What leaves this device',
+    sync: {
+      title: 'Sync',
+      text: 'A workspace on a cloud drive or a network share sends its notes and attachments through the server, which keeps a copy for your other devices. Drive access and share passwords are stored there encrypted.',
+    },
+    ai: {
+      title: 'AI',
+      text: 'When you use an AI feature, up to {{limit, number}} characters of the note, the selection or the notes attached to a chat go to the server, and on to its AI model. Suggestions add likely tags and the titles of a few similar notes; chat adds your messages. The server neither logs nor keeps any of it.',
+    },
+    dictation: {
+      title: 'Dictation',
+      text: 'While you dictate, your device’s own speech service hears you, and may send the sound to Apple, Google or your browser’s maker. It never reaches our server.',
+    },
+    pictures: {
+      title: 'Pictures from the web',
+      text: 'A picture that a note links to is fetched from its site only when you ask to see it.',
+    },
+    account: {
+      title: 'Your account',
+      text: 'If you sign in, the server keeps your email address, your sessions and short-lived counts that enforce its limits. Deleting your account deletes what it holds for you.',
+    },
+    purchases: {
+      title: 'Purchases',
+      text: 'Apple or Google gives the price and takes the payment. They get a random id for your account, and the server learns only whether the subscription is active.',
+    },
+    support: {
+      title: 'Support',
+      text: 'A message is mailed with your email address and whether you have Pro. Nothing else is attached.',
+    },
+  },
+};

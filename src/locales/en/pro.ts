@@ -1,1 +1,105 @@
-export default {};
+export default {
+  title: 'Quipu Pro',
+  pitch: 'A second pair of eyes for every note',
+  pitchDetail: 'Nothing changes until you accept it.',
+  summary: 'AI writing, tags and chat',
+  learnMore: 'See Pro',
+  banner: 'Advertisement for Quipu Pro',
+  benefits: {
+    writing: {
+      title: 'AI writing assistant',
+      text: 'Fix grammar, rewrite, summarize, expand and translate',
+    },
+    organize: {
+      title: 'Auto-organize',
+      text: 'Tags and titles in your own style',
+    },
+    chat: {
+      title: 'Chat with your notes',
+      text: 'Ask about the notes you choose',
+    },
+    noAds: { title: 'No ads', text: 'Just your notes in the Library' },
+    support: {
+      title: 'Priority support',
+      text: 'Your messages are answered first',
+    },
+  },
+  shop: { appStore: 'the App Store', googlePlay: 'Google Play' },
+  length: {
+    day_one: '1 day',
+    day_other: '{{count}} days',
+    week_one: '1 week',
+    week_other: '{{count}} weeks',
+    month_one: '1 month',
+    month_other: '{{count}} months',
+    year_one: '1 year',
+    year_other: '{{count}} years',
+  },
+  rate: {
+    day_one: '{{price}} a day',
+    day_other: '{{price}} every {{count}} days',
+    week_one: '{{price}} a week',
+    week_other: '{{price}} every {{count}} weeks',
+    month_one: '{{price}} a month',
+    month_other: '{{price}} every {{count}} months',
+    year_one: '{{price}} a year',
+    year_other: '{{price}} every {{count}} years',
+  },
+  freeThen: '{{length}} free, then {{regular}}',
+  openingThen: '{{opening}} for {{length}}, then {{regular}}',
+  loadingPrice: 'Asking the store for the price…',
+  renewal: 'Renews until you cancel in {{shop}}.',
+  terms: 'Terms',
+  purchase: 'Purchase',
+  restore: 'Restore',
+  whereToBuy:
+    'Buy Pro in Quipu for iPhone, iPad or Android. Then sign in here with the same email address, and it works here too.',
+  outcome: {
+    pending:
+      'Your purchase is waiting for approval or payment. Pro turns on as soon as it goes through.',
+    cancelled: 'Purchase cancelled. You weren’t charged.',
+    nothing: 'No active subscription was found for {{email}}.',
+  },
+  active: 'Pro is on',
+  term: {
+    renews: 'Renews on {{day}}',
+    ends: 'Active until {{day}}',
+    grace: 'A payment failed. Update your payment method by {{day}}.',
+    endless: 'Included with your server',
+  },
+  manage: 'Manage subscription',
+  refused: {
+    failed: 'The purchase didn’t go through. Please try again.',
+    storeSilent:
+      'The store didn’t answer. Check that you’re signed in to it, and try again.',
+    notSoldHere:
+      'This server doesn’t sell Pro. Whoever runs it can turn Pro on for you.',
+    unconfirmed:
+      'Your purchase is safe with the store, but the server couldn’t confirm it yet. Press Restore in a moment.',
+  },
+  notice: {
+    title: 'Before you use AI',
+    message:
+      'The text you use AI on, up to {{limit, number}} characters, is sent to {{server}} and on to its AI model. Suggestions add likely tags and the titles of a few similar notes.\n\nThe server neither logs nor keeps any of it.',
+    agree: 'Continue',
+  },
+  support: {
+    title: 'Priority support',
+    detail: 'Write to us, and get an answer by mail',
+    first: 'You have Pro, so your message goes to the front of the line.',
+    inTurn: 'Anyone can write. With Pro, your message is answered first.',
+    subject: 'Subject',
+    noSubject: 'Add a subject.',
+    message: 'Message',
+    example: 'What happened, and what did you expect?',
+    noMessage: 'Write a message.',
+    tooLong: 'Shorten this to {{limit, number}} characters.',
+    replyTo: 'We’ll reply to {{email}}. Nothing else is attached.',
+    send: 'Send',
+    signInToSend: 'Sign in to send',
+    draftKept: '{{failure}} Your message is kept.',
+    sent: 'Message sent',
+    sentWithPriority: 'Sent with priority',
+    sentDetail: 'We’ll reply to {{email}}.',
+  },
+};

@@ -1,0 +1,14 @@
+import Icon from '../../components/Icon';
+import Row, { type RowProps } from '../../components/Row';
+
+/** A row that leads somewhere, and is named by its title alone. */
+export default function LinkRow(props: RowProps) {
+  return (
+    <Row
+      aria-label={props.title}
+      accessibilityHint={props.detail}
+      trailing={<Icon name="chevron-right" size={18} color="muted" />}
+      {...props}
+    />
+  );
+}
