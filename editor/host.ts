@@ -21,8 +21,16 @@ export const host = openChannel<PageCalls, HostCalls>(envelope => {
   else window.parent.postMessage(envelope, location.origin);
 }, calls);
 
+/** Answers the host's calls one after another, since opening a note may have to wait for its editor to load. */
 export function serve(handlers: Handlers<PageCalls>) {
-  Object.assign(calls, handlers);
+  let last: Promise<unknown> = Promise.resolve();
+  for (const [name, handle] of Object.entries(handlers)) {
+    const inTurn = (value: never) => {
+      const run = () => handle(value);
+      return (last = last.then(run, run));
+    };
+    Object.assign(calls, { [name]: inTurn });
+  }
   window.addEventListener(
     'message',
     ({ source, origin, data }) => {

@@ -2,13 +2,13 @@
  * Everything that the host (React Native) and the editor page (DOM) say to each other.
  * Each side implements one interface and calls the other through `channel.ts`. Messages arrive in order.
  */
+import type { NoteColor } from '../export/styles';
+import type { NoteContent } from '../export/tree/parts';
 import type { RichNode } from '../notes/rich/types';
 import type { LinkTarget } from '../notes/types';
 
 /** A note without its header: text with LF line ends, or top-level blocks. */
-export type Content =
-  | { format: 'markdown' | 'plain'; body: string }
-  | { format: 'rich'; body: RichNode[] };
+export type Content = NoteContent;
 
 /** Replaces `from` up to `to`, counted in UTF-16 units of a text or in top-level blocks. */
 export interface Splice<Part = string | RichNode[]> {
@@ -27,19 +27,8 @@ export interface Change {
 
 export type ViewMode = 'write' | 'split' | 'read';
 
-export type PageColor =
-  | 'background'
-  /** Behind code and callouts. */
-  | 'inset'
-  /** Behind popups. */
-  | 'raised'
-  | 'line'
-  | 'text'
-  | 'muted'
-  | 'accent'
-  | 'onAccent'
-  | 'tonal'
-  | 'onTonal';
+/** `raised` lies behind popups. */
+export type PageColor = NoteColor | 'raised' | 'onAccent';
 
 export interface Appearance {
   colors: Record<PageColor, string>;
@@ -62,9 +51,9 @@ export type Spot =
   | { anchor: string }
   /** A heading, by its index among the note's headings. */
   | { heading: number }
-  /** Words to show, ignoring case and accents. Occurrences count from 0. */
+  /** A match of a search, as it was typed. Occurrences count from 0. */
   | { text: string; occurrence?: number }
-  /** A range of a Markdown or plain body. */
+  /** A span of the body, as `parseNote` counts. */
   | { from: number; to: number };
 
 export type Style =
@@ -173,7 +162,7 @@ export interface PageCalls {
   ): void;
   /** Shows an outside change as one undoable edit, which is not sent back. False if the page has typed past `number`. */
   replace(change: InNote & { number: number; body: Content['body'] }): boolean;
-  /** The whole body, for after a gap in the numbers. Null if the page does not hold the note. */
+  /** The whole body, for after a gap in the numbers. Null if that note is not the open one. */
   read(note: InNote): { number: number; body: Content['body'] } | null;
   /** With no place, the cursor stays where it was. */
   focus(place: { at?: 'start' | 'end' }): void;
@@ -189,7 +178,7 @@ export interface PageCalls {
   insertMedia(media: InNote & { links: MediaLink[] }): boolean;
   /** At the cursor, as one undo step. A rich note reads it as Markdown. */
   insertText(text: InNote & { text: string }): void;
-  /** A part of a file that was offered last, as base64. */
+  /** A part of a file that was offered, as base64. */
   readFile(part: { id: number; from: number; to: number }): string;
   /** All the words of an utterance so far, which take the place of its earlier ones. An utterance is one undo step. */
   dictate(speech: InNote & { utterance: number; text: string }): void;

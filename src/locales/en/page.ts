@@ -1,1 +1,16 @@
-export default {};
+export default {
+  body: 'Note body',
+  placeholder: 'Start writing, or type [[ to link a note',
+  preview: 'Preview',
+  emptyPreview: 'Nothing to read yet',
+  linkOptions: 'Notes to link',
+  create: 'Create “{{title}}”',
+  task: 'Task',
+  loadImage: 'Load image from',
+  imageFailed: 'Couldn’t load it here. Open it at',
+  missingFile: 'is not on this device',
+  backToText: 'Back to the text',
+  unknownBlock: 'Made by another version of Quipu, and kept as it is',
+  loadFailed: 'The editor couldn’t be loaded. Check your connection.',
+  retry: 'Try again',
+};

@@ -1,0 +1,224 @@
+import { syntaxTree } from '@codemirror/language';
+import type { Extension } from '@codemirror/state';
+import { EditorView, type ViewUpdate } from '@codemirror/view';
+import type { Command, ViewMode } from '../../src/editing/protocol';
+import { scanText } from '../../src/notes/scan/blocks';
+import type { Span } from '../../src/notes/types';
+import { afterPause, lastPassing } from '../dom';
+import { READING_LINE } from '../noteEditor';
+import { clipboardKind } from '../paste/html';
+import { Preview } from '../preview/preview';
+import { appearance } from '../settings';
+import { painting, type Painter } from '../text/painter';
+import { paintLinks, widened } from '../text/paintLinks';
+import { showsAllMarks } from '../text/revealed';
+import { TextNote } from '../text/textNote';
+import { drawnBlocks } from './drawnBlocks';
+import { isLiteralAt, noteLanguage } from './language';
+import { blockPainters } from './paintBlocks';
+import { inlinePainters } from './paintInline';
+import { activeStyles } from './styles';
+import { markdownTyping, runInMarkdown } from './typing';
+
+const painters = { ...blockPainters, ...inlinePainters };
+
+function paintMarkdown(painter: Painter, visible: readonly Span[]) {
+  const { state } = painter;
+  let painted = -1;
+  for (const range of visible) {
+    syntaxTree(state).iterate({
+      ...range,
+      enter(node) {
+        // A node that reaches back into the last range was painted with it.
+        if (node.from > painted) painters[node.name]?.(painter, node.node);
+      },
+    });
+    painted = range.to;
+  }
+  const isLiteral = (at: number) => isLiteralAt(state, at, 1);
+  for (const range of widened(painter, visible)) {
+    paintLinks(painter, range, { isLiteral, hidesMarks: true });
+  }
+}
+
+/** Whether an edit may have made or unmade a heading. Ordinary typing does not. */
+function touchesHeadings({ changes, startState, state }: ViewUpdate) {
+  let touches = false;
+  changes.iterChanges((fromBefore, toBefore, from, _, inserted) => {
+    const changed =
+      startState.sliceDoc(fromBefore, toBefore) + inserted.toString();
+    touches ||=
+      /[#\n%<>]/.test(changed) ||
+      /^.?[#=`~]|^-+$/.test(state.doc.lineAt(from).text);
+  });
+  return touches;
+}
+
+export class MarkdownNote extends TextNote {
+  private mode: ViewMode = 'write';
+  private preview?: Preview;
+  private headings: number[] = [];
+  private headingsStale = true;
+
+  constructor(id: string, text: string) {
+    super(id, 'markdown', text);
+  }
+
+  protected extensions(): Extension {
+    return [
+      noteLanguage,
+      EditorView.lineWrapping,
+      painting(this.id, paintMarkdown),
+      drawnBlocks(this.id),
+      markdownTyping,
+      EditorView.domEventHandlers({
+        paste: ({ clipboardData }) => this.pasteFormatted(clipboardData),
+      }),
+    ];
+  }
+
+  protected options(): Extension {
+    return showsAllMarks.of(appearance().mode === 'split');
+  }
+
+  show() {
+    super.show();
+    this.findHeadingsSoon();
+  }
+
+  hide() {
+    const line = this.mode === 'read' ? this.preview!.lineAt(0) : null;
+    const top = line === null ? null : this.preview!.positionOf(line);
+    super.hide();
+    if (top !== null)
+      this.scrolledTo = EditorView.scrollIntoView(top, { y: 'start' });
+    this.closePreview();
+  }
+
+  configure() {
+    this.switchTo(appearance().mode);
+    super.configure();
+  }
+
+  toolbar() {
+    return { ...super.toolbar(), active: activeStyles(this.view.state) };
+  }
+
+  focus(at?: 'start' | 'end') {
+    if (this.mode === 'read') this.preview!.scroller.focus();
+    else super.focus(at);
+  }
+
+  run(command: Command) {
+    if (!runInMarkdown(this.view, command)) super.run(command);
+  }
+
+  protected isLiteral(at: number) {
+    return isLiteralAt(this.view.state, at, -1);
+  }
+
+  protected showSpan(span: Span, y: 'start' | 'center') {
+    super.showSpan(span, y);
+    if (!this.preview) return;
+    this.preview.leads = false;
+    const line = this.view.state.doc.lineAt(span.from).number - 1;
+    const block = this.preview.showLine(
+      line,
+      y === 'start' ? 8 : innerHeight / 3,
+    );
+    block?.animate({ background: ['var(--marker)', 'transparent'] }, 1600);
+  }
+
+  protected updated(update: ViewUpdate) {
+    super.updated(update);
+    if (!update.docChanged) return;
+    this.preview?.edited();
+    this.headings = this.headings.map(at => update.changes.mapPos(at));
+    this.headingsStale ||= touchesHeadings(update);
+    if (this.headingsStale) this.findHeadingsSoon();
+  }
+
+  protected scrolled() {
+    if (this.mode === 'split' && !this.preview!.leads)
+      this.preview!.followEditor();
+    this.reportHeading();
+  }
+
+  private reportHeading() {
+    const { view, headings } = this;
+    const reader = this.mode === 'read' ? this.preview : undefined;
+    const reading = reader
+      ? reader.positionOf(reader.lineAt(READING_LINE))
+      : view.lineBlockAtHeight(READING_LINE - view.documentTop).to;
+    const heading = lastPassing(headings.length, at => headings[at] <= reading);
+    this.reportScroll(reader?.scroller ?? view.scrollDOM, heading);
+  }
+
+  private readonly findHeadingsSoon = afterPause(
+    () => (this.view.state.doc.length < 20_000 ? 50 : 800),
+    () => {
+      if (!this.view.dom.isConnected) return;
+      this.headings = scanText(this.body(), 'markdown').headings.map(
+        ({ from }) => from,
+      );
+      this.headingsStale = false;
+      this.reportHeading();
+    },
+  );
+
+  /** Keeps the line at the top where it is. */
+  private switchTo(mode: ViewMode) {
+    if (mode === this.mode) return;
+    const wasReading = this.mode === 'read';
+    const preview = (this.preview ??= this.openPreview());
+    const line = wasReading ? preview.lineAt(0) : preview.editorLine();
+    this.mode = document.body.dataset.mode = mode;
+    preview.showLine(line);
+    const top = preview.positionOf(line);
+    if (mode === 'write') this.closePreview();
+    if (mode !== 'read') {
+      this.view.dispatch({
+        effects: EditorView.scrollIntoView(top, { y: 'start' }),
+      });
+    }
+  }
+
+  private openPreview() {
+    const preview = new Preview(this.id, this.view);
+    preview.scroller.onscroll = () => {
+      if (this.mode === 'read') this.reportHeading();
+      else if (preview.leads) preview.leadEditor();
+    };
+    return preview;
+  }
+
+  private closePreview() {
+    this.preview?.remove();
+    this.preview = undefined;
+    this.mode = document.body.dataset.mode = 'write';
+  }
+
+  /** A web page or a document arrives as Markdown, read by the rich editor's rules. */
+  private pasteFormatted(data: DataTransfer | null) {
+    const { from, to } = this.selection();
+    if (!data || this.readOnly || this.isLiteral(from)) return false;
+    const [html, text] = [
+      data.getData('text/html'),
+      data.getData('text/plain'),
+    ];
+    if (clipboardKind(data) !== 'formatted' && (text || !html)) return false;
+
+    const place = { from, to };
+    this.tracked.set(place, place);
+    void import('../paste/markdown')
+      .then(({ htmlToMarkdown }) => htmlToMarkdown(html) || text)
+      .catch(() => text)
+      .then(markdown => {
+        this.tracked.delete(place);
+        const moveCursor = this.selection().to === place.to;
+        if (this.view.dom.isConnected)
+          this.type(place, markdown, { moveCursor });
+      });
+    return true;
+  }
+}

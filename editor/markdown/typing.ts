@@ -1,0 +1,114 @@
+import { closeBrackets, closeBracketsKeymap } from '@codemirror/autocomplete';
+import { indentLess, indentMore } from '@codemirror/commands';
+import {
+  deleteMarkupBackward,
+  insertNewlineContinueMarkupCommand,
+  pasteURLAsLink,
+} from '@codemirror/lang-markdown';
+import { EditorState, type Extension } from '@codemirror/state';
+import { EditorView, keymap, type Command } from '@codemirror/view';
+import type { Command as NoteCommand } from '../../src/editing/protocol';
+import { edit } from '../text/edits';
+import { nodesAt } from './language';
+import { liftItems, nestItems } from './lists';
+import { styleEdit } from './styles';
+import { continueTable, stepCell } from './tables';
+import { tickLine } from './widgets';
+
+/** The same keys as in a rich note. */
+const STYLE_KEYS: Record<string, NoteCommand> = {
+  'Mod-b': 'bold',
+  'Mod-i': 'italic',
+  'Mod-e': 'code',
+  'Mod-Shift-s': 'strike',
+  'Mod-Shift-h': 'highlight',
+  'Mod-Shift-b': 'blockquote',
+  'Mod-Shift-7': 'orderedList',
+  'Mod-Shift-8': 'bulletList',
+  'Mod-Shift-9': 'taskList',
+  'Mod-Alt-1': 'heading1',
+  'Mod-Alt-2': 'heading2',
+  'Mod-Alt-3': 'heading3',
+  'Mod-Alt-c': 'codeBlock',
+};
+
+/** False where Markdown has no way of its own to do it. */
+export function runInMarkdown(view: EditorView, command: NoteCommand) {
+  if (command === 'indent') return nestItems(view);
+  if (command === 'outdent') return liftItems(view);
+  const change = !view.state.readOnly && styleEdit(view.state, command);
+  return change ? edit(view, change) : false;
+}
+
+const fenceAtCursor = ({ state }: EditorView) =>
+  nodesAt(state, state.selection.main.head, -1).find(
+    ({ name }) => name === 'FencedCode',
+  );
+
+const inFence =
+  (command: Command): Command =>
+  view =>
+    fenceAtCursor(view) ? command(view) : false;
+
+/** Enter after an opening fence also writes the closing one, or the rest of the note would be code. */
+const closeFence: Command = view => {
+  const { state } = view;
+  const { head, empty } = state.selection.main;
+  const line = state.doc.lineAt(head);
+  const block = fenceAtCursor(view);
+  if (!block || block.from < line.from || head < line.to || !empty)
+    return false;
+  const [open, close] = block.getChildren('CodeMark');
+  const fence = state.sliceDoc(open.from, open.to);
+  const borrowsAnEnd = state.sliceDoc(head, close?.from).includes(`\n${fence}`);
+  if ((close && !borrowsAnEnd) || state.readOnly) return false;
+  const lead = state.sliceDoc(line.from, open.from).replace(/[^\s>]/g, ' ');
+  return edit(view, {
+    changes: { from: head, insert: `\n${lead}\n${lead}${fence}` },
+    selection: { anchor: head + 1 + lead.length },
+  });
+};
+
+const wrapSelection = EditorView.inputHandler.of((view, from, to, sign) => {
+  const { main } = view.state.selection;
+  const replaces = !main.empty && main.from === from && main.to === to;
+  if (!replaces || view.composing || !/^[*_~=`$]$/.test(sign)) return false;
+  return edit(view, {
+    changes: [from, to].map(at => ({ from: at, insert: sign })),
+    selection: { anchor: from + 1, head: to + 1 },
+  });
+});
+
+const PAIRS = [
+  { closeBrackets: { brackets: ['(', '[', '{'], before: ')]}:;>.,!?|*' } },
+];
+
+export const markdownTyping: Extension = [
+  EditorState.languageData.of(() => PAIRS),
+  closeBrackets(),
+  wrapSelection,
+  pasteURLAsLink,
+  keymap.of([
+    { key: 'Enter', run: closeFence },
+    { key: 'Enter', run: continueTable },
+    {
+      key: 'Enter',
+      run: insertNewlineContinueMarkupCommand({ nonTightLists: false }),
+    },
+    { key: 'Backspace', run: deleteMarkupBackward },
+    ...closeBracketsKeymap,
+    { key: 'Tab', run: inFence(indentMore), shift: inFence(indentLess) },
+    { key: 'Tab', run: stepCell(1), shift: stepCell(-1) },
+    { key: 'Tab', run: nestItems, shift: liftItems },
+    {
+      key: 'Mod-Enter',
+      run: view =>
+        tickLine(view, view.state.doc.lineAt(view.state.selection.main.head)) ||
+        runInMarkdown(view, 'taskList'),
+    },
+    ...Object.entries(STYLE_KEYS).map(([key, command]) => ({
+      key,
+      run: (view: EditorView) => runInMarkdown(view, command),
+    })),
+  ]),
+];

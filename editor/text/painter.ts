@@ -1,0 +1,135 @@
+import { StateEffect, type EditorState, type Range } from '@codemirror/state';
+import {
+  Decoration,
+  ViewPlugin,
+  type DecorationSet,
+  type EditorView,
+  type ViewUpdate,
+  type WidgetType,
+} from '@codemirror/view';
+import type { Span } from '../../src/notes/types';
+import { onAnswers } from '../links/lookups';
+import { isRevealed } from './revealed';
+
+const hidden = Decoration.replace({});
+
+/** Collects the decorations of what is in view. */
+export class Painter {
+  readonly ranges: Range<Decoration>[] = [];
+  readonly state: EditorState;
+
+  constructor(
+    readonly noteId: string,
+    private readonly view: EditorView,
+  ) {
+    this.state = view.state;
+  }
+
+  text = ({ from, to }: Span) => this.state.sliceDoc(from, to);
+
+  shows = (span: Span) => isRevealed(this.state, span);
+
+  /** Whether a cursor stands in a range, not counting its end. */
+  holdsCursor = (span: Span) =>
+    this.shows(span) &&
+    this.state.selection.ranges.some(
+      ({ empty, head }) => empty && head >= span.from && head < span.to,
+    );
+
+  /** With the element that the preview would use, a range looks as it does there. */
+  wrap(
+    { from, to }: Span,
+    tagName: string,
+    attributes?: Record<string, string>,
+  ) {
+    if (from >= to) return;
+    this.ranges.push(Decoration.mark({ tagName, attributes }).range(from, to));
+  }
+
+  style(span: Span, name: string) {
+    this.wrap(span, 'span', { class: name });
+  }
+
+  /** Only part of one line can be hidden from here. */
+  hide({ from, to }: Span, widget?: WidgetType) {
+    if (from >= to || to > this.state.doc.lineAt(from).to) return;
+    const decoration = widget ? Decoration.replace({ widget }) : hidden;
+    this.ranges.push(decoration.range(from, to));
+  }
+
+  /** Syntax: dimmed while the cursor is on the lines of `owner`, and else hidden. */
+  markup(span: Span, owner: Span = span) {
+    if (this.shows(owner)) this.style(span, 'markup');
+    else this.hide(span);
+  }
+
+  attach(at: number, widget: WidgetType) {
+    this.ranges.push(Decoration.widget({ widget, side: 1 }).range(at));
+  }
+
+  /** The lines of a range that are in view. */
+  *linesOf({ from, to }: Span) {
+    const { viewport } = this.view;
+    for (
+      let at = Math.max(from, viewport.from);
+      at <= Math.min(to, viewport.to);
+    ) {
+      const line = this.state.doc.lineAt(at);
+      yield line;
+      at = line.to + 1;
+    }
+  }
+
+  styleLines(span: Span, attributes: Record<string, string>) {
+    const decoration = Decoration.line({ attributes });
+    for (const line of this.linesOf(span)) {
+      this.ranges.push(decoration.range(line.from));
+    }
+  }
+
+  styleLine(at: number, attributes: Record<string, string>) {
+    this.styleLines({ from: at, to: at }, attributes);
+  }
+
+  /** Lines that together look like one rounded box. */
+  box(span: Span, attributes: Record<string, string>) {
+    this.styleLines(span, attributes);
+    this.styleLine(span.from, { class: 'box-top' });
+    this.styleLine(span.to, { class: 'box-bottom' });
+  }
+}
+
+const answered = StateEffect.define<null>();
+
+/** Decorates only what is in view, so that a key costs the same in a note of any length. */
+export function painting(
+  noteId: string,
+  paint: (painter: Painter, visible: readonly Span[]) => void,
+) {
+  const decorate = (view: EditorView) => {
+    const painter = new Painter(noteId, view);
+    painter.styleLines(view.viewport, { dir: 'auto' });
+    paint(painter, view.visibleRanges);
+    return Decoration.set(painter.ranges, true);
+  };
+  return ViewPlugin.fromClass(
+    class {
+      decorations: DecorationSet;
+      destroy: () => void;
+
+      constructor(view: EditorView) {
+        this.decorations = decorate(view);
+        this.destroy = onAnswers(() =>
+          view.dispatch({ effects: answered.of(null) }),
+        );
+      }
+
+      update({ view, transactions, viewportChanged }: ViewUpdate) {
+        if (transactions.length || viewportChanged) {
+          this.decorations = decorate(view);
+        }
+      }
+    },
+    { decorations: plugin => plugin.decorations },
+  );
+}
