@@ -1,4 +1,3 @@
-import type { LinkTarget } from '../notes/types';
 import { attachmentUrl, resolveAttachments } from '../store/attachments';
 import { completeLink } from '../store/completion';
 import { resolveLinks } from '../store/links';
@@ -6,15 +5,10 @@ import { readNote } from '../store/notes';
 import type { WorkspaceStore } from '../store/types';
 import type { Handlers } from './channel';
 import { contentOf } from './content';
-import type { HostCalls, Reference } from './protocol';
+import type { HostCalls } from './protocol';
 import { fetchImage } from './remoteImage';
 
 type Questions = 'complete' | 'resolve' | 'embedded' | 'locate' | 'fetchImage';
-
-export const targetOf = ({ form, target }: Reference): LinkTarget => ({
-  kind: form,
-  target,
-});
 
 /** The answers to the page's questions, from the open note's workspace. */
 export const answersFrom = (
@@ -23,7 +17,7 @@ export const answersFrom = (
   complete: ({ noteId, query }) => completeLink(workspace(), noteId, query),
 
   async resolve({ noteId, links }) {
-    const notes = await resolveLinks(workspace(), noteId, links.map(targetOf));
+    const notes = await resolveLinks(workspace(), noteId, links);
     return notes.map(note => note?.id ?? null);
   },
 
@@ -34,7 +28,7 @@ export const answersFrom = (
 
   async locate({ noteId, links }) {
     const ws = workspace();
-    const files = await resolveAttachments(ws, noteId, links.map(targetOf));
+    const files = await resolveAttachments(ws, noteId, links);
     return Promise.all(
       files.map(async file => file && (await attachmentUrl(ws, file))),
     );

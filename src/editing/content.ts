@@ -1,6 +1,6 @@
 import { convertNote } from '../notes/convert';
 import { bodyOf, emptyText, withBody } from '../notes/parts';
-import { blocksOf, withBlocks } from '../notes/rich/file';
+import { readRich, withBlocks } from '../notes/rich/file';
 import type { RichNode } from '../notes/rich/types';
 import type { NoteFormat, NoteText } from '../notes/types';
 import { mergeBlocks, mergeText } from './merge';
@@ -8,7 +8,7 @@ import type { Content } from './protocol';
 
 export const contentOf = ({ format, text }: NoteText): Content =>
   format === 'rich'
-    ? { format, body: blocksOf(text) }
+    ? { format, body: readRich(text).file.blocks }
     : { format, body: bodyOf({ format, text }) };
 
 /** The note's file with this body, which is in the note's own format. */

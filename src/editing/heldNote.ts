@@ -1,5 +1,5 @@
 import { putDraft } from '../store/drafts';
-import { readNote, saveNote } from '../store/notes';
+import { addNote, readNote, saveNote } from '../store/notes';
 import { takeSnapshot } from '../store/snapshots';
 import type { Note, WorkspaceStore } from '../store/types';
 import { alarm } from './alarm';
@@ -66,7 +66,7 @@ export class HeldNote {
   }
 
   /** The file as it would be saved now. */
-  text(): string {
+  private text(): string {
     return this.unsaved
       ? this.textOver(this.note, this.base, this.copy.read())
       : this.note.text;
@@ -133,6 +133,7 @@ export class HeldNote {
   reload(): Promise<void> {
     return this.inTurn(async () => {
       const note = await readNote(this.ws, this.note.id);
+      if (!note && !this.gone) await this.rescue().catch(ignore);
       this.gone = !note;
       this.note = note ?? this.note;
       this.catchUp();
@@ -182,6 +183,13 @@ export class HeldNote {
     this.savedNumber = number;
     this.base = saving.base;
     this.baseText = alone && saving.base === typed ? this.note.text : null;
+  }
+
+  /** A note that is removed under the user's fingers comes back as a new one. */
+  private async rescue() {
+    const { format, title, deletedAt } = this.note;
+    if (!this.unsaved || deletedAt !== null) return;
+    await addNote(this.ws, { format, title, text: this.text() });
   }
 
   private async keepEarlierText() {

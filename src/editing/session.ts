@@ -7,12 +7,16 @@ import { alarm } from './alarm';
 import { answersFrom } from './answers';
 import { openChannel, type Envelope, type Handlers } from './channel';
 import { HeldNote } from './heldNote';
-import type { HostCalls, PageCalls, Spot, ToolbarState } from './protocol';
+import type {
+  Command,
+  HostCalls,
+  PageCalls,
+  Spot,
+  ToolbarState,
+} from './protocol';
 
 export type Opening =
-  | { status: 'closed' | 'loading' }
-  /** `rescued` is the note with its last typing, if it was removed before that was saved. */
-  | { status: 'missing'; rescued?: Note }
+  | { status: 'closed' | 'loading' | 'missing' }
   | { status: 'failed'; error: unknown }
   | { status: 'open'; note: Note; readOnly: boolean };
 
@@ -80,6 +84,7 @@ export class EditorSession {
     null;
   private settings: PageSettings | null = null;
   private ready = false;
+  private titleUnsaved = false;
   private arrival: { spot?: Spot; focus?: boolean } = {};
   /** Rises with each `open` and `close`, so that a slow one can tell that it was overtaken. */
   private turn = 0;
@@ -166,12 +171,28 @@ export class EditorSession {
     else this.arrival.focus = true;
   }
 
+  /** Ends the word being composed, puts the keyboard away, and so saves. */
+  async blur(): Promise<void> {
+    if (this.ready) await this.page.ask('blur').catch(ignore);
+  }
+
+  run(command: Command): void {
+    if (!this.focused.get()) this.surface.current?.focus();
+    this.page.tell('run', command);
+  }
+
+  /** The title is typed outside the page, and counts towards the save state. */
+  setTitleUnsaved(unsaved: boolean): void {
+    this.titleUnsaved = unsaved;
+    this.publish();
+  }
+
   /** Saves at once, and again when the page has ended the word being composed and sent all that it had. */
   private async leave(nextId?: string) {
     const held = this.shown?.held;
     if (!held) return;
     void held.save();
-    if (this.ready) await this.page.ask('blur').catch(ignore);
+    await this.blur();
     if (held.note.id !== nextId) void held.close();
   }
 
@@ -239,10 +260,7 @@ export class EditorSession {
     const now = this.opening.get();
     if (held !== shown?.held || now.status !== 'open') return;
     const { note } = held;
-    if (held.gone) {
-      const rescued = held.unsaved ? { ...note, text: held.text() } : undefined;
-      return this.opening.set({ status: 'missing', rescued });
-    }
+    if (held.gone) return this.opening.set({ status: 'missing' });
     if (note === now.note) return;
     const readOnly = isReadOnly(note);
     this.opening.set({ status: 'open', note, readOnly });
@@ -255,8 +273,9 @@ export class EditorSession {
 
   private publish() {
     const open = this.shown?.held;
+    const unsaved = open?.unsaved || this.titleUnsaved;
     this.saveState.set(
-      open?.failure ? 'failed' : open?.unsaved ? 'unsaved' : 'saved',
+      open?.failure ? 'failed' : unsaved ? 'unsaved' : 'saved',
     );
     const failed = [open, ...this.held.values()].find(
       held => held?.failure && !held.gone,

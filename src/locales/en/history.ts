@@ -5,7 +5,7 @@ export default {
   restore: 'Restore',
   restored: 'Snapshot restored. The text it replaced is in History.',
   takeNow: 'Take a snapshot now',
-  alreadyKept: 'The newest snapshot already holds this text.',
+  kept: 'History has the note as it is now.',
   view: { label: 'Preview', changes: 'Changes', text: 'Full text' },
   changes_one: 'Restoring makes {{count, number}} change to the current text.',
   changes_other:

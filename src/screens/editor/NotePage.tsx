@@ -1,0 +1,88 @@
+import { memo, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useRunCommand, useShortcuts } from '../../context/CommandContext';
+import {
+  useEditorSession,
+  usePageRequests,
+} from '../../context/OpenNoteContext';
+import { useSettings } from '../../context/SettingsContext';
+import { useLook } from '../../theme/look';
+import { useFollowing } from './links/useFollowing';
+import type { PaneLayout } from './usePaneLayout';
+
+interface Props {
+  layout: PaneLayout;
+  /** The page still holds the last note while another is loading or missing. */
+  hidden: boolean;
+}
+
+function NotePage({ layout, hidden }: Props) {
+  const { t, i18n } = useTranslation();
+  const { EditorSurface } = useAdapters();
+  const session = useEditorSession();
+  const { colors, dark } = useLook();
+  const { focusMode, wordWrap, spellCheck } = useSettings().settings;
+  const shortcuts = useShortcuts();
+  const { phone, mode, textSize, column } = layout;
+
+  usePageRequests({ shortcut: useRunCommand(), ...useFollowing() });
+
+  useEffect(() => {
+    const { line, text, muted, accent, onAccent, tonal, onTonal } = colors;
+    session.configure({
+      appearance: {
+        colors: {
+          background: phone ? colors.page : colors.card,
+          inset: phone ? colors.card : colors.page,
+          raised: dark ? colors.raised : colors.card,
+          ...{
+            success: colors.onSuccessFill,
+            warning: colors.onWarningFill,
+            danger: colors.danger,
+            marker: colors.warningFill,
+          },
+          ...{ line, text, muted, accent, onAccent, tonal, onTonal },
+        },
+        ...{ dark, textSize, column, mode, focusMode, wordWrap, spellCheck },
+      },
+      strings: i18n.getResource(i18n.language, 'translation', 'page') as Record<
+        string,
+        string
+      >,
+      shortcuts: [...shortcuts],
+    });
+  }, [
+    session,
+    i18n,
+    colors,
+    dark,
+    phone,
+    textSize,
+    column,
+    mode,
+    focusMode,
+    wordWrap,
+    spellCheck,
+    shortcuts,
+  ]);
+
+  return (
+    <View aria-hidden={hidden} style={[styles.page, hidden && styles.hidden]}>
+      <EditorSurface
+        ref={session.surface}
+        label={t('editor.frame')}
+        onMessage={session.receive}
+        onDied={session.pageDied}
+      />
+    </View>
+  );
+}
+
+export default memo(NotePage);
+
+const styles = StyleSheet.create({
+  page: { position: 'absolute', inset: 0 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

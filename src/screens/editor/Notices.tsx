@@ -1,0 +1,86 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Banner from '../../components/Banner';
+import { useEditorSession } from '../../context/OpenNoteContext';
+import { useOverlay } from '../../context/OverlayContext';
+import { useAction } from '../../hooks/useAction';
+import { useObserved } from '../../hooks/useObserved';
+import { explain } from '../../locales/explain';
+import { restoreNotes } from '../../store/trash';
+import type { Note } from '../../store/types';
+import { Refusal } from '../../utils/refusal';
+import HeaderSheet from './properties/HeaderSheet';
+import { useNoteSheet } from './useNoteSheet';
+import { parsedOf } from './parsed';
+
+/** What is wrong with the note, for as long as it is. */
+export default function Notices({ note }: { note: Note | null }) {
+  const { t } = useTranslation();
+  const session = useEditorSession();
+  const { toast } = useOverlay();
+  const act = useAction();
+  const showSheet = useNoteSheet();
+  const failure = useObserved(session.failure);
+  const unsaved =
+    failure &&
+    t('editor.save.failure', {
+      title: failure.title,
+      cause:
+        failure.error instanceof Refusal
+          ? explain(failure.error)
+          : t('editor.save.unknownCause'),
+    });
+
+  const unseen = note ? null : unsaved;
+  useEffect(() => {
+    if (unseen) toast(unseen);
+  }, [toast, unseen]);
+
+  if (!note) return null;
+  const { warning, readOnly } = parsedOf(note);
+  const trashed = note.deletedAt !== null;
+  const mend = {
+    label: t('editor.header.edit'),
+    onPress: () => showSheet(HeaderSheet),
+  };
+  return (
+    <>
+      {unsaved && (
+        <Banner
+          kind="error"
+          message={unsaved}
+          action={{
+            label: t('common.retry'),
+            onPress: () => void session.flush(),
+          }}
+          style={styles.banner}
+        />
+      )}
+      {trashed && (
+        <Banner
+          icon="trash-2"
+          message={t('editor.trashed')}
+          action={{
+            label: t('library.trash.restore'),
+            onPress: () => void act(ws => restoreNotes(ws, [note.id])),
+          }}
+          style={styles.banner}
+        />
+      )}
+      {warning && !trashed && (
+        <Banner
+          kind={readOnly ? 'info' : 'warning'}
+          icon={readOnly ? 'lock' : undefined}
+          message={t(warning.reason, { replace: warning.values })}
+          action={readOnly ? undefined : mend}
+          style={styles.banner}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: 12, marginBottom: 8 },
+});

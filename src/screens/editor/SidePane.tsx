@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import SectionTitle from '../../components/SectionTitle';
+import type { Note } from '../../store/types';
+import { space } from '../../theme/tokens';
+import ContentsRow from './ContentsRow';
+import ContentsSheet from './ContentsSheet';
+import NoteLinks from './links/NoteLinks';
+import { useContents } from './useContents';
+import { useNoteSheet } from './useNoteSheet';
+
+/** More would push the backlinks out of sight. */
+const MOST_HEADINGS = 12;
+
+function Contents({ note }: { note: Note }) {
+  const { t } = useTranslation();
+  const showSheet = useNoteSheet();
+  const { rows, jump } = useContents(note);
+  if (rows.length === 0) return null;
+  return (
+    <View role="navigation" aria-label={t('editor.contents.title')}>
+      <SectionTitle title={t('editor.contents.title')} />
+      {rows.slice(0, MOST_HEADINGS).map(row => (
+        <ContentsRow key={row.index} dense {...row} onJump={jump} />
+      ))}
+      {rows.length > MOST_HEADINGS && (
+        <Button
+          compact
+          kind="text"
+          label={t('editor.contents.all', { count: rows.length })}
+          onPress={() => showSheet(ContentsSheet)}
+        />
+      )}
+    </View>
+  );
+}
+
+export default function SidePane({ note }: { note: Note }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      role="complementary"
+      aria-label={t('editor.sidePane.label')}
+      contentContainerStyle={styles.pane}
+    >
+      <Contents note={note} />
+      <NoteLinks noteId={note.id} ground="card" />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { gap: space.sm, paddingStart: 12, paddingBottom: space.md },
+});

@@ -1,0 +1,96 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import {
+  useOfferCommands,
+  type Command,
+} from '../../../context/CommandContext';
+import {
+  useEditorSession,
+  usePageRequests,
+} from '../../../context/OpenNoteContext';
+import type { Note } from '../../../store/types';
+import { parsedOf } from '../parsed';
+import type { PaneLayout } from '../usePaneLayout';
+import TagLine from './TagLine';
+import TitleField from './TitleField';
+import { useHeadingFolded } from './useHeadingFolded';
+
+interface Props {
+  note: Note;
+  readOnly: boolean;
+  layout: PaneLayout;
+}
+
+export default function NoteHeading({ note, readOnly, layout }: Props) {
+  const { t } = useTranslation();
+  const session = useEditorSession();
+  const title = useRef<TextInput>(null);
+  const [height, setHeight] = useState(0);
+  const [naming, setNaming] = useState(false);
+  const lift = useHeadingFolded(layout) && !naming ? -height : 0;
+  const folding = useAnimatedStyle(
+    () => ({ marginTop: withTiming(lift, { duration: 160 }) }),
+    [lift],
+  );
+  const untitled = note.title.replace(/ \(\d+\)$/, '') === t('editor.untitled');
+
+  // An empty note is ready for typing: at its title, unless it has one.
+  const begin = useEffectEvent(() => {
+    const { body, files } = parsedOf(note);
+    if (readOnly || body.trim() || files.length) return;
+    if (layout.mode === 'read') layout.setMode('write');
+    if (untitled) title.current?.focus();
+    else session.focus('end');
+  });
+  useEffect(() => begin(), []);
+
+  usePageRequests({ leftTop: () => title.current?.focus() });
+  useOfferCommands(
+    useMemo(() => {
+      const rename: Command = {
+        id: 'note.rename',
+        label: t('editor.rename.command'),
+        icon: 'pencil',
+        run: () => title.current?.focus(),
+      };
+      return readOnly ? [] : [rename];
+    }, [t, readOnly]),
+  );
+
+  const { width, side } = layout.column;
+  return (
+    <View style={styles.clip}>
+      <Animated.View style={folding}>
+        <View
+          onLayout={event => setHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.column,
+            !layout.compact && !layout.cramped && styles.airy,
+            { maxWidth: width, paddingHorizontal: side },
+          ]}
+        >
+          <TitleField
+            ref={title}
+            note={note}
+            untitled={untitled}
+            readOnly={readOnly}
+            large={!layout.compact}
+            onFocusChange={setNaming}
+          />
+          <TagLine note={note} readOnly={readOnly} />
+        </View>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  column: { width: '100%', alignSelf: 'center', gap: 6, paddingBottom: 4 },
+  airy: { paddingTop: 18 },
+});
