@@ -104,7 +104,7 @@ function NoteTile({
             })}
           />
         )}
-        {note.linkCount > 0 && (
+        {!!note.linkCount && (
           <View style={styles.facts}>
             <Icon name="link-2" size={14} color="muted" />
             <Fact text={String(note.linkCount)} />
