@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { makeQueryClient } from './src/context/queryClient';
 import Frame from './src/components/Frame';
+import { AccountProvider } from './src/context/AccountContext';
 import { AdaptersContext } from './src/context/AdaptersContext';
 import { CommandProvider } from './src/context/CommandContext';
 import { FilterProvider } from './src/context/FilterContext';
@@ -21,11 +22,13 @@ export default function App({ adapters }: { adapters: Adapters }) {
           <SettingsProvider>
             <Frame>
               <StoreGate>
-                <CommandProvider>
-                  <FilterProvider>
-                    <Navigator />
-                  </FilterProvider>
-                </CommandProvider>
+                <AccountProvider>
+                  <CommandProvider>
+                    <FilterProvider>
+                      <Navigator />
+                    </FilterProvider>
+                  </CommandProvider>
+                </AccountProvider>
               </StoreGate>
             </Frame>
           </SettingsProvider>

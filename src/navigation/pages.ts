@@ -1,4 +1,5 @@
 import { lazy, type ComponentType } from 'react';
+import PaywallScreen from '../screens/pro/PaywallScreen';
 import type { RouteProps, Routes } from './routes';
 
 /** In a browser, each page's code is fetched when it is first opened. */
@@ -12,6 +13,24 @@ function page<Name extends keyof Routes>(
 
 /** The pages of the stack that need a workspace. */
 export const pages = [
+  // Comes with the app, so that a free user's tap on AI makes no request at all.
+  page('Paywall', 'pro', () => Promise.resolve({ default: PaywallScreen })),
+  page('SignIn', 'sign-in', () => import('../screens/account/SignInScreen')),
+  page(
+    'Account',
+    'settings/account',
+    () => import('../screens/account/AccountScreen'),
+  ),
+  page(
+    'Privacy',
+    'settings/privacy',
+    () => import('../screens/account/PrivacyScreen'),
+  ),
+  page(
+    'Support',
+    'settings/support',
+    () => import('../screens/pro/SupportScreen'),
+  ),
   page('Trash', 'trash', () => import('../screens/trash/TrashScreen')),
   page(
     'Settings',

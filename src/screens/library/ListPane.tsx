@@ -13,6 +13,7 @@ import { showNote } from '../../navigation/go';
 import type { NoteSummary } from '../../store/types';
 import { useSize } from '../../theme/size';
 import { space } from '../../theme/tokens';
+import AdSlot from '../pro/AdSlot';
 import QuickFilters from './QuickFilters';
 import SearchPill from './SearchPill';
 import SelectionBar from './SelectionBar';
@@ -102,6 +103,7 @@ function ListPane({ openId }: { openId?: string | null }) {
         )}
         {!selecting && <ComposeButton />}
       </View>
+      {!openId && <AdSlot inset={inset} />}
     </View>
   );
 }

@@ -11,6 +11,7 @@ import Text from '../../components/Text';
 import { useCommands, useRunCommand } from '../../context/CommandContext';
 import { useSettings } from '../../context/SettingsContext';
 import { space } from '../../theme/tokens';
+import AccountSettings from '../account/AccountSettings';
 import Choice from './Choice';
 import Swatches from './Swatches';
 
@@ -72,6 +73,7 @@ export default function PreferencesScreen() {
           <Row key={id} icon={icon} title={label} onPress={() => run(id)} />
         ))}
       </Section>
+      <AccountSettings />
       <View style={styles.about}>
         <Mark size={32} />
         <Text variant="label">{t('settings.promise')}</Text>
