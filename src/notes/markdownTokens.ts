@@ -59,7 +59,7 @@ const wikiLink: TokenizerExtension = {
 };
 
 // As in pandoc, "$5 and $10" is not maths: no space just inside either sign, and no digit after the last.
-const MATH =
+export const MATH =
   /\$\$((?:\\[^]|[^\\$]){1,10000})\$\$|\$(?!\s)((?:\\.|[^\\$\n`]){1,2000})(?<!\s)\$(?!\d)/;
 const FOOTNOTE =
   /^ {0,3}\[\^([^\s[\]]{1,200})\]:[ \t]*(.*(?:\n(?![-*+] |\d+[.)] |\[\^|[#>`~]|---) {0,3}\S.*|\n+(?: {4}|\t).*)*)/;
