@@ -1,39 +1,40 @@
 import './src/locales/i18n';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
-import { makeQueryClient } from './src/context/queryClient';
+import type { ReactNode } from 'react';
 import Frame from './src/components/Frame';
 import { AccountProvider } from './src/context/AccountContext';
 import { AdaptersContext } from './src/context/AdaptersContext';
 import { CommandProvider } from './src/context/CommandContext';
 import { FilterProvider } from './src/context/FilterContext';
+import { OpenNoteProvider } from './src/context/OpenNoteContext';
 import { OverlayProvider } from './src/context/OverlayContext';
+import { QueryProvider } from './src/context/QueryProvider';
 import { SettingsProvider } from './src/context/SettingsContext';
 import Navigator from './src/navigation/Navigator';
 import type { Adapters } from './src/platform/ports/adapters';
 import StoreGate from './src/screens/startup/StoreGate';
 
+/** From the outermost in. */
+const providers = [
+  QueryProvider,
+  OverlayProvider,
+  SettingsProvider,
+  Frame,
+  StoreGate,
+  AccountProvider,
+  CommandProvider,
+  FilterProvider,
+  OpenNoteProvider,
+];
+
 export default function App({ adapters }: { adapters: Adapters }) {
-  const [queryClient] = useState(makeQueryClient);
   return (
     <AdaptersContext value={adapters}>
-      <QueryClientProvider client={queryClient}>
-        <OverlayProvider>
-          <SettingsProvider>
-            <Frame>
-              <StoreGate>
-                <AccountProvider>
-                  <CommandProvider>
-                    <FilterProvider>
-                      <Navigator />
-                    </FilterProvider>
-                  </CommandProvider>
-                </AccountProvider>
-              </StoreGate>
-            </Frame>
-          </SettingsProvider>
-        </OverlayProvider>
-      </QueryClientProvider>
+      {providers.reduceRight<ReactNode>(
+        (children, Provider) => (
+          <Provider>{children}</Provider>
+        ),
+        <Navigator />,
+      )}
     </AdaptersContext>
   );
 }

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFilter } from '../context/FilterContext';
 import { useSettings } from '../context/SettingsContext';
 import { showNote } from '../navigation/go';
@@ -16,6 +17,7 @@ interface Start {
 
 /** Creates a note and opens it. The note takes the shared filter's folder, tags and star, so it shows where it was made. */
 export function useNewNote() {
+  const { t } = useTranslation();
   const act = useAction();
   const { filter } = useFilter();
   const { defaultFormat } = useSettings().settings;
@@ -28,6 +30,7 @@ export function useNewNote() {
         };
         const { id } = await addNote(ws, {
           format,
+          title: t('editor.untitled'),
           folderId: filter.folderId,
           tags: [...filter.tags, ...tags],
           text: Object.entries(header).reduce(
@@ -37,6 +40,6 @@ export function useNewNote() {
         });
         showNote(id);
       }),
-    [act, defaultFormat, filter],
+    [act, defaultFormat, filter, t],
   );
 }

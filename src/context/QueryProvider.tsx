@@ -1,7 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
 
-export function makeQueryClient(): QueryClient {
+function makeQueryClient(): QueryClient {
   // Left on, NetInfo would test the connection by calling a third party's address.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener(setOnline =>
@@ -11,4 +16,9 @@ export function makeQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: { mutations: { networkMode: 'always' } },
   });
+}
+
+export function QueryProvider({ children }: { children: ReactNode }) {
+  const [client] = useState(makeQueryClient);
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
