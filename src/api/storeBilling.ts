@@ -39,9 +39,7 @@ async function deliver(
 async function restore(store: Storefront, buyer: Buyer): Promise<ProStatus> {
   let { status } = await buyer.call(readProStatus, {});
   if (status.proActive) return status;
-  const receipts = await store
-    .receipts({ resync: true })
-    .catch(refuse('storeSilent'));
+  const receipts = await store.receipts().catch(refuse('storeSilent'));
   let failure: Error | undefined;
   for (const receipt of receipts) {
     try {

@@ -1,10 +1,11 @@
 import Config from 'react-native-config';
-import { accountBilling } from '../../api/accountBilling';
+import { storeBilling } from '../../api/storeBilling';
 import type { AccountAdapters } from '../ports/account';
 import { keychainSecrets } from './secrets';
+import { phoneStorefront } from './storefront';
 
 export const nativeAccount: AccountAdapters = {
   defaultServer: Config.QUIPU_SERVER_URL?.replace(/\/$/, '') || null,
   secrets: keychainSecrets,
-  billingFor: accountBilling,
+  billingFor: storeBilling(phoneStorefront),
 };

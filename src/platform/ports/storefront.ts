@@ -14,8 +14,8 @@ export interface Storefront {
   loadOffer(): Promise<Offer>;
   /** Shows the store's payment sheet. `owned` means that the store account has the subscription already. */
   buy(accountId: string): Promise<Receipt | 'pending' | 'cancelled' | 'owned'>;
-  /** The store account's subscriptions. `resync` may ask for the store's password, so only a button sets it. */
-  receipts(options: { resync: boolean }): Promise<Receipt[]>;
+  /** The store account's subscriptions. It may ask for the store's password, so only a button calls it. */
+  receipts(): Promise<Receipt[]>;
   /** Purchases that the server may not have heard of, as when the app was closed in the middle of one. */
   unfinished(): Promise<Receipt[]>;
   /** Reports purchases and renewals that come from outside `buy`. Gives the way to stop. */
