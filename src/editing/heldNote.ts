@@ -1,3 +1,4 @@
+import { emptyText } from '../notes/parts';
 import { putDraft } from '../store/drafts';
 import { addNote, readNote, saveNote } from '../store/notes';
 import { takeSnapshot } from '../store/snapshots';
@@ -97,7 +98,7 @@ export class HeldNote {
     this.snapshots.start();
     if (this.changedSinceOpening) return;
     this.changedSinceOpening = true;
-    if (this.note.wordCount === 0) return;
+    if (this.note.text === emptyText(this.note.format)) return;
     this.earlierText ??= this.note.text;
     this.inTurn(() => this.keepEarlierText()).catch(ignore);
   }
