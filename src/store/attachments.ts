@@ -40,7 +40,7 @@ export const ATTACHMENT =
 
 const FOLDER = 'attachments';
 
-/** The attachments that these links might lead to. */
+/** The attachments that these links might lead to, in the order they were taken. Those of one import share a time. */
 export async function attachmentsFor(
   db: Reader,
   ws: WorkspaceStore,
@@ -48,7 +48,8 @@ export async function attachmentsFor(
 ): Promise<Attachment[]> {
   if (links.length === 0) return [];
   return db.all<Attachment>(
-    `SELECT ${ATTACHMENT} FROM attachments WHERE workspace = ? AND leaf IN ${LIST} ORDER BY +rowid`,
+    `SELECT ${ATTACHMENT} FROM attachments WHERE workspace = ? AND leaf IN ${LIST}
+     ORDER BY created_at, length(path) - length(replace(path, '/', '')), path`,
     [ws.key, leavesOf(links)],
   );
 }
@@ -58,7 +59,10 @@ export async function keepAttachment(
   ws: WorkspaceStore,
   file: Incoming,
   place: (tx: Transaction) => Promise<string> | string,
-  noteId: string | null = null,
+  {
+    noteId,
+    createdAt = Date.now(),
+  }: { noteId?: string; createdAt?: number } = {},
 ): Promise<Attachment> {
   if (file.size > LIMITS.attachmentBytes) {
     throw new Refusal('store.refused.attachmentTooLarge', {
@@ -85,14 +89,14 @@ export async function keepAttachment(
         [
           id,
           ws.key,
-          noteId,
+          noteId ?? null,
           path,
           linkKey(path),
           storageKey,
           mediaKindOf(path) ?? 'other',
           mediaTypeOf(path) ?? 'application/octet-stream',
           file.size,
-          file.modifiedAt ?? Date.now(),
+          createdAt,
         ],
       );
       return attachment;
@@ -127,7 +131,7 @@ export async function addAttachment(
       return joinPath(folder, `${FOLDER}/${name}`);
     }
   }
-  const attachment = await keepAttachment(ws, file, place, noteId);
+  const attachment = await keepAttachment(ws, file, place, { noteId });
   return { attachment, relativePath: relativePath(folder, attachment.path) };
 }
 

@@ -28,3 +28,17 @@ export function lettersIn(folded: string): number {
   }
   return bits;
 }
+
+/** In the order of their code points, which differs from JavaScript's own only in that surrogates come last. */
+export function sortedByCodePoint<Item>(
+  items: readonly Item[],
+  textOf: (item: Item) => string = String,
+): Item[] {
+  return items
+    .map(item => ({
+      item,
+      key: textOf(item).replace(/[\ud800-\udbff]/g, '\uffff$&'),
+    }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ item }) => item);
+}

@@ -1,0 +1,177 @@
+import { deflateSync, Zip, ZipPassThrough } from 'fflate';
+import { encodeText } from '../../notes/encoding';
+import { MEGABYTE } from '../../notes/limits';
+import { safeName } from '../../notes/names';
+import { joinPath } from '../../notes/paths';
+import type { FileWriter } from '../../platform/ports/files';
+import {
+  type Chunks,
+  chunksOf,
+  joinBytes,
+  writeAll,
+} from '../../platform/ports/fileStreams';
+import { ATTACHMENT, type Attachment, openAttachment } from '../attachments';
+import type { WorkspaceStore } from '../types';
+import { readWorkspace } from '../workspaces';
+import type { Watch } from './report';
+
+export interface WorkspaceFile {
+  path: string;
+  modifiedAt: number;
+  isNote: boolean;
+  chunks: Chunks;
+}
+
+export interface ExportReport {
+  notes: number;
+  attachments: number;
+  /** The paths of attachments whose bytes are not on this device. */
+  missing: string[];
+}
+
+const PAGE = 100;
+const [EARLIEST_IN_ZIP, LATEST_IN_ZIP] = [
+  new Date(1980, 0, 2).getTime(),
+  new Date(2099, 0, 1).getTime(),
+];
+
+/** Hands over each of the workspace's files in turn, with the bytes that it came with or was last saved with. */
+export async function eachFile(
+  ws: WorkspaceStore,
+  take: (file: WorkspaceFile) => Promise<void>,
+  { onProgress, signal }: Watch = {},
+): Promise<ExportReport> {
+  await ws.store.flush();
+  // Without those that only the Trash or the history still uses.
+  const attachments = await ws.store.all<Attachment>(
+    `SELECT ${ATTACHMENT} FROM attachments a WHERE workspace = ? AND (
+       SELECT max(u.dropped_at IS NULL AND n.deleted_at IS NULL) FROM media_uses u CROSS JOIN notes n ON n.key = u.note
+       WHERE u.workspace = a.workspace AND u.leaf = a.leaf) IS NOT 0`,
+    [ws.key],
+  );
+  const total = (await readWorkspace(ws)).noteCount + attachments.length;
+  const report: ExportReport = { notes: 0, attachments: 0, missing: [] };
+  const tell = () =>
+    onProgress?.({ done: report.notes + report.attachments, total });
+
+  for (let after = 0; !signal?.aborted;) {
+    const notes = await ws.store.all<{
+      key: number;
+      path: string;
+      modifiedAt: number;
+      text: string;
+    }>(
+      `SELECT n.key, n.path, n.updated_at AS modifiedAt, t.text FROM notes n CROSS JOIN note_texts t ON t.note = n.key
+       WHERE +n.workspace = ? AND n.deleted_at IS NULL AND n.key > ? ORDER BY n.key LIMIT ${PAGE}`,
+      [ws.key, after],
+    );
+    if (notes.length === 0) break;
+    for (const { key, path, modifiedAt, text } of notes) {
+      await take({
+        path,
+        modifiedAt,
+        isNote: true,
+        chunks: async give => give(encodeText(text)),
+      });
+      report.notes++;
+      after = key;
+    }
+    tell();
+  }
+
+  for (const attachment of attachments) {
+    if (signal?.aborted) break;
+    const { path, createdAt } = attachment;
+    const stored = await openAttachment(ws, attachment);
+    if (!stored) {
+      report.missing.push(path);
+      continue;
+    }
+    await take({
+      path,
+      modifiedAt: createdAt,
+      isNote: false,
+      chunks: chunksOf(stored),
+    });
+    report.attachments++;
+    tell();
+  }
+  return report;
+}
+
+/** For a file that is pushed in one piece. fflate's streaming deflater sets up 250 KB of tables for each file. */
+class ZipWhole extends ZipPassThrough {
+  compression = 8;
+
+  protected process(bytes: Uint8Array, last: boolean) {
+    this.ondata(null, deflateSync(bytes), last);
+  }
+}
+
+/** Writes the workspace as a ZIP and closes it. Null, with nothing left behind, if it was cancelled. */
+export async function exportZip(
+  ws: WorkspaceStore,
+  writer: FileWriter,
+  watch: Watch = {},
+): Promise<ExportReport | null> {
+  const [{ name }, tops] = await Promise.all([
+    readWorkspace(ws),
+    ws.store.all<{ top: string }>(
+      `SELECT DISTINCT substr(path, 1, instr(path, '/')) AS top FROM notes WHERE workspace = ? AND deleted_at IS NULL LIMIT 2`,
+      [ws.key],
+    ),
+  ]);
+  // An import drops a ZIP's single top folder, so notes that are all in one get another around it.
+  const wrapper = tops.length === 1 && tops[0].top ? safeName(name) : '';
+  let report: ExportReport | null = null;
+
+  const chunks: Chunks = async give => {
+    const packed: Uint8Array[] = [];
+    let waiting = 0;
+    const zip = new Zip((error, bytes) => {
+      if (error) throw error;
+      packed.push(bytes);
+      waiting += bytes.length;
+    });
+    async function drain(atLeast: number) {
+      if (waiting < atLeast) return;
+      waiting = 0;
+      await give(joinBytes(packed.splice(0)));
+    }
+
+    async function add({
+      path,
+      modifiedAt,
+      isNote,
+      chunks: content,
+    }: WorkspaceFile) {
+      // Media is packed already.
+      const entry = new (isNote ? ZipWhole : ZipPassThrough)(
+        joinPath(wrapper, path),
+      );
+      entry.mtime = Math.min(
+        LATEST_IN_ZIP,
+        Math.max(EARLIEST_IN_ZIP, modifiedAt),
+      );
+      zip.add(entry);
+      await content(bytes => {
+        entry.push(bytes, isNote);
+        return drain(MEGABYTE);
+      });
+      if (!isNote) entry.push(new Uint8Array(), true);
+    }
+
+    report = await eachFile(ws, add, watch);
+    if (watch.signal?.aborted) throw new Error('Cancelled');
+    zip.end();
+    await drain(0);
+  };
+
+  try {
+    await writeAll(writer, chunks);
+    return report;
+  } catch (error) {
+    if (watch.signal?.aborted) return null;
+    throw error;
+  }
+}
