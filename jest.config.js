@@ -8,6 +8,7 @@ const untranspiled = [
   '@op-engineering',
   '@shopify',
   'entities',
+  'fuzzysort',
   'lucide-react-native',
   'marked',
   'standard-navigation',
