@@ -11,6 +11,7 @@ import { useAction } from './useAction';
 
 interface Start {
   format?: NoteFormat;
+  title?: string;
   properties?: Record<string, string>;
   tags?: readonly string[];
 }
@@ -22,7 +23,12 @@ export function useNewNote() {
   const { filter } = useFilter();
   const { defaultFormat } = useSettings().settings;
   return useCallback(
-    ({ format = defaultFormat, properties, tags = [] }: Start = {}) =>
+    ({
+      format = defaultFormat,
+      title = t('editor.untitled'),
+      properties,
+      tags = [],
+    }: Start = {}) =>
       void act(async ws => {
         const header = {
           ...properties,
@@ -30,7 +36,7 @@ export function useNewNote() {
         };
         const { id } = await addNote(ws, {
           format,
-          title: t('editor.untitled'),
+          title,
           folderId: filter.folderId,
           tags: [...filter.tags, ...tags],
           text: Object.entries(header).reduce(

@@ -20,6 +20,8 @@ interface Options {
   staleAfter?: ChangeTest;
   /** Turn it off for a large result, which costs more to compare than to redraw. */
   structuralSharing?: boolean;
+  /** How long the result is kept once nothing shows it, in milliseconds. */
+  gcTime?: number;
 }
 
 const notesOrFolders: ChangeTest = ({ subject }) =>

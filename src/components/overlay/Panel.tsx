@@ -6,16 +6,19 @@ import { radius, space } from '../../theme/tokens';
 
 interface Props {
   width: number;
+  /** Hangs from the top, so that it keeps its place as its height changes. */
+  high?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The card of a dialog, in the middle of its layer. */
-export default function Panel({ width, style, children }: Props) {
+export default function Panel({ width, high, style, children }: Props) {
   const styles = useStyles(styleSheet);
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.middle, { marginTop: top }]}>
+    <View style={[styles.middle, { marginTop: top }, high && styles.high]}>
+      {high && <View style={styles.drop} />}
       <View style={[styles.panel, { maxWidth: width }, style]}>{children}</View>
     </View>
   );
@@ -30,6 +33,8 @@ const styleSheet = ({ colors }: Look) =>
       padding: space.md,
       pointerEvents: 'box-none',
     },
+    high: { justifyContent: 'flex-start' },
+    drop: { height: '10%', flexShrink: 100, pointerEvents: 'none' },
     panel: {
       flexShrink: 1,
       width: '100%',

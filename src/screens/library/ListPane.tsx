@@ -1,6 +1,7 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import CommandButton from '../../components/CommandButton';
 import ComposeButton from '../../components/ComposeButton';
 import LibraryMenuButton from '../../components/LibraryMenuButton';
 import NoteList from '../../components/NoteList';
@@ -66,7 +67,12 @@ function ListPane({ openId }: { openId?: string | null }) {
 
   return (
     <View style={styles.fill}>
-      {phone && <ViewBar title={name}>{menuButton}</ViewBar>}
+      {phone && (
+        <ViewBar title={name}>
+          <CommandButton id="palette" />
+          {menuButton}
+        </ViewBar>
+      )}
       <View style={[styles.head, { paddingHorizontal: inset }]}>
         {selection ? (
           <SelectionBar

@@ -1,25 +1,48 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import CommandButton from '../../components/CommandButton';
 import Icon from '../../components/Icon';
+import ShortcutHint from '../../components/ShortcutHint';
 import Tap from '../../components/Tap';
 import Text from '../../components/Text';
+import { useRunCommand } from '../../context/CommandContext';
 import { useWorkspaceDetails } from '../../context/WorkspaceContext';
-import { goTo } from '../../navigation/go';
 import { useStyles, type Look } from '../../theme/look';
+import { useSize } from '../../theme/size';
 import { radius, space } from '../../theme/tokens';
 
-/** Looks like the search bar that it leads to. */
+/** Looks like the search bar that it leads to. On a wide screen it holds the palette's button too. */
 export default function SearchPill() {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
+  const size = useSize();
+  const run = useRunCommand();
   const count = useWorkspaceDetails().noteCount;
   return (
-    <Tap onPress={() => goTo('Search')} style={styles.pill}>
-      <Icon name="search" color="muted" />
-      <Text variant="body" color="muted" numberOfLines={1} style={styles.words}>
-        {t('library.searchCount', { count })}
-      </Text>
-    </Tap>
+    <View style={styles.pill}>
+      <Tap onPress={() => run('search')} style={styles.search}>
+        <Icon name="search" color="muted" />
+        <Text
+          variant="body"
+          color="muted"
+          numberOfLines={1}
+          style={styles.words}
+        >
+          {t('library.searchCount', { count })}
+        </Text>
+      </Tap>
+      {size === 'tablet' && <CommandButton id="palette" />}
+      {size === 'desktop' && (
+        <Tap
+          aria-label={t('library.palette.title')}
+          tooltip={t('library.palette.title')}
+          onPress={() => run('palette')}
+          style={styles.keys}
+        >
+          <ShortcutHint shortcut="Mod-k" />
+        </Tap>
+      )}
+    </View>
   );
 }
 
@@ -29,11 +52,18 @@ const styleSheet = ({ colors }: Look) =>
       flex: 1,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 12,
-      minHeight: 52,
-      paddingHorizontal: space.md,
       borderRadius: radius.pill,
       backgroundColor: colors.raised,
     },
+    search: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 12,
+      minHeight: 52,
+      paddingStart: space.md,
+      borderRadius: radius.pill,
+    },
     words: { flex: 1 },
+    keys: { marginEnd: 6, padding: 12, borderRadius: radius.pill },
   });

@@ -1,13 +1,18 @@
+import moment from 'moment';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatIcons, formatsOnOffer } from '../../components/formatIcons';
 import { useOfferCommands, type Command } from '../../context/CommandContext';
 import { useFilter } from '../../context/FilterContext';
+import { useOverlay } from '../../context/OverlayContext';
 import { useSettings } from '../../context/SettingsContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
 import { useFolders } from '../../hooks/useLibrary';
 import { useNewNote } from '../../hooks/useNewNote';
+import Palette from '../../screens/palette/Palette';
+import { dailyNote, pickAtRandom } from '../../store/resurface';
 import { useLook } from '../../theme/look';
-import { goTo, showView } from '../go';
+import { goTo, showNote, showView } from '../go';
 import { views } from '../views';
 import { useNewFolder } from './useFolderActions';
 
@@ -26,7 +31,11 @@ function useDropLostFolder() {
 /** The commands that are on offer wherever a workspace is open. */
 export default function AppCommands() {
   const { t } = useTranslation();
-  const { change } = useSettings();
+  const { settings, change } = useSettings();
+  const { defaultFormat } = settings;
+  const ws = useWorkspace();
+  const { filter } = useFilter();
+  const { present, toast } = useOverlay();
   const { dark } = useLook();
   const newNote = useNewNote();
   const newFolder = useNewFolder();
@@ -35,6 +44,13 @@ export default function AppCommands() {
   useOfferCommands(
     useMemo(
       (): Command[] => [
+        {
+          id: 'palette',
+          icon: 'command',
+          label: t('library.palette.title'),
+          shortcut: 'Mod-k',
+          run: () => present(close => <Palette onClose={close} />),
+        },
         {
           id: 'newNote',
           icon: 'plus',
@@ -49,6 +65,28 @@ export default function AppCommands() {
           label: t(`library.newAs.${format}`),
           run: () => newNote({ format }),
         })),
+        {
+          id: 'todaysNote',
+          icon: 'calendar-check',
+          label: t('library.todaysNote'),
+          menu: 'library',
+          shortcut: 'Mod-Shift-d',
+          run: async () => {
+            const day = moment().format('YYYY-MM-DD');
+            showNote((await dailyNote(ws, day, defaultFormat)).id);
+          },
+        },
+        {
+          id: 'randomNote',
+          icon: 'shuffle',
+          label: t('library.randomNote'),
+          menu: 'library',
+          run: async () => {
+            const id = await pickAtRandom(ws, filter);
+            if (id) showNote(id);
+            else toast(t('library.noMatch.title'));
+          },
+        },
         {
           id: 'search',
           icon: 'search',
@@ -95,7 +133,18 @@ export default function AppCommands() {
           run: () => goTo('Settings'),
         },
       ],
-      [change, dark, newFolder, newNote, t],
+      [
+        change,
+        dark,
+        defaultFormat,
+        filter,
+        newFolder,
+        newNote,
+        present,
+        t,
+        toast,
+        ws,
+      ],
     ),
   );
   return null;
