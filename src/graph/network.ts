@@ -1,5 +1,5 @@
 /**
- * An undirected graph of the nodes 0 to size - 1. The neighbours of a node are
+ * A graph of the nodes 0 to size - 1. The neighbours of a node are
  * `neighbours[starts[node]]` up to `neighbours[starts[node + 1]]`, each once and never the node itself.
  */
 export interface Network {
@@ -8,15 +8,24 @@ export interface Network {
   neighbours: Int32Array;
 }
 
-/** `ends` holds the two nodes of each link in turn. Repeats and self-links are dropped. */
-export function buildNetwork(size: number, ends: ArrayLike<number>): Network {
+/**
+ * `ends` holds the source and the target of each link in turn. Repeats and self-links are dropped.
+ * With a `way`, a node's neighbours are only those that it links out to, or only those that link in.
+ */
+export function buildNetwork(
+  size: number,
+  ends: ArrayLike<number>,
+  way?: 'out' | 'in',
+): Network {
+  const side = way === 'in' ? 1 : 0;
+  const stride = way ? 2 : 1;
   const starts = new Int32Array(size + 1);
-  for (let at = 0; at < ends.length; at++) starts[ends[at] + 1]++;
+  for (let at = side; at < ends.length; at += stride) starts[ends[at] + 1]++;
   for (let node = 0; node < size; node++) starts[node + 1] += starts[node];
 
-  const neighbours = new Int32Array(ends.length);
+  const neighbours = new Int32Array(starts[size]);
   const filled = starts.slice(0, size);
-  for (let at = 0; at < ends.length; at++) {
+  for (let at = side; at < ends.length; at += stride) {
     neighbours[filled[ends[at]]++] = ends[at ^ 1];
   }
 
@@ -134,4 +143,25 @@ export function partOf(
     starts: keptStarts,
     neighbours: kept.subarray(0, count),
   };
+}
+
+/** A 1 for each of these nodes, and a 0 for the others. */
+export function maskOf(size: number, nodes: ArrayLike<number>): Uint8Array {
+  const mask = new Uint8Array(size);
+  for (let at = 0; at < nodes.length; at++) mask[nodes[at]] = 1;
+  return mask;
+}
+
+/** A shortest chain of nodes from one to the other, or null. Of equal chains it takes that through quieter notes, which says more than one through an index. */
+export function shortestPath(network: Network, from: number, to: number) {
+  const { hops } = hopsFrom(network, to);
+  if (hops[from] === -1) return null;
+  const path = [from];
+  for (let node = from; node !== to; path.push(node)) {
+    const nearer = hops[node] - 1;
+    node = neighboursOf(network, node)
+      .filter(other => hops[other] === nearer)
+      .reduce((a, b) => (degreeOf(network, b) < degreeOf(network, a) ? b : a));
+  }
+  return path;
 }

@@ -1,9 +1,10 @@
+import { inBatches, type Work } from '../../utils/work';
 import type { Points } from '../geometry';
 
 const CELL = 32;
-const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+export const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 /** The least space between two nodes. */
-export const GAP = 2;
+const GAP = 2;
 
 /** Which parts of the map are taken. A node that is put down through it overlaps no other. */
 export class Ground {
@@ -21,8 +22,14 @@ export class Ground {
     this.heads = new Int32Array(slots).fill(-1);
   }
 
-  /** Marks the spot where the node already is. */
-  take(node: number) {
+  /** Marks the spots where the nodes of the mask already are. */
+  takeAll(mask: Uint8Array): Work {
+    return inBatches(mask.length, (from, to) => {
+      for (let node = from; node < to; node++) if (mask[node]) this.take(node);
+    });
+  }
+
+  private take(node: number) {
     const { heads, entries } = this;
     const { x, y } = this.points;
     this.everySlot(x[node], y[node], this.radii[node], slot => {

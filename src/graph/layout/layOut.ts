@@ -22,6 +22,9 @@ import { sketch } from './sketch';
 const ISLAND_MARGIN = 20;
 export const ORPHAN_ROOM = 11;
 
+/** Where the ring of orphans begins, around linked notes that reach this far. */
+export const rimAround = (radius: number) => radius * 1.04 + ISLAND_MARGIN;
+
 /** Lays out each island around the origin, and returns the room that each takes. */
 function* shapeIslands(
   network: Network,
@@ -75,7 +78,7 @@ function ringOrphans(orphans: Int32Array, linked: Int32Array, points: Points) {
   const { x, y, radius } = circleAround(points, linked);
   shift(points, linked, -x, -y);
   const inner = linked.length
-    ? radius * 1.04 + ISLAND_MARGIN
+    ? rimAround(radius)
     : (Math.min(orphans.length, 12) * 2 * ORPHAN_ROOM) / TURN;
   const radii = new Array<number>(orphans.length).fill(ORPHAN_ROOM);
   onRings(inner, radii).forEach((centre, at) => {

@@ -1,0 +1,164 @@
+import { type Box, boxesMeet } from '../geometry';
+import type { Extent } from './camera';
+import { RING_GAP } from './dots';
+import { titleWidth } from './labelText';
+import type { Projection, Subject } from './projection';
+
+export interface Label extends Box {
+  node: number;
+  title: string;
+  /** The side of its box that the text keeps to, which is the side of its dot. */
+  align: 'center' | 'flex-start' | 'flex-end';
+  strong: boolean;
+}
+
+export interface LabelRules {
+  labels: number;
+  fontSize: number;
+  /** Parts of the view that controls lie over. */
+  covered: readonly Box[];
+}
+
+export const LABEL_PADDING = 3;
+export const LINE_HEIGHT = 4 / 3;
+const WIDEST_EMS = 13;
+const CELL = 4;
+const MOST_TRIED = 400;
+/** A lesser node is labelled once its dot has this radius. */
+const SMALLEST_LABELLED = 3;
+/** Not even a named node's label may cover a dot of this radius, if it can go elsewhere. */
+const LARGE = 6;
+
+/** The radius of the largest dot in each cell of the view. */
+class DotGrid {
+  private readonly columns: number;
+  private readonly rows: number;
+  private readonly cells: Uint8Array;
+
+  constructor({ width, height }: Extent) {
+    this.columns = Math.ceil(width / CELL);
+    this.rows = Math.ceil(height / CELL);
+    this.cells = new Uint8Array(this.columns * this.rows);
+  }
+
+  /** Raises the box's cells to `radius`, and returns the largest that they held. */
+  stamp(left: number, top: number, right: number, bottom: number, radius = 0) {
+    const { cells, columns, rows } = this;
+    const first = Math.max(0, Math.round(left / CELL));
+    const last = Math.min(
+      columns,
+      Math.max(first + 1, Math.round(right / CELL)),
+    );
+    let largest = 0;
+    let row = Math.max(0, Math.round(top / CELL));
+    const lastRow = Math.min(
+      rows,
+      Math.max(row + 1, Math.round(bottom / CELL)),
+    );
+    for (; row < lastRow; row++) {
+      for (let at = row * columns + first; at < row * columns + last; at++) {
+        if (cells[at] > largest) largest = cells[at];
+        if (cells[at] < radius) cells[at] = radius;
+      }
+    }
+    return largest;
+  }
+}
+
+/** Below, above, right and left of a dot. The first two slide sideways to stay in view. */
+function spotsAround(
+  x: number,
+  y: number,
+  reach: number,
+  { width, height }: Extent,
+  view: Extent,
+) {
+  const centred = Math.max(0, Math.min(view.width - width, x - width / 2));
+  const spot = (left: number, top: number, align: Label['align']) => ({
+    left: Math.floor(left),
+    top: Math.round(top),
+    right: Math.floor(left) + width,
+    bottom: Math.round(top) + height,
+    align,
+  });
+  return [
+    spot(centred, y + reach, 'center'),
+    spot(centred, y - reach - height, 'center'),
+    spot(x + reach, y - height / 2, 'flex-start'),
+    spot(x - reach - width, y - height / 2, 'flex-end'),
+  ];
+}
+
+/** Labels for as many of the drawn nodes as have room, the most important first. No two overlap. */
+export function placeLabels(
+  { graph, named, ringed = [] }: Subject,
+  drawn: readonly number[],
+  { xOf, yOf, radiusOf }: Projection,
+  view: Extent,
+  { labels: most, fontSize, covered }: LabelRules,
+): Label[] {
+  const labels: Label[] = [];
+  if (most === 0) return labels;
+  const inView = (node: number) =>
+    xOf(node) >= 0 &&
+    xOf(node) <= view.width &&
+    yOf(node) >= 0 &&
+    yOf(node) <= view.height;
+  const visible = drawn.filter(inView);
+  const dots = new DotGrid(view);
+  for (const node of visible) {
+    const x = xOf(node);
+    const y = yOf(node);
+    const r = radiusOf(node);
+    dots.stamp(x - r, y - r, x + r, y + r, r);
+  }
+
+  const taken = [...covered];
+  const isOpen = (box: Box) =>
+    box.left >= 0 &&
+    box.top >= 0 &&
+    box.right <= view.width &&
+    box.bottom <= view.height &&
+    !taken.some(other => boxesMeet(box, other));
+  const covers = (box: Box) =>
+    dots.stamp(box.left, box.top, box.right, box.bottom);
+  // Where not every node can have a label, those that do keep apart, so that they spread over the view.
+  const air = visible.length > most ? fontSize * 0.75 : 1;
+
+  const leading = new Set(named.filter(inView));
+  const lesser = visible
+    .slice(0, MOST_TRIED)
+    .filter(
+      node => visible.length <= most || radiusOf(node) >= SMALLEST_LABELLED,
+    );
+  for (const node of new Set([...leading, ...lesser])) {
+    if (labels.length >= most) break;
+    const title = graph.titles[node];
+    const strong = leading.has(node);
+    const size = {
+      width:
+        Math.ceil(titleWidth(title, WIDEST_EMS) * fontSize) +
+        2 * LABEL_PADDING +
+        2,
+      height: Math.ceil(fontSize * LINE_HEIGHT),
+    };
+    const reach = radiusOf(node) + 3 + (ringed.includes(node) ? RING_GAP : 0);
+    const open = spotsAround(xOf(node), yOf(node), reach, size, view).filter(
+      isOpen,
+    );
+    const bearable = strong ? LARGE - 1 : radiusOf(node) / 2;
+    const spot =
+      open.find(box => covers(box) === 0) ??
+      open.find(box => covers(box) <= bearable) ??
+      (strong ? open[0] : undefined);
+    if (!spot) continue;
+    labels.push({ ...spot, node, title, strong });
+    taken.push({
+      left: spot.left - air,
+      top: spot.top - air,
+      right: spot.right + air,
+      bottom: spot.bottom + air,
+    });
+  }
+  return labels;
+}
