@@ -9,7 +9,7 @@ import type { Channel } from './channel';
 import { contentOf, mergeContent, sameContent, withContent } from './content';
 import type { Change, Content, PageCalls } from './protocol';
 
-const IDLE_MS = 1000;
+export const IDLE_MS = 1000;
 /** Short of two seconds by the time that writing a draft may take. */
 const DRAFT_MS = 1700;
 const RETRY_MS = 3000;

@@ -84,7 +84,7 @@ export class EditorSession {
     null;
   private settings: PageSettings | null = null;
   private ready = false;
-  private titleUnsaved = false;
+  private saveTitle: (() => void) | null = null;
   private arrival: { spot?: Spot; focus?: boolean } = {};
   /** Rises with each `open` and `close`, so that a slow one can tell that it was overtaken. */
   private turn = 0;
@@ -157,6 +157,7 @@ export class EditorSession {
   /** The app may be about to end. The draft goes first, since it needs no parsing. */
   suspend(): Promise<void> {
     for (const held of this.held.values()) void held.keepDraft();
+    this.saveTitle?.();
     return this.flush();
   }
 
@@ -177,13 +178,14 @@ export class EditorSession {
   }
 
   run(command: Command): void {
-    if (!this.focused.get()) this.surface.current?.focus();
+    const needsKeyboard = command !== 'undo' && command !== 'redo';
+    if (needsKeyboard && !this.focused.get()) this.surface.current?.focus();
     this.page.tell('run', command);
   }
 
-  /** The title is typed outside the page, and counts towards the save state. */
-  setTitleUnsaved(unsaved: boolean): void {
-    this.titleUnsaved = unsaved;
+  /** The title is typed outside the page. While it is unsaved, the session is given what saves it. */
+  setUnsavedTitle(save: (() => void) | null): void {
+    this.saveTitle = save;
     this.publish();
   }
 
@@ -273,7 +275,7 @@ export class EditorSession {
 
   private publish() {
     const open = this.shown?.held;
-    const unsaved = open?.unsaved || this.titleUnsaved;
+    const unsaved = open?.unsaved || this.saveTitle !== null;
     this.saveState.set(
       open?.failure ? 'failed' : unsaved ? 'unsaved' : 'saved',
     );

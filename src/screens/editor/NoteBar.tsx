@@ -35,7 +35,7 @@ const Actions = memo(function Actions({
   const buttons = commandsNamed(commands, [
     !segmented && 'note.read',
     'note.focusMode',
-    'note.wordWrap',
+    !layout.compact && 'note.wordWrap',
     layout.sideWidth ? 'note.history' : 'note.contents',
     !layout.sideWidth && 'note.sidePane',
   ]);

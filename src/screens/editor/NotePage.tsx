@@ -1,6 +1,6 @@
 import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useRunCommand, useShortcuts } from '../../context/CommandContext';
 import {
@@ -8,6 +8,7 @@ import {
   usePageRequests,
 } from '../../context/OpenNoteContext';
 import { useSettings } from '../../context/SettingsContext';
+import Warm from '../../navigation/shell/Warm';
 import { useLook } from '../../theme/look';
 import { useFollowing } from './links/useFollowing';
 import type { PaneLayout } from './usePaneLayout';
@@ -69,20 +70,15 @@ function NotePage({ layout, hidden }: Props) {
   ]);
 
   return (
-    <View aria-hidden={hidden} style={[styles.page, hidden && styles.hidden]}>
+    <Warm shown={!hidden} style={StyleSheet.absoluteFill}>
       <EditorSurface
         ref={session.surface}
         label={t('editor.frame')}
         onMessage={session.receive}
         onDied={session.pageDied}
       />
-    </View>
+    </Warm>
   );
 }
 
 export default memo(NotePage);
-
-const styles = StyleSheet.create({
-  page: { position: 'absolute', inset: 0 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
-});

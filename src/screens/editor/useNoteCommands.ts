@@ -58,6 +58,7 @@ export function useNoteCommands(layout: PaneLayout): readonly Command[] {
       },
       format === 'plain' && {
         id: 'note.wordWrap',
+        menu,
         label: t('editor.wordWrap'),
         icon: 'wrap-text',
         checked: wordWrap,

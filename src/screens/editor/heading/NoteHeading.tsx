@@ -91,6 +91,6 @@ export default function NoteHeading({ note, readOnly, layout }: Props) {
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
-  column: { width: '100%', alignSelf: 'center', gap: 6, paddingBottom: 4 },
+  column: { width: '100%', alignSelf: 'center', gap: 8, paddingBottom: 10 },
   airy: { paddingTop: 18 },
 });

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useEditorSession } from '../../../context/OpenNoteContext';
 import { useOverlay } from '../../../context/OverlayContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
+import { IDLE_MS } from '../../../editing/heldNote';
 import { useRename } from '../../../hooks/useRename';
 import { cleanTitle } from '../../../notes/names';
 import { renameNote } from '../../../store/edits';
 import { countNotesToRewrite } from '../../../store/links';
 import type { Note } from '../../../store/types';
-
-const IDLE_MS = 1000;
 
 interface Draft {
   text: string;
@@ -39,23 +38,25 @@ export function useTitleDraft(note: Note) {
       autosaved: false,
     };
     draft.current.text = text;
-    session.setTitleUnsaved(true);
+    session.setUnsavedTitle(() => void autosave().catch(setError));
     setTyped(text);
     setError(null);
   }
 
-  const autosave = useEffectEvent(async () => {
+  async function autosave() {
     const edit = draft.current;
     if (!edit?.text.trim() || (await edit.linked)) return;
     if (edit !== draft.current) return;
     const { text } = edit;
     edit.autosaved = true;
     await renameNote(ws, id, text, { rewriteLinks: false });
-    if (edit.text === text) session.setTitleUnsaved(false);
-  });
+    if (edit.text === text) session.setUnsavedTitle(null);
+  }
+
+  const onIdle = useEffectEvent(() => void autosave().catch(setError));
   useEffect(() => {
     if (typed === null) return;
-    const timer = setTimeout(() => void autosave().catch(setError), IDLE_MS);
+    const timer = setTimeout(() => onIdle(), IDLE_MS);
     return () => clearTimeout(timer);
   }, [typed]);
 
@@ -87,7 +88,7 @@ export function useTitleDraft(note: Note) {
       // The field shows the stored title again only once the session has read it.
       await session.flush();
       if (!draft.current) {
-        session.setTitleUnsaved(false);
+        session.setUnsavedTitle(null);
         setTyped(null);
       }
     }
