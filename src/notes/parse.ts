@@ -72,7 +72,10 @@ function parseAfresh(note: NoteText): ParsedNote {
   const tags = headerTags(header).concat(scan.tags.map(use => use.tag));
   const isMarkdown = note.format === 'markdown';
   const plainText = isMarkdown ? splice(body, scan.markup) : body;
-  const hidden = note.format === 'plain' ? '' : scan.hidden.join('\n');
+  const hidden =
+    note.format === 'plain'
+      ? ''
+      : scan.hidden.join('\n').replace(/;base64,[^\s"')]*/g, '');
   return {
     header: yaml,
     body,

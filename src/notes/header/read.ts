@@ -6,6 +6,8 @@ import {
 } from 'js-yaml';
 import { exceedsBytes } from '../encoding';
 import { LIMITS } from '../limits';
+import { splice } from '../splice';
+import { scanInline } from '../syntax';
 import type { NoteWarning, Properties, PropertyValue } from '../types';
 import { layOut, type HeaderEntry, type HeaderLayout } from './layout';
 
@@ -14,9 +16,30 @@ export interface Header extends HeaderLayout {
   warning: NoteWarning | null;
 }
 
-// Wiki-links and template placeholders are text to their authors, but lists, maps or errors to YAML.
-const TEXT_IN_BRACKETS =
-  /\[\[[^[\]\n]{1,1000}\]\]|\{\{[^{}\n]{1,200}\}\}|\$\{[^{}\n]{1,200}\}|<%[^%\n]{1,200}%>/g;
+const PLACEHOLDER =
+  /\{\{[^{}\n]{1,200}\}\}|\$\{[^{}\n]{1,200}\}|<%[^%\n]{1,200}%>/g;
+
+/** Leaves alone what runs from one quoted value into another, as in ["[[", "]]"]. */
+const asText = (part: string) =>
+  /["'] *,/.test(part) && /, *["']/.test(part)
+    ? part
+    : part.replace(/[[\]{},:#]/g, 'x');
+
+/**
+ * A copy of the same length from which to read the structure. Wiki-links and template placeholders are text to
+ * their authors, but lists, maps or errors to YAML, which also rejects a closing bracket at the start of a line.
+ */
+function masked(yaml: string): string {
+  const links = yaml.includes('[[') ? scanInline(yaml).links : [];
+  const edits = links.map(({ from, to }) => ({
+    from,
+    to,
+    insert: asText(yaml.slice(from, to)).replace(/^!/, 'x'),
+  }));
+  return splice(yaml, edits)
+    .replace(PLACEHOLDER, asText)
+    .replace(/\n(?=[\]}])/g, ' ');
+}
 
 const unread = (warning: NoteWarning | null): Header => ({
   entries: [],
@@ -52,11 +75,7 @@ export function readHeader(yaml: string | null): Header {
   if (!yaml) return unread(null);
   if (exceedsBytes(yaml, LIMITS.headerBytes)) return tooLarge();
   try {
-    // The structure is read from a masked copy of the same length, and the values from the real text.
-    const masked = yaml.replace(TEXT_IN_BRACKETS, text =>
-      text.replace(/[[\]{},:#]/g, 'x'),
-    );
-    const events = parseEvents(masked, { maxDepth: LIMITS.nesting });
+    const events = parseEvents(masked(yaml), { maxDepth: LIMITS.nesting });
     const [value = null] = constructFromEvents(events, { source: yaml });
     if (value === null) return unread(null);
     if (typeof value !== 'object' || Array.isArray(value)) {
@@ -68,7 +87,10 @@ export function readHeader(yaml: string | null): Header {
     return { entries, scalars, properties: value as Properties, warning: null };
   } catch (error) {
     return error instanceof YAMLException
-      ? malformed((error.mark?.line ?? 0) + 1, error.reason)
+      ? malformed(
+          yaml.slice(0, error.mark?.position ?? 0).split('\n').length,
+          error.reason,
+        )
       : malformed(1, String(error));
   }
 }

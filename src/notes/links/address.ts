@@ -24,7 +24,9 @@ export function readAddress(written: string): Address | null {
   const beforeHash = hash < 0 ? written : written.slice(0, hash);
   // "photo.png?raw=true" has a query, and "Why?.md" has none.
   const path = beforeHash.replace(/(\.\w{1,8})\?.*$/s, '$1');
-  const target = decodePath(path.replace(/\\([!-/:-@[-`{-~])/g, '$1')).trim();
+  const target = decodePath(
+    path.replaceAll('&amp;', '&').replace(/\\([!-/:-@[-`{-~])/g, '$1'),
+  ).trim();
   const anchor = (hash >= 0 && decodePath(written.slice(hash + 1))) || null;
   return { target, anchor, isNote: isNotePath(target), length: path.length };
 }

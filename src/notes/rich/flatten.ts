@@ -120,7 +120,7 @@ export function flatten(blocks: readonly RichNode[]): FlatRich {
     if (reference) scan.references.push(reference);
     scan.linked.push(use);
     scan.addresses.push(span);
-    if (!text.startsWith('data:')) scan.hidden.push(text);
+    scan.hidden.push(text);
     pieces.push({ ...span, text, write: next => (attrs[key] = next) });
     at = span.to + 1;
   }

@@ -11,6 +11,8 @@ const HTML_PART = /(<!--[^<]*-->|<\/?[a-z][^<>]*>)/i;
 
 const emptyParagraph = () => richNode('paragraph', []);
 
+const isFilled = (block: RichNode) => isMedia(block) || !!block.content;
+
 /** Inline nodes as blocks made by `wrap`, with each medium as a block between them. */
 function lifted(
   nodes: RichNode[],
@@ -72,14 +74,16 @@ function htmlBlock(source: string, losses: Set<Loss>): RichNode[] {
   const tokens = source
     .split(HTML_PART)
     .map((raw, index) => ({ type: index % 2 ? 'html' : 'text', raw }));
-  return paragraphs(trimmed(readInline(tokens, losses)));
+  return paragraphs(trimmed(readInline(tokens, losses))).filter(isFilled);
 }
 
 function readBlock(token: MarkdownToken, losses: Set<Loss>): RichNode[] {
   switch (token.type) {
     case 'paragraph':
     case 'text':
-      return paragraphs(readInline(token.tokens ?? [token], losses));
+      return paragraphs(readInline(token.tokens ?? [token], losses)).filter(
+        isFilled,
+      );
     case 'heading':
       return lifted(readInline(token.tokens, losses), inline =>
         richNode('heading', inline, { level: token.depth }),

@@ -153,7 +153,10 @@ export function readInline(tokens: Token[], losses: Set<Loss>): RichNode[] {
       case 'link': {
         const { href, title } = token;
         const attrs = { href, ...(title && { title }) };
-        return readAll(token.tokens, withMark(marks, { type: 'link', attrs }));
+        const linked = withMark(marks, { type: 'link', attrs });
+        return token.text
+          ? readAll(token.tokens, linked)
+          : addText(href, linked);
       }
       case 'image': {
         const alt = readInline(token.tokens, losses).map(

@@ -1,12 +1,13 @@
 import type { Loss } from './losses';
 import { isInline, isMedia, textAttr } from './nodes';
 import type { RichNode } from './types';
-import { fenceFor, writeInline, writeMedia } from './writeInline';
-
-interface Writing {
-  isPlain: boolean;
-  losses: Set<Loss>;
-}
+import {
+  fenceFor,
+  oneLine,
+  writeInline,
+  writeMedia,
+  type Writing,
+} from './writeInline';
 
 const RULES = new Map([
   ['left', ':--'],
@@ -23,9 +24,6 @@ function numberAttr(node: RichNode, key: string, least: number, most: number) {
   const value = Math.floor(Number(node.attrs?.[key] ?? 1));
   return Number.isNaN(value) ? 1 : Math.min(Math.max(value, least), most);
 }
-
-const oneLine = (text: string, { isPlain }: Writing) =>
-  text.replace(/^\\\n|\n/gm, isPlain ? ' ' : '<br>');
 
 /** `isSecond` lists take other signs, since two lists in a row with the same sign are one. */
 function list(node: RichNode, isSecond: boolean, writing: Writing): string {
@@ -100,15 +98,14 @@ function codeBlock(node: RichNode): string {
 }
 
 function block(node: RichNode, writing: Writing, isSecond = false): string {
-  const { isPlain, losses } = writing;
   const content = node.content ?? [];
   if (isMedia(node)) return writeMedia(node);
   if (isList(node)) return list(node, isSecond, writing);
   switch (node.type) {
     case 'paragraph':
-      return writeInline(content, isPlain, losses);
+      return writeInline(content, writing);
     case 'heading': {
-      const text = oneLine(writeInline(content, isPlain, losses), writing);
+      const text = writeInline(content, { ...writing, isOneLine: true });
       const sign = '#'.repeat(numberAttr(node, 'level', 1, 6));
       return `${sign} ${text.replace(/(?<=^|\s)#+$/, '\\$&')}`.trimEnd();
     }
@@ -122,11 +119,11 @@ function block(node: RichNode, writing: Writing, isSecond = false): string {
     case 'horizontalRule':
       return '***';
     case 'table':
-      return table(node, writing);
+      return table(node, { ...writing, isOneLine: true });
     default:
-      if (!isInline(node)) losses.add('unknownBlocks');
+      if (!isInline(node)) writing.losses.add('unknownBlocks');
       return node.text || content.some(isInline)
-        ? writeInline([node], isPlain, losses)
+        ? writeInline([node], writing)
         : blocks(content, writing);
   }
 }

@@ -37,6 +37,8 @@ const ALL_SIGNS = /[\\*`[\]_<&~=%$^@]|:(?=\/\/)|(?<=www)\./gi;
 const UNESCAPED =
   /\bhttps?:\/\/[^\s<]+|\$[^\s$][^$\n]{0,2000}\$|\[[!^][\w-]{1,40}\]/g;
 const UNSAFE_IN_ADDRESS = /(\([\w%.,-]*\))|[\s()<>\\`"]/g;
+// The time that marked takes grows with the square of the marks in a paragraph.
+const MOST_MARKS = 400;
 const BLOCK_START =
   /^(?:(?=#{1,6}(?:\s|$)|>|[-+](?:\s|$)|[-=|:][-=|: \t]*$)|\d{1,9}(?=[.)](?:\s|$)))/gm;
 
@@ -123,11 +125,7 @@ function leaf({ text, marks, isWritten }: Run, spelling: Spelling): string {
 
 function wrapped(inner: string, mark: string, spelling: Spelling): string {
   const style = STYLES.get(mark);
-  if (!style) {
-    const isBare =
-      spelling !== 'exact' && mark === `(${inner})` && /^https?:/.test(inner);
-    return isBare ? inner : `[${inner}]${mark}`;
-  }
+  if (!style) return `[${inner}]${mark}`;
   const words = inner.trim();
   if (!words || spelling === 'plain') return inner;
   const { sign, tag } = style;
@@ -137,6 +135,29 @@ function wrapped(inner: string, mark: string, spelling: Spelling): string {
       ? sign + words + sign
       : `<${tag}>${words}</${tag}>`;
   return inner.slice(0, start) + styled + inner.slice(start + words.length);
+}
+
+/** A link that shows its own address is written once: bare where it stands apart, and else in angle brackets. */
+function webAddress(
+  runs: Run[],
+  start: number,
+  mark: string,
+  end: number,
+  spelling: Spelling,
+): string | null {
+  const { text, marks } = runs[start];
+  const isAddress =
+    end === start + 1 &&
+    marks.length === 1 &&
+    mark === `(${text})` &&
+    /^https?:/.test(text);
+  if (!isAddress) return null;
+  const before = start ? runs[start - 1].text.slice(-1) : ' ';
+  const standsApart =
+    /[\s(]/.test(before) && /^[.,;!?)]?(?:\s|$)/.test(runs.at(end)?.text ?? '');
+  return spelling === 'plain' || (spelling === 'usual' && standsApart)
+    ? text
+    : `<${text}>`;
 }
 
 /** The mark that reaches furthest goes outermost. `open` are those that are written already. */
@@ -152,11 +173,12 @@ function spell(runs: Run[], spelling: Spelling, open = ['code']): string {
       if (reach > end) [outer, end] = [mark, reach];
     }
     const part = outer
-      ? wrapped(
+      ? (webAddress(runs, start, outer, end, spelling) ??
+        wrapped(
           spell(runs.slice(start, end), spelling, [...open, outer]),
           outer,
           spelling,
-        )
+        ))
       : leaf(runs[start], spelling);
     // After "!" a link would be a picture.
     if (part.startsWith('[') && parts.at(-1)?.endsWith('!')) {
@@ -190,6 +212,8 @@ const appearance = (runs: Run[]) =>
     .trim();
 
 function readsAs(markdown: string, runs: Run[]): boolean {
+  const marks = markdown.match(/(?<![\\*_~])[*_~]/g)?.length ?? 0;
+  if (marks > MOST_MARKS) return false;
   const [block, ...others] = lexMarkdown(markdown);
   if (block.type === 'footnote') return true;
   if (block.type !== 'paragraph' || others.length) return false;
@@ -200,15 +224,26 @@ function readsAs(markdown: string, runs: Run[]): boolean {
   );
 }
 
+export interface Writing {
+  isPlain: boolean;
+  /** In a heading or a table's cell. */
+  isOneLine?: boolean;
+  losses: Set<Loss>;
+}
+
+export const oneLine = (text: string, { isPlain }: Writing) =>
+  text.replace(/^\\\n|\n/gm, isPlain ? ' ' : '<br>');
+
 /** The text and breaks of one block as Markdown, or as plain text. */
 export function writeInline(
   nodes: readonly RichNode[],
-  isPlain: boolean,
-  losses: Set<Loss>,
+  writing: Writing,
 ): string {
-  const runs = runsOf(nodes, losses);
-  if (isPlain) return spell(runs, 'plain');
-  const usual = asLines(spell(runs, 'usual'));
+  const runs = runsOf(nodes, writing.losses);
+  const fitted = (text: string) =>
+    writing.isOneLine ? oneLine(text, writing) : text;
+  if (writing.isPlain) return fitted(spell(runs, 'plain'));
+  const usual = fitted(asLines(spell(runs, 'usual')));
   const isSafe = !/[*_~=$[<&`\\]/.test(usual) || readsAs(usual, runs);
-  return isSafe ? usual : asLines(spell(runs, 'exact'));
+  return isSafe ? usual : fitted(asLines(spell(runs, 'exact')));
 }

@@ -15,6 +15,7 @@ const UNDERLINE = /(?:=+|-{2,})[ \t]*(?=\n|$)/y;
 const TABLE_RULE = /[-|:][-|: \t]*(?=\n|$)/y;
 const TASK = /\[[ xX]\](?=[ \t\n]|$)/y;
 const CALLOUT = /\[![\w-]{1,40}\][+-]?/y;
+const FOOTNOTE = /\[\^[^\s[\]]{1,200}\]:/y;
 const BLOCK_SIGNS = '>#`~-+*_0123456789';
 /** In `containers`, where a list item has the width of its mark. */
 const QUOTE = 0;
@@ -215,6 +216,9 @@ class BlockScanner {
   private readLeaf(hasSign: boolean): boolean {
     const { lineStart, lineEnd: to, at: from } = this;
     if (this.isIndented()) {
+      // Outliners indent the items under a heading.
+      const followsHeading = this.scan.headings.at(-1)?.to === lineStart - 1;
+      if (followsHeading && this.sees(LIST_MARK)) return false;
       this.scan.code.push({ from, to });
       return true;
     }
@@ -222,6 +226,8 @@ class BlockScanner {
       this.cut(from, to);
       return true;
     }
+    // The further paragraphs of a footnote are indented like those of a list item.
+    if (this.body[from] === '[' && this.sees(FOOTNOTE)) this.containers.push(4);
     if (!hasSign) return false;
     const level = this.sees(HEADING).length;
     if (level) {

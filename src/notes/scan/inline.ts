@@ -208,6 +208,8 @@ export class InlineScanner {
     const end = at + tag[0].length;
     const name = tag[1].toLowerCase();
     this.cut(at, end, BREAKING_TAG.test(name) ? ' ' : '');
+    // What looks like a tag may be words, as in List<String>.
+    this.scan.hidden.push(tag[0]);
     this.links.element(name, tag[0], at);
     const closer = this.closerOf(name, end);
     if (!closer) return end;

@@ -66,7 +66,7 @@ export class LinkScanner {
 
   private address(written: string, at: number, whole: Span, embed: boolean) {
     this.scan.addresses.push({ from: at, to: at + written.length });
-    if (!written.startsWith('data:')) this.scan.hidden.push(written);
+
     return pathReference(written, at, whole, embed);
   }
 
@@ -104,6 +104,7 @@ export class LinkScanner {
       const reference = this.address(angled ?? bare, start, whole, embed);
       if (reference) this.scan.references.push(reference);
       this.show(whole, offset + open + 1, offset + at);
+      this.scan.hidden.push(all);
       return whole.to - offset;
     }
     if (this.mayDefine) {
@@ -149,6 +150,7 @@ export class LinkScanner {
       this.defined.set(labelKey(label), reference);
     }
     this.scan.addresses.push({ from: line.from, to: start });
+    this.scan.hidden.push(match[0]);
     return true;
   }
 

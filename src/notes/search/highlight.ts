@@ -1,7 +1,7 @@
 import { merged, wholeCharacter } from '../splice';
 import type { Span } from '../types';
 import type { SearchTerm } from './query';
-import { NAME_SIGNS, searchTokens, SINGLES } from './tokens';
+import { searchTokens, SINGLES } from './tokens';
 
 export interface SearchExcerpt {
   text: string;
@@ -13,7 +13,7 @@ interface Token extends Span {
 }
 
 const WORD = new RegExp(
-  `([a-zA-Z\\d]{1,500}(?![a-zA-Z\\d+#]|[^\\0-\\x7f]))|[${SINGLES}][\\u3099\\u309a\\uff9e\\uff9f]?|(?:(?![${SINGLES}])[\\p{L}\\p{M}\\p{N}\\xad]|\\u200c|\\u200d){1,500}(?:${NAME_SIGNS.source.replaceAll('a-z', 'a-zA-Z')})?`,
+  `([a-zA-Z\\d]{1,500}(?![a-zA-Z\\d+#]|[^\\0-\\x7f]))|[${SINGLES}][\\u3099\\u309a\\uff9e\\uff9f]?|(?:(?![${SINGLES}])[\\p{L}\\p{M}\\p{N}\\xad]|\\u200c|\\u200d){1,500}(?:\\+\\+|#(?![a-zA-Z\\xc0-\\u024f]))?`,
   'gu',
 );
 const LEAD = 40;

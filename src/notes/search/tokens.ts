@@ -26,7 +26,7 @@ export const SINGLES = `${IDEOGRAPHS}${UNSPACED_LETTERS}\\p{Extended_Pictographi
 const SINGLE = new RegExp(`[${SINGLES}]`, 'gu');
 
 /** The signs that belong to a name such as C++, C# or Notepad++. */
-export const NAME_SIGNS = /\+\+(?<=[a-z]\+\+)|#(?<=\b[a-z]#)(?![a-z])/gi;
+const NAME_SIGNS = /\+\+(?<=[a-z]\+\+)|#(?<=(?<![a-z\d])[a-z]#)(?![a-z])/gi;
 
 const foldRun = (run: string) =>
   run
