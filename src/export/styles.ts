@@ -1,17 +1,21 @@
-/** Each is a CSS variable, in kebab case, that the page around a note sets. `marker` lies behind highlighted words. */
-export type NoteColor =
-  | 'background'
-  | 'inset'
-  | 'line'
-  | 'text'
-  | 'muted'
-  | 'accent'
-  | 'tonal'
-  | 'onTonal'
-  | 'success'
-  | 'warning'
-  | 'danger'
-  | 'marker';
+import type { noteColors } from '../theme/noteColors';
+
+/** Each is a CSS variable, in kebab case, that the page around a note sets. */
+export type NoteColor = keyof ReturnType<typeof noteColors>;
+
+/** The classes of highlight.js that take each colour. */
+export const CODE_COLORS = [
+  ['muted', ['comment', 'quote', 'meta']],
+  ['accent', ['keyword', 'name', 'selector-tag', 'attr', 'bullet', 'section']],
+  ['success', ['string', 'regexp', 'addition', 'link']],
+  ['warning', ['number', 'literal', 'symbol', 'variable', 'type', 'built_in']],
+  ['danger', ['deletion']],
+] satisfies [NoteColor, string[]][];
+
+const codeColors = CODE_COLORS.map(
+  ([color, kinds]) =>
+    `.note :is(.hljs-${kinds.join(', .hljs-')}) { color: var(--${color}); }`,
+);
 
 const RING = 'M12 2a10 10 0 1 0 0 20a10 10 0 1 0 0-20';
 const FRAME =
@@ -24,7 +28,7 @@ const icon = (path: string) =>
 export const NOTE_STYLES = `
 .note { color: var(--text); line-height: 1.625; overflow-wrap: break-word; tab-size: 4; }
 .note *, .note ::before, .note ::after { box-sizing: border-box; }
-.note :is(p, ul, ol, dl, blockquote, pre, figure, details, .table, .callout, .embed) { margin: 0 0 1em; }
+.note :where(p, ul, ol, dl, blockquote, pre, figure, details, .table, .callout, .embed) { margin: 0 0 1em; }
 .note .as-typed { white-space: pre-wrap; min-height: 1.625em; }
 .note :is(h1, h2, h3, h4, h5, h6) { margin: 1.4em 0 .45em; font-size: 1em; font-weight: 650; line-height: 1.3; letter-spacing: -.012em; }
 .note h1 { font-size: 1.65em; font-weight: 700; }
@@ -69,12 +73,8 @@ export const NOTE_STYLES = `
 .note kbd { border: 1px solid var(--line); border-bottom-width: 2px; }
 .note pre { padding: 1em 1.25em; border-radius: 14px; background: var(--inset); line-height: 1.6; white-space: pre-wrap; overflow-wrap: anywhere; }
 .note pre code { padding: 0; background: none; font-size: 1em; unicode-bidi: normal; }
-.note :is(.hljs-comment, .hljs-quote, .hljs-meta) { color: var(--muted); font-style: italic; }
-.note :is(.hljs-keyword, .hljs-name, .hljs-selector-tag, .hljs-attr, .hljs-attribute, .hljs-bullet, .hljs-section) { color: var(--accent); }
-.note :is(.hljs-string, .hljs-regexp, .hljs-addition, .hljs-link) { color: var(--success); }
-.note :is(.hljs-number, .hljs-literal, .hljs-symbol, .hljs-variable, .hljs-type, .hljs-built_in) { color: var(--warning); }
+${codeColors.join('\n')}
 .note :is(.hljs-title, .hljs-section, .hljs-strong, .hljs-selector-class, .hljs-selector-id) { font-weight: 650; }
-.note .hljs-deletion { color: var(--danger); }
 .note math { font-size: 1.1em; }
 .note .math.display { display: block; padding: .4em 0; overflow: auto hidden; text-align: center; }
 

@@ -27,7 +27,8 @@ export interface MarkupOptions extends Pick<Neighbours, 'noteBehind'> {
   remoteImage?: (url: string) => Answer;
   typesetMath?: (tex: string, display: boolean) => Answer;
   colourCode?: (code: string, language: string) => Answer;
-  labels: { loadImage: string; missingFile: string; backToText: string };
+  /** With `loadImage`, a remote image is a button that asks for it; without, a link. */
+  labels: { loadImage?: string; missingFile: string; backToText: string };
 }
 
 /** Writes parts as HTML. All text and every attribute passes through `escapeMarkup`. */
@@ -225,7 +226,7 @@ export class HtmlWriter {
     if (place === 'remote') {
       src = type === 'image' ? remoteImage?.(to.target) : null;
       const host = /\/\/(?:[^/\\?#]*@)?([^/\\?#]*)/.exec(to.target)?.[1] ?? '';
-      if (!src && this.live && type === 'image') {
+      if (!src && labels.loadImage && type === 'image') {
         const asks = { ...absent, type: 'button', 'data-remote': to.target };
         return tag(
           'button',

@@ -1,4 +1,11 @@
-import { isElement, visitParts, wordsOf, type ElementPart } from './parts';
+import {
+  isBlank,
+  isElement,
+  visitParts,
+  wordsOf,
+  type ElementPart,
+  type Part,
+} from './parts';
 
 export interface GridCell {
   part: ElementPart;
@@ -9,6 +16,7 @@ export interface GridCell {
 
 export interface TableGrid {
   rows: GridCell[][];
+  outside: Part[];
   /** Each column's share of the page's width. */
   shares: number[];
   /** How far the text must shrink on paper for words to stay whole, from 1 down to a half. */
@@ -24,10 +32,19 @@ const PICTURE_WIDTH = 10;
 
 const sum = (numbers: number[]) => numbers.reduce((all, one) => all + one, 0);
 
-const rowsOf = (part: ElementPart): ElementPart[] =>
-  part.tag === 'tr'
-    ? [part]
-    : part.children.filter(child => isElement(child)).flatMap(rowsOf);
+/** The cells of each row. What HTML has put in a table but in no cell, such as a caption, goes to `outside`. */
+function cellsOf(part: ElementPart, outside: Part[]): ElementPart[][] {
+  const cells: ElementPart[] = [];
+  const rows = part.children.flatMap(child => {
+    const { tag = '' } = isElement(child) ? child : {};
+    if (/^t(?:r|head|body|foot)$/.test(tag))
+      return cellsOf(child as ElementPart, outside);
+    if (/^t[dh]$/.test(tag)) cells.push(child as ElementPart);
+    else if (!isBlank(child)) outside.push(child);
+    return [];
+  });
+  return cells.length > 0 ? [cells, ...rows] : rows;
+}
 
 function measure({ children }: ElementPart) {
   const text = wordsOf(children).slice(0, 2000);
@@ -47,15 +64,20 @@ export function tableGrid(table: ElementPart): TableGrid {
   const least: number[] = [];
   const most: number[] = [];
   const takenUntil: number[] = [];
-  const rows = rowsOf(table).map((row, index) => {
+  const outside: Part[] = [];
+  const rows = cellsOf(table, outside).map((cells, index) => {
     let next = 0;
-    const cells = row.children.filter(child => isElement(child));
     return cells.map(part => {
       while (takenUntil[next] > index) next++;
+      // A cell stops short of one that reaches down from above.
+      const wanted = Number(part.attributes?.colspan ?? 1);
+      let columns = 1;
+      while (columns < wanted && !(takenUntil[next + columns] > index))
+        columns++;
       const cell = {
         part,
         column: next,
-        columns: Number(part.attributes?.colspan ?? 1),
+        columns,
         rows: Number(part.attributes?.rowspan ?? 1),
       };
       const width = measure(part);
@@ -75,6 +97,7 @@ export function tableGrid(table: ElementPart): TableGrid {
   const total = sum(widths);
   return {
     rows,
+    outside,
     shares: widths.map(width => width / total),
     scale: Math.max(0.5, Math.min(1, PAGE_WIDTH / needed)),
   };

@@ -1,0 +1,297 @@
+import {
+  asBlocks,
+  element,
+  headingLevel,
+  isBlock,
+  isElement,
+  wordsOf,
+  type BlockPart,
+  type CalloutPart,
+  type ElementPart,
+  type Part,
+} from '../../tree/parts';
+import { tableGrid, type GridCell } from '../../tree/tableGrid';
+import { LIST_LEVELS, type Numbering } from './numbering';
+import { setting, shading, STEP, wrapped, type Relationships } from './ooxml';
+import {
+  checkboxXml,
+  isRightToLeft,
+  RunWriter,
+  type Font,
+  type Shared,
+} from './runs';
+import { INSET, TABLE_POINTS } from './styles';
+
+/** Word has no blocks inside blocks. Each paragraph carries what it inherits from those around it. */
+export interface Frame {
+  /** Of the page's text or of a cell, in twips. */
+  width: number;
+  indent: number;
+  /** How many lists it is in. */
+  depth: number;
+  style?: string;
+  align?: string;
+  font?: Partial<Font>;
+}
+
+/** What only the first paragraph of a list item or a footnote gets. */
+interface Lead {
+  numbering?: string;
+  runs?: string;
+}
+
+const CELL_MARGINS = 200;
+const TONES = {
+  info: 'accent',
+  tip: 'accent',
+  success: 'success',
+  warning: 'warning',
+  danger: 'danger',
+  quote: 'muted',
+} as const;
+/** Word joins tables or shaded boxes that touch, and a cell must end in a paragraph. */
+const GAP =
+  '<w:p><w:pPr><w:spacing w:after="0" w:line="160" w:lineRule="exact"/></w:pPr></w:p>';
+
+const setIn = (frame: Frame, by: number): Frame => ({
+  ...frame,
+  indent: Math.min(frame.indent + by, Math.round(frame.width * 0.6)),
+});
+
+/** Writes paragraphs and tables. */
+export class BlockWriter {
+  private readonly text: RunWriter;
+  private readonly shared: Shared;
+  private readonly numbering: Numbering;
+  private lead: Lead | undefined;
+
+  constructor(
+    shared: Shared,
+    numbering: Numbering,
+    relationships: Relationships,
+  ) {
+    this.shared = shared;
+    this.numbering = numbering;
+    this.text = new RunWriter(shared, relationships);
+  }
+
+  /** At least one paragraph. */
+  flow(parts: Part[], frame: Frame, lead?: Lead): string {
+    const blocks = asBlocks(parts);
+    const opensWithText =
+      isElement(blocks[0], 'p') || headingLevel(blocks[0]) > 0;
+    if (lead ? !opensWithText : blocks.length === 0)
+      blocks.unshift(element('p'));
+    if (lead) this.lead = lead;
+    return blocks.map(block => this.block(block, frame)).join('');
+  }
+
+  private paragraph(
+    runs: string,
+    frame: Frame,
+    rtl = false,
+    keepsWithNext = false,
+  ) {
+    const { numbering = '', runs: leading = '' } = this.lead ?? {};
+    this.lead = undefined;
+    const { style, indent, align } = frame;
+    // In a right-to-left paragraph, Word's "left" is the side where lines start.
+    const side =
+      rtl && align !== 'center' ? (align === 'left' ? 'right' : 'left') : align;
+    const layout =
+      (style ? setting('pStyle', style) : '') +
+      (keepsWithNext ? '<w:keepNext/>' : '') +
+      numbering +
+      (rtl ? '<w:bidi/>' : '') +
+      (indent
+        ? `<w:ind w:left="${indent}"${numbering && ` w:hanging="${STEP}"`}/>`
+        : '') +
+      (align && side ? setting('jc', side) : '');
+    return `<w:p>${wrapped('pPr', layout)}${leading}${runs}</w:p>`;
+  }
+
+  private line(
+    { children, id }: ElementPart,
+    frame: Frame,
+    keepsWithNext = false,
+  ) {
+    const runs = this.text.runs(children, {
+      ...frame.font,
+      room: frame.width - frame.indent,
+    });
+    const marked = id ? this.text.bookmark(id, runs) : runs;
+    return this.paragraph(
+      marked,
+      frame,
+      isRightToLeft(wordsOf(children)),
+      keepsWithNext,
+    );
+  }
+
+  private block(part: BlockPart, frame: Frame): string {
+    switch (part.kind) {
+      case 'code':
+        return this.paragraph(this.text.code(part), {
+          ...setIn(frame, INSET),
+          style: 'SourceCode',
+        });
+      case 'callout':
+        return this.box(part, { ...setIn(frame, INSET), style: 'Callout' });
+      case 'embed':
+        return this.box(
+          { tone: 'info', title: [part.link], children: part.children },
+          setIn(frame, STEP),
+        );
+      case 'element':
+        return this.element(part, {
+          ...frame,
+          align: part.attributes?.align ?? frame.align,
+        });
+    }
+  }
+
+  private box(
+    { tone, title, children }: Omit<CalloutPart, 'kind'>,
+    frame: Frame,
+  ) {
+    const font = { bold: true, color: this.shared.colors[TONES[tone]] };
+    const filled = children.length > 0;
+    const head = this.line(element('p', title), { ...frame, font }, filled);
+    return head + (filled ? this.flow(children, frame) : '') + GAP;
+  }
+
+  private element(part: ElementPart, frame: Frame): string {
+    const { tag, children, attributes } = part;
+    const level = headingLevel(part);
+    if (level) {
+      const style = attributes?.class === 'title' ? 'Title' : `Heading${level}`;
+      return this.line(part, { ...frame, style });
+    }
+    switch (tag) {
+      case 'p':
+        if (children.some(isBlock)) return this.flow(children, frame);
+        return this.line(
+          part,
+          attributes?.class === 'property'
+            ? { ...frame, style: 'Property' }
+            : frame,
+        );
+      case 'hr':
+        return this.paragraph('', { ...frame, style: 'HorizontalLine' });
+      case 'pre':
+        return this.block(
+          { kind: 'code', language: '', text: wordsOf(children) },
+          frame,
+        );
+      case 'blockquote':
+        return this.flow(children, { ...setIn(frame, STEP), style: 'Quote' });
+      case 'ul':
+      case 'ol':
+        return this.list(part, frame);
+      case 'table':
+        return this.table(part, frame);
+      case 'dd':
+        return this.flow(children, setIn(frame, STEP));
+      case 'dt':
+      case 'summary':
+        return this.flow(children, {
+          ...frame,
+          font: { ...frame.font, bold: true },
+        });
+      default:
+        return this.flow(children, frame);
+    }
+  }
+
+  private list({ tag, children, attributes }: ElementPart, outer: Frame) {
+    const level = Math.min(outer.depth, LIST_LEVELS - 1);
+    const { bullets, tasks } = this.numbering;
+    const own =
+      tag === 'ol' &&
+      this.numbering.numbered(level, Number(attributes?.start ?? 1));
+    const frame = {
+      ...setIn(outer, STEP),
+      depth: outer.depth + 1,
+      style: outer.style ?? 'ListParagraph',
+    };
+    const items = asBlocks(children).map(item => {
+      if (!isElement(item) || item.tag !== 'li') return this.block(item, frame);
+      const { checked } = item;
+      const list = own || (checked === undefined ? bullets : tasks);
+      return this.flow(item.children, frame, {
+        numbering: wrapped(
+          'numPr',
+          setting('ilvl', level) + setting('numId', list),
+        ),
+        runs: checked === undefined ? '' : checkboxXml(checked),
+      });
+    });
+    return items.join('');
+  }
+
+  private table(table: ElementPart, frame: Frame): string {
+    const { rows, shares, scale, outside } = tableGrid(table);
+    const caption = outside.length > 0 ? this.flow(outside, frame) : '';
+    if (rows.length === 0) return caption;
+    const total = frame.width - frame.indent;
+    const widths = shares.map(share => Math.floor(share * total));
+    const font = scale < 1 ? { points: TABLE_POINTS * scale } : undefined;
+    const margins = Math.round(CELL_MARGINS * scale * scale);
+    const above: { cell: GridCell; until: number }[] = [];
+
+    const rowsXml = rows.map((cells, index) => {
+      let xml = '';
+      for (let column = 0, next = 0; column < widths.length;) {
+        const own = cells[next]?.column === column ? cells[next++] : undefined;
+        if (own) above[column] = { cell: own, until: index + own.rows };
+        const cell =
+          above[column]?.until > index ? above[column].cell : undefined;
+        const span = cell?.columns ?? 1;
+        const width = widths
+          .slice(column, (column += span))
+          .reduce((sum, one) => sum + one);
+        const heads = cell?.part.tag === 'th';
+        const layout =
+          `<w:tcW w:w="${width}" w:type="dxa"/>` +
+          (span > 1 ? setting('gridSpan', span) : '') +
+          (cell && cell.rows > 1
+            ? setting('vMerge', own ? 'restart' : 'continue')
+            : '') +
+          (heads ? shading(this.shared.colors.page) : '');
+        const content = this.flow(own?.part.children ?? [], {
+          width: Math.max(width - margins, 20),
+          indent: 0,
+          depth: 0,
+          style: heads ? 'TableHeading' : 'TableText',
+          align: cell?.part.attributes?.align,
+          font,
+        });
+        xml += wrapped('tc', wrapped('tcPr', layout) + content);
+      }
+      const repeats =
+        index === 0 && cells.every(cell => cell.part.tag === 'th');
+      return wrapped(
+        'tr',
+        (repeats ? '<w:trPr><w:tblHeader/></w:trPr>' : '') + xml,
+      );
+    });
+
+    const side = `w:w="${margins >> 1}" w:type="dxa"`;
+    const layout =
+      setting('tblStyle', 'TableGrid') +
+      (isRightToLeft(wordsOf(rows[0].map(cell => cell.part)))
+        ? '<w:bidiVisual/>'
+        : '') +
+      `<w:tblW w:w="${total}" w:type="dxa"/><w:tblInd w:w="${frame.indent}" w:type="dxa"/><w:tblLayout w:type="fixed"/>` +
+      wrapped('tblCellMar', `<w:left ${side}/><w:right ${side}/>`);
+    const grid = widths.map(width => `<w:gridCol w:w="${width}"/>`).join('');
+    return (
+      caption +
+      wrapped(
+        'tbl',
+        wrapped('tblPr', layout) + wrapped('tblGrid', grid) + rowsXml.join(''),
+      ) +
+      GAP
+    );
+  }
+}

@@ -1,0 +1,105 @@
+import { escapeMarkup, tag, writable } from '../../escape';
+import { typesetMath } from '../../math';
+import type { MathPart } from '../../tree/parts';
+import { parseXml, textIn, type XmlNode } from '../xml';
+
+/** For an element of MathML: Word's name for it, and for each of its children in turn. */
+const SHAPES: Partial<Record<string, string[]>> = {
+  msub: ['sSub', 'e', 'sub'],
+  msup: ['sSup', 'e', 'sup'],
+  msubsup: ['sSubSup', 'e', 'sub', 'sup'],
+  mfrac: ['f', 'num', 'den'],
+  munder: ['limLow', 'e', 'lim'],
+  mover: ['limUpp', 'e', 'lim'],
+};
+const ALPHABETS = /^(?:double-struck|script|fraktur|sans-serif|monospace)$/;
+
+const math = (name: string, inner: string) => `<m:${name}>${inner}</m:${name}>`;
+const option = (name: string, value: string) =>
+  tag(`m:${name}`, { 'm:val': value });
+
+function symbols(node: XmlNode): string {
+  const text = textIn(node).replace(/[\u2061-\u2064]/g, '');
+  const variant = node.attributes.mathvariant ?? '';
+  const slanted = node.name === 'mi' && text.length === 1 && !variant;
+  const look =
+    (ALPHABETS.test(variant) ? option('scr', variant) : '') +
+    option('sty', variant.startsWith('bold') ? 'b' : slanted ? 'i' : 'p');
+  const words = tag('m:t', { 'xml:space': 'preserve' }, escapeMarkup(text));
+  return (
+    text &&
+    math('r', math('rPr', node.name === 'mtext' ? '<m:nor/>' : look) + words)
+  );
+}
+
+function convert(node: XmlNode): string {
+  const { name, children, attributes } = node;
+  if (/^m(?:i|n|o|text)$/.test(name)) return symbols(node);
+  if (name === 'annotation' || name === 'mphantom') return '';
+  const inner = children.map(convert);
+  const slots = (...names: string[]) =>
+    names.map((slot, index) => math(slot, inner[index] ?? '')).join('');
+
+  if (name === 'mover' && attributes.accent) {
+    return math(
+      'acc',
+      math('accPr', option('chr', accentOf(children[1]))) + slots('e'),
+    );
+  }
+  if (name === 'mfrac' && attributes.linethickness === '0px') {
+    return math(
+      'f',
+      math('fPr', option('type', 'noBar')) + slots('num', 'den'),
+    );
+  }
+  const [shape, ...names] = SHAPES[name] ?? [];
+  if (shape) return math(shape, slots(...names));
+  switch (name) {
+    case 'munderover':
+      return math(
+        'limUpp',
+        math('e', math('limLow', slots('e', 'lim'))) + math('lim', inner[2]),
+      );
+    case 'msqrt':
+      return math(
+        'rad',
+        `${math('radPr', option('degHide', '1'))}<m:deg/>${math('e', inner.join(''))}`,
+      );
+    case 'mroot':
+      return math('rad', math('deg', inner[1]) + slots('e'));
+    case 'mtable':
+      return math('m', inner.join(''));
+    case 'mtr':
+      return math('mr', inner.map(cell => math('e', cell)).join(''));
+    default:
+      return fenced(children, inner);
+  }
+}
+
+/** Word wants the combining form of an accent. */
+function accentOf(node: XmlNode): string {
+  const sign = textIn(node);
+  return '\u0302\u0303\u0304\u0305\u0307\u0308'['^~ˉ‾˙¨'.indexOf(sign)] ?? sign;
+}
+
+/** A row, with the brackets of `\left` and `\right` made to grow with what they hold. */
+function fenced(children: XmlNode[], inner: string[]): string {
+  const [left, right] = [children[0], children.slice(1).at(-1)].map(end =>
+    end?.attributes.fence === 'true' ? textIn(end) : '',
+  );
+  if (!left && !right) return inner.join('');
+  const held = inner.slice(left ? 1 : 0, right ? -1 : undefined).join('');
+  return math(
+    'd',
+    math('dPr', option('begChr', left) + option('endChr', right)) +
+      math('e', held),
+  );
+}
+
+/** TeX as an equation that Word can edit. Null where it is not valid TeX. */
+export function equationXml({ text, display }: MathPart): string | null {
+  const mathMl = typesetMath(writable(text), display);
+  if (!mathMl) return null;
+  const equation = math('oMath', convert(parseXml(mathMl)));
+  return display ? math('oMathPara', equation) : equation;
+}
