@@ -10,7 +10,7 @@ type CFunction =
   | 'reset'
   | 'clear_bindings'
   | `bind_${'int' | 'double' | 'text'}`
-  | `column_${'type' | 'double' | 'text' | 'bytes'}`;
+  | `column_${'type' | 'double' | 'blob' | 'bytes'}`;
 
 const KEPT_STATEMENTS = 200;
 
@@ -18,7 +18,7 @@ const encoder = new TextEncoder();
 const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
 
 /**
- * Runs statements on SQLite's WASM build, in the browser's worker and in Node. Text and numbers go through the C
+ * Runs statements on SQLite's WASM build, in the browser's worker and in Node. Values go through the C
  * interface, because the object interface drops the byte-order mark that a note may begin with.
  */
 export function statementRunner(sqlite: Sqlite3Static, db: WasmDatabase) {
@@ -74,24 +74,16 @@ export function statementRunner(sqlite: Sqlite3Static, db: WasmDatabase) {
     if (code) db.checkRc(code);
   }
 
-  function column(
-    statement: PreparedStatement,
-    at: number,
-    index: number,
-  ): SqlValue {
-    switch (c.sqlite3_column_type(at, index)) {
-      case capi.SQLITE_NULL:
-        return null;
-      case capi.SQLITE_BLOB:
-        return statement.getBlob(index);
-      case capi.SQLITE_TEXT: {
-        const start = c.sqlite3_column_text(at, index);
-        const end = start + c.sqlite3_column_bytes(at, index);
-        return decoder.decode(wasm.heap8u().subarray(start, end));
-      }
-      default:
-        return c.sqlite3_column_double(at, index);
-    }
+  function column(at: number, index: number): SqlValue {
+    const type = c.sqlite3_column_type(at, index);
+    if (type === capi.SQLITE_NULL) return null;
+    if (type !== capi.SQLITE_TEXT && type !== capi.SQLITE_BLOB)
+      return c.sqlite3_column_double(at, index);
+    const start = c.sqlite3_column_blob(at, index);
+    const bytes = wasm
+      .heap8u()
+      .subarray(start, start + c.sqlite3_column_bytes(at, index));
+    return type === capi.SQLITE_TEXT ? decoder.decode(bytes) : bytes.slice();
   }
 
   function run([sql, params = []]: Statement): SqlRow[] {
@@ -105,9 +97,7 @@ export function statementRunner(sqlite: Sqlite3Static, db: WasmDatabase) {
       while ((code = c.sqlite3_step(at)) === capi.SQLITE_ROW) {
         const row: SqlRow = {};
         names ??= statement.getColumnNames();
-        names.forEach(
-          (name, index) => (row[name] = column(statement, at, index)),
-        );
+        names.forEach((name, index) => (row[name] = column(at, index)));
         rows.push(row);
       }
       if (code !== capi.SQLITE_DONE) db.checkRc(code);
