@@ -9,6 +9,7 @@ const untranspiled = [
   '@shopify',
   'entities',
   'fuzzysort',
+  'image-meta',
   'lucide-react-native',
   'marked',
   'standard-navigation',

@@ -7,6 +7,8 @@ import { nativeFiles } from './files';
 import { Gradient } from './Gradient';
 import { keys } from './keys';
 import { paintFrame } from './paintFrame';
+import { nativeSharing } from './sharing';
+import './textDecoder';
 
 export const phoneAdapters: Adapters = {
   account: nativeAccount,
@@ -14,6 +16,7 @@ export const phoneAdapters: Adapters = {
   files: nativeFiles,
   keys,
   paintFrame,
+  sharing: nativeSharing,
   DatePicker,
   EditorSurface,
   Gradient,

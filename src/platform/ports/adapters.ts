@@ -3,6 +3,7 @@ import type { Database } from './database';
 import type { DatePicker } from './datePicker';
 import type { EditorSurface } from './editorSurface';
 import type { Files } from './files';
+import type { Sharing } from './sharing';
 import type { Gradient, HardwareKeys, PaintFrame } from './shell';
 
 /** Everything that differs between a phone and a browser. Each entry point builds one and hands it to the app. */
@@ -12,6 +13,7 @@ export interface Adapters {
   files: Files;
   keys: HardwareKeys;
   paintFrame: PaintFrame;
+  sharing: Sharing;
   DatePicker: DatePicker;
   EditorSurface: EditorSurface;
   Gradient: Gradient;

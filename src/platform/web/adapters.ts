@@ -7,6 +7,7 @@ import { webFiles } from './files';
 import { Gradient } from './Gradient';
 import { keys } from './keys';
 import { paintFrame } from './paintFrame';
+import { webSharing } from './sharing';
 
 export const browserAdapters: Adapters = {
   account: webAccount,
@@ -14,6 +15,7 @@ export const browserAdapters: Adapters = {
   files: webFiles,
   keys,
   paintFrame,
+  sharing: webSharing,
   DatePicker,
   EditorSurface,
   Gradient,
