@@ -91,7 +91,7 @@ export function addNote(
 }
 
 /** Where a note must be, and what it must be called, for the link to lead to it. */
-function placeFor({ kind, target }: LinkTarget, here: string) {
+export function placeFor({ kind, target }: LinkTarget, here: string) {
   const name = withoutNoteExtension(target);
   const fromRoot =
     kind === 'wiki' && name.includes('/') && !/^\.\.?\//.test(name);

@@ -31,8 +31,6 @@ import type {
 export interface SearchHit extends NoteSummary {
   titleMarks: Span[];
   excerpt: SearchExcerpt;
-  /** The first match in its text, as it is written there. */
-  firstMatch: string | null;
 }
 
 export interface SearchRequest extends PageRequest {
@@ -137,12 +135,10 @@ function hitOf(
   terms: SearchTerm[],
 ): SearchHit {
   const found = searchExcerpt(plain, terms);
-  const [first] = found.marks;
   return {
     ...toSummary(row),
     titleMarks: findTerms(row.title, terms),
-    excerpt: first ? found : { text: row.snippet, marks: [] },
-    firstMatch: first ? found.text.slice(first.from, first.to) : null,
+    excerpt: found.marks.length > 0 ? found : { text: row.snippet, marks: [] },
   };
 }
 

@@ -1,1 +1,38 @@
-export default {};
+export default {
+  field: 'Search notes',
+  best: 'Best matches',
+  format: { title: 'Format', any: 'Any format' },
+  dates: {
+    title: 'Dated or changed',
+    any: 'Any time',
+    today: 'Today',
+    week: 'Past 7 days',
+    month: 'Past 30 days',
+    year: 'Past year',
+    custom: 'Choose dates…',
+    from: 'From',
+    to: 'To',
+    since: 'Since {{day}}',
+    until: 'Until {{day}}',
+    apply: 'Apply',
+  },
+  recent: 'Recent searches',
+  forget: 'Clear recent searches',
+  tips: {
+    title: 'Narrow it down',
+    phrase: { example: '"green tea"', meaning: 'These words, in this order' },
+    without: { example: '-draft', meaning: 'Notes without this word' },
+    tag: { example: 'tag:travel', meaning: 'With this tag, or one below it' },
+    folder: {
+      example: 'folder:Work',
+      meaning: 'In this folder or its subfolders',
+    },
+  },
+  nothing: {
+    title: 'No matching notes',
+    message: 'Check the spelling, or try fewer words.',
+    filtered: 'Nothing passes these filters. Try without them.',
+    clear: 'Clear filters',
+    create: 'Create “{{title}}”',
+  },
+};

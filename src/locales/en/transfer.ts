@@ -22,9 +22,9 @@ export default {
         how: 'Export the workspace there, then choose its ZIP.',
       },
     },
-    reading: 'Looking through the files…',
     working: 'Importing notes…',
-    stopping: 'Stopping…',
+    meanwhile: 'You can keep working. Leave Quipu open until it is done.',
+    details: 'Details',
     imported_zero: 'No new notes',
     imported_one: '{{count, number}} note imported',
     imported_other: '{{count, number}} notes imported',
@@ -52,6 +52,7 @@ export default {
     missing_other:
       'Exported without {{count, number}} attachments that are not on this device',
   },
+  counting: 'Looking through the files…',
   progress: '{{done, number}} of {{total, number}}',
   refused: {
     tooManyFiles:
@@ -62,51 +63,54 @@ export default {
   skipped: {
     notUtf8: {
       cause: 'not UTF-8',
-      advice: 'Save as UTF-8 in a text editor, then import again.',
+      advice: 'It is not UTF-8 text. Save it as UTF-8, then import it again.',
     },
     unreadable: {
       cause: 'could not be read',
-      advice: 'Check that it is on this device and that you can open it.',
+      advice:
+        'It couldn’t be read. Check that it is on this device and that you can open it.',
     },
     brokenRich: {
       cause: 'not a valid rich note',
-      advice: 'The file is damaged, or was changed by another program.',
+      advice: 'This rich note is damaged.',
     },
     brokenDocument: {
       cause: 'not a readable Word document',
-      advice: 'Open it in Word and save it again as .docx.',
+      advice: 'This Word document can’t be read. Save it again as .docx.',
     },
     noteTooLarge: {
       cause: 'larger than {{noteLimit}} MB',
-      advice: 'Split it into smaller notes.',
+      advice:
+        'A note can be at most {{noteLimit}} MB. Split it into smaller ones.',
     },
     fileTooLarge: {
       cause: 'larger than {{fileLimit}} MB',
-      advice: 'Notes that refer to it were imported without it.',
+      advice: 'An attachment can be at most {{fileLimit}} MB.',
     },
     tooDeep: {
       cause: 'more than {{depthLimit}} folders deep',
-      advice: 'Move it higher up, then import again.',
+      advice: 'It is more than {{depthLimit}} folders deep. Move it higher up.',
     },
     outside: {
-      cause: 'leads outside the workspace',
-      advice: 'Its path points out of what you chose, so it was not followed.',
+      cause: 'outside the workspace',
+      advice: 'Its path leads outside the workspace.',
     },
     damagedZip: {
       cause: 'damaged ZIP',
-      advice: 'Download or make the ZIP again.',
+      advice: 'The ZIP is damaged. Download it or make it again.',
     },
     locked: {
       cause: 'protected by a password',
-      advice: 'Unpack the ZIP, then choose its folder.',
+      advice: 'It needs a password. Unpack the ZIP, then choose its folder.',
     },
     packing: {
-      cause: 'packed in a way that Quipu can’t read',
-      advice: 'Unpack the ZIP, then choose its folder.',
+      cause: 'unknown compression',
+      advice:
+        'Quipu can’t unpack it. Unpack the ZIP yourself, then choose its folder.',
     },
     unused: {
       cause: 'not a note, and no note refers to it',
-      advice: 'Other files come along when a note shows them or links to them.',
+      advice: 'It is not a note, and no note refers to it.',
     },
   },
 };

@@ -52,8 +52,13 @@ export interface ImportReport {
   failure?: unknown;
 }
 
+export interface Tally {
+  done: number;
+  total: number;
+}
+
 export interface Watch {
-  onProgress?: (progress: { done: number; total: number }) => void;
+  onProgress?: (tally: Tally) => void;
   signal?: { readonly aborted: boolean };
 }
 

@@ -1,0 +1,175 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Keyboard,
+  StyleSheet,
+  type TextInput,
+  type TextInputKeyPressEvent,
+  View,
+} from 'react-native';
+import IconButton from '../../components/IconButton';
+import Pending from '../../components/Pending';
+import SearchBar from '../../components/SearchBar';
+import { useFilter } from '../../context/FilterContext';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { usePreference } from '../../hooks/usePreference';
+import { useStorePages } from '../../hooks/useStoreQuery';
+import { goBack, showNote } from '../../navigation/go';
+import { type SearchHit, searchNotes } from '../../store/search';
+import { useSize } from '../../theme/size';
+import { space } from '../../theme/tokens';
+import HitList from './HitList';
+import NothingFound from './NothingFound';
+import SearchChips, { type Narrowing } from './SearchChips';
+import SearchStart from './SearchStart';
+
+interface Props {
+  /** The query in the route. */
+  asked?: string;
+}
+
+const MOST_RECENT = 6;
+const NONE: string[] = [];
+const STEPS: Record<string, number | undefined> = { ArrowDown: 1, ArrowUp: -1 };
+
+export default function Finder({ asked }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<{
+    setParams: (params: { query: string }) => void;
+  }>();
+  const paddingBottom = useBottomInset();
+  const desktop = useSize() === 'desktop';
+  const field = useRef<TextInput>(null);
+  const [typed, setTyped] = useState(asked ?? '');
+  const [lastAsked, setLastAsked] = useState(asked);
+  const [narrowing, setNarrowing] = useState<Narrowing>({});
+  const [picked, setPicked] = useState(-1);
+  const [recent, setRecent] = usePreference('search.recent', NONE);
+  const chips = useFilter();
+  if (asked !== lastAsked) {
+    setLastAsked(asked);
+    setTyped(asked ?? typed);
+  }
+
+  const query = typed.trim();
+  const filter = { ...chips.filter, ...narrowing };
+  const filtered = chips.filtered || Object.values(narrowing).some(Boolean);
+  const searching = query !== '' || filtered;
+  const results = useStorePages(
+    ['search', query, filter],
+    (ws, after) => searchNotes(ws, query, { filter, after }),
+    {
+      enabled: searching,
+      keepPrevious: searching,
+    },
+  );
+  // Drawing the cards gives way to the next key.
+  const hits = useDeferredValue(results.items);
+
+  function type(text: string) {
+    setTyped(text);
+    setPicked(-1);
+  }
+
+  function open({ id, excerpt }: SearchHit) {
+    if (query)
+      setRecent(
+        [query, ...recent.filter(other => other !== query)].slice(
+          0,
+          MOST_RECENT,
+        ),
+      );
+    navigation.setParams({ query: typed });
+    Keyboard.dismiss();
+    showNote(id, excerpt.marks.length > 0 ? { text: query } : undefined);
+  }
+
+  function moveWithArrows(event: TextInputKeyPressEvent) {
+    const step = STEPS[event.nativeEvent.key];
+    if (!step || !hits) return;
+    event.preventDefault();
+    setPicked(Math.max(0, Math.min(hits.length - 1, picked + step)));
+  }
+
+  /** On a touch keyboard, Search only puts the keyboard away. */
+  function submit() {
+    const hit = searching && hits?.[desktop ? Math.max(0, picked) : picked];
+    if (hit) open(hit);
+  }
+
+  function found() {
+    if (!hits || results.error) return <Pending query={results} />;
+    if (hits.length > 0) {
+      return (
+        <HitList
+          hits={hits}
+          search={JSON.stringify([query, filter])}
+          picked={picked}
+          onOpen={open}
+          onMore={results.hasMore ? results.loadMore : undefined}
+        />
+      );
+    }
+    const clear = () => {
+      chips.only();
+      setNarrowing({});
+    };
+    return (
+      <NothingFound query={query} onClear={filtered ? clear : undefined} />
+    );
+  }
+
+  return (
+    <View style={[styles.column, { paddingBottom }]}>
+      <View style={styles.bar}>
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={goBack}
+        />
+        <SearchBar
+          ref={field}
+          autoFocus={!asked}
+          label={t('search.field')}
+          value={typed}
+          maxLength={500}
+          onChangeText={type}
+          onKeyPress={moveWithArrows}
+          onSubmitEditing={submit}
+          style={styles.field}
+        />
+      </View>
+      <SearchChips
+        narrowing={narrowing}
+        onChange={changes => setNarrowing(old => ({ ...old, ...changes }))}
+      />
+      {searching ? (
+        found()
+      ) : (
+        <SearchStart
+          recent={recent}
+          onForget={() => setRecent(NONE)}
+          onPick={text => {
+            type(text);
+            field.current?.focus();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: 760, alignSelf: 'center' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 12,
+    paddingBottom: space.xs,
+    paddingStart: 6,
+    paddingEnd: space.md,
+  },
+  field: { flex: 1 },
+});
