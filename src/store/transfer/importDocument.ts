@@ -15,7 +15,7 @@ import type { Incoming } from '../attachments';
 import type { NoteFile } from '../takeFiles';
 import type { Entry } from './gather';
 import { bytesOf, type MediaImporter } from './importMedia';
-import { orSkip, Skip, type Skipped } from './report';
+import { orSkip, Skip, type ImportReport } from './report';
 import { zipEntries } from './zipEntries';
 
 const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
@@ -56,9 +56,8 @@ async function filesIn(file: Incoming) {
 
 /** A Word document as a rich note in the same folder. Its pictures are kept in the folder "attachments" beside it. */
 export async function readDocumentFile(
+  { media, report }: { media: MediaImporter; report: ImportReport },
   { path, file }: Entry,
-  media: MediaImporter,
-  skipped: Skipped[],
 ): Promise<NoteFile> {
   const stem = path.slice(0, -'.docx'.length);
   let pictures = 0;
@@ -74,7 +73,7 @@ export async function readDocumentFile(
       file: picture,
     };
     const kept = await orSkip(
-      skipped,
+      report.skipped,
       `${path}/${fileNameOf(picture.path)}`,
       () => media.store(entry),
     );
