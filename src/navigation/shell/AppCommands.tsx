@@ -11,6 +11,7 @@ import { useFolders } from '../../hooks/useLibrary';
 import { useNewNote } from '../../hooks/useNewNote';
 import Palette from '../../screens/palette/Palette';
 import { dailyNote, pickAtRandom } from '../../store/resurface';
+import { useWorkspaceExport } from '../../screens/transfer/useWorkspaceExport';
 import { useLook } from '../../theme/look';
 import { goTo, showNote, showView } from '../go';
 import { views } from '../views';
@@ -38,6 +39,7 @@ export default function AppCommands() {
   const { present, toast } = useOverlay();
   const { dark } = useLook();
   const newNote = useNewNote();
+  const exportWorkspace = useWorkspaceExport();
   const newFolder = useNewFolder();
   useDropLostFolder();
 
@@ -114,6 +116,13 @@ export default function AppCommands() {
           run: () => goTo('Import'),
         },
         {
+          id: 'exportWorkspace',
+          icon: 'file-archive',
+          label: t('transfer.export.title'),
+          menu: 'library',
+          run: exportWorkspace,
+        },
+        {
           id: 'toggleTheme',
           icon: dark ? 'sun' : 'moon',
           label: t('library.toggleTheme'),
@@ -136,6 +145,7 @@ export default function AppCommands() {
       [
         change,
         dark,
+        exportWorkspace,
         defaultFormat,
         filter,
         newFolder,
