@@ -90,7 +90,7 @@ export default {
     detail: 'What leaves this device, and when',
     heading: 'We collect no data',
     promise:
-      'No analytics, no tracking and no crash reports. A workspace kept on this device sends nothing anywhere, and the banner in the Library is our own.',
+      'No analytics, no tracking and no crash reports. The banner in the Library is our own. Nothing leaves this device unless you use one of the features below.',
     when: 'What leaves this device',
     sync: {
       title: 'Sync',

@@ -1,7 +1,7 @@
 export default {
   title: 'Quipu Pro',
   pitch: 'A second pair of eyes for every note',
-  pitchDetail: 'Nothing changes until you accept it.',
+  pitchDetail: 'Nothing changes until you accept.',
   summary: 'AI writing, tags and chat',
   learnMore: 'See Pro',
   banner: 'Advertisement for Quipu Pro',

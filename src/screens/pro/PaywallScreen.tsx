@@ -43,7 +43,7 @@ export default function PaywallScreen() {
           size={28}
           color="onAccent"
         />
-        <View aria-live="polite">
+        <View aria-live="polite" style={styles.words}>
           <Text role="heading" aria-level={2} variant="title" color="onAccent">
             {pro.proActive ? t('pro.active') : t('pro.pitch')}
           </Text>
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
+  words: { gap: space.xs },
   cords: { position: 'absolute', top: -24, end: -20, opacity: 0.1 },
   actions: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: space.sm },
 });

@@ -1,20 +1,24 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
-import { useAccount } from '../../context/AccountContext';
+import type { AccountState } from '../../api/accountKeeper';
+import { useAccountKeeper } from '../../context/AccountContext';
 import { goTo } from '../../navigation/go';
 
 type Errand = 'purchase' | 'restore';
 type Shortfall = 'pending' | 'cancelled' | 'nothing';
 
+const signedIn = ({ account, lapsed }: AccountState) => account && !lapsed;
+
 /** Purchase and Restore. Both need an account, so they lead through the sign-in and then carry on. */
 export function useCheckout() {
-  const { account, lapsed, billing } = useAccount();
-  const signedIn = account !== null && !lapsed;
+  // Read at the moment of use: on coming back from the sign-in, this screen has yet to be drawn again.
+  const keeper = useAccountKeeper();
   const putOff = useRef<Errand | null>(null);
 
   const { mutate, data, error, isPending, variables } = useMutation({
     async mutationFn(errand: Errand): Promise<Shortfall | null> {
+      const { billing } = keeper.get();
       if (errand === 'restore') {
         return (await billing.restore()).proActive ? null : 'nothing';
       }
@@ -25,14 +29,14 @@ export function useCheckout() {
 
   useFocusEffect(
     useCallback(() => {
-      if (putOff.current && signedIn) mutate(putOff.current);
+      if (putOff.current && signedIn(keeper.get())) mutate(putOff.current);
       putOff.current = null;
-    }, [mutate, signedIn]),
+    }, [keeper, mutate]),
   );
 
   const start = (errand: Errand) => {
     if (isPending) return;
-    if (signedIn) return mutate(errand);
+    if (signedIn(keeper.get())) return mutate(errand);
     putOff.current = errand;
     goTo('SignIn');
   };
