@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import GraphScreen from '../screens/graph/GraphScreen';
 import ListScreen from '../screens/library/ListScreen';
 import type { Glyph } from '../theme/glyphs';
 import type { ViewName } from './routes';
@@ -13,4 +14,5 @@ interface LibraryView {
 /** The Library's tabs, in order. */
 export const views: LibraryView[] = [
   { name: 'List', icon: 'list', path: '', screen: ListScreen },
+  { name: 'Graph', icon: 'waypoints', path: 'graph', screen: GraphScreen },
 ];

@@ -3,7 +3,11 @@ import type { Database } from './database';
 import type { DatePicker } from './datePicker';
 import type { EditorSurface } from './editorSurface';
 import type { Files } from './files';
+<<<<<<< Updated upstream
 import type { Sharing } from './sharing';
+=======
+import type { MapInput } from './mapInput';
+>>>>>>> Stashed changes
 import type { Gradient, HardwareKeys, PaintFrame } from './shell';
 
 /** Everything that differs between a phone and a browser. Each entry point builds one and hands it to the app. */
@@ -12,6 +16,8 @@ export interface Adapters {
   database: Database;
   files: Files;
   keys: HardwareKeys;
+  /** Absent where there is only touch. */
+  mapInput?: MapInput;
   paintFrame: PaintFrame;
   sharing: Sharing;
   DatePicker: DatePicker;

@@ -6,6 +6,7 @@ import EditorSurface from './EditorSurface';
 import { webFiles } from './files';
 import { Gradient } from './Gradient';
 import { keys } from './keys';
+import { mapInput } from './mapInput';
 import { paintFrame } from './paintFrame';
 import { webSharing } from './sharing';
 
@@ -14,6 +15,7 @@ export const browserAdapters: Adapters = {
   database: webDatabase,
   files: webFiles,
   keys,
+  mapInput,
   paintFrame,
   sharing: webSharing,
   DatePicker,
