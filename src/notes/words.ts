@@ -5,9 +5,10 @@ export const IDEOGRAPHS =
 /** For a character class: Thai, Lao, Burmese and Khmer, alphabets written without spaces. */
 export const UNSPACED_LETTERS = '\\u0e01-\\u0edf\\u1000-\\u109f\\u1780-\\u17f9';
 
+// The first branch only saves time: most words need no look-up in Unicode's tables.
 // Finding where a Thai word ends takes a dictionary, so five characters, the usual length, count as one.
 const WORD = new RegExp(
-  `[${IDEOGRAPHS}]|[${UNSPACED_LETTERS}]{1,5}|[\\p{L}\\p{N}][^\\s—，。、${IDEOGRAPHS}${UNSPACED_LETTERS}]{0,2000}`,
+  `\\s?[a-zA-Z][!-~]{0,40}(?=\\s)|[${IDEOGRAPHS}]|[${UNSPACED_LETTERS}]{1,5}|[\\p{L}\\p{N}][^\\s—，。、${IDEOGRAPHS}${UNSPACED_LETTERS}]{0,2000}`,
   'gu',
 );
 

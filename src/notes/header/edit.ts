@@ -1,14 +1,12 @@
 import { Refusal } from '../../utils/refusal';
 import { noteTitle, safeName } from '../names';
 import { headerOf, withHeader } from '../parts';
+import { isSameJson } from '../sameJson';
 import { byPosition, splice } from '../splice';
 import type { NoteText, Properties, PropertyValue, TextEdit } from '../types';
 import { textOfKey } from './fields';
 import { entryOf, propertyOf, readHeader, type Header } from './read';
 import { entryAddition, entryRemoval, valueEdits } from './write';
-
-const isSame = (a: unknown, b: unknown) =>
-  JSON.stringify(a) === JSON.stringify(b);
 
 /** A note's header, ready to be changed. Refuses one that cannot be read, with the reason. */
 export function editableHeader(note: NoteText): Header & { yaml: string } {
@@ -33,7 +31,7 @@ function withChecked(
 ): string {
   const next = splice(yaml, edits.sort(byPosition));
   const { properties, warning } = readHeader(next);
-  if (warning || !isSame(properties, expected)) {
+  if (warning || !isSameJson(properties, expected)) {
     throw new Refusal('notes.refused.tangledHeader', { key });
   }
   return withHeader(note, next);
@@ -49,7 +47,7 @@ export function setProperty(
   const header = editableHeader(note);
   const { yaml, properties, entries } = header;
   const entry = entryOf(header, key);
-  if (entry && isSame(properties[entry.key], value)) return note.text;
+  if (entry && isSameJson(properties[entry.key], value)) return note.text;
   const edits = entry
     ? valueEdits(yaml, entry, properties[entry.key], value)
     : [entryAddition(yaml, entries.at(0), key, value)];

@@ -1,6 +1,7 @@
 import { Refusal } from '../../utils/refusal';
 import { LIMITS } from '../limits';
 import { lineEndOf, toLf } from '../lineEnds';
+import { isSameJson } from '../sameJson';
 import type { NoteWarning } from '../types';
 import type { RichFile, RichNode } from './types';
 
@@ -76,16 +77,14 @@ export function readRich(text: string): RichReading {
   return { file, warning: null };
 }
 
-/** The text of a .qnote file after `change`, with its byte-order mark, line ends and indent. */
-export function editRich(
-  text: string,
-  change: (file: RichFile) => void,
-): string {
+function writableFile(text: string): RichFile {
   const { file, warning } = readRich(text);
   if (warning) throw new Refusal(warning.reason, warning.values);
-  const before = JSON.stringify(file);
-  change(file);
-  if (text && JSON.stringify(file) === before) return text;
+  return file;
+}
+
+/** `file` with the byte-order mark, line ends and indent of the `text` that it replaces. */
+function written(file: RichFile, text: string): string {
   if (!areNodes(file.blocks, 0)) {
     throw new Refusal('notes.refused.tooDeep', { limit: LIMITS.nesting });
   }
@@ -105,8 +104,20 @@ export function blocksOf(text: string): RichNode[] {
   return file.blocks;
 }
 
-/** Refuses a broken file and one of a newer version. */
-export const withBlocks = (text: string, blocks: RichNode[]) =>
-  editRich(text, file => {
-    file.blocks = blocks;
-  });
+/** The file with other blocks, or the very same text if they are equal. Refuses a broken or newer file. */
+export function withBlocks(text: string, blocks: RichNode[]): string {
+  const file = writableFile(text);
+  return text && isSameJson(file.blocks, blocks)
+    ? text
+    : written({ ...file, blocks }, text);
+}
+
+/** The same for a change that is made in place. */
+export function editRich(
+  text: string,
+  change: (file: RichFile) => void,
+): string {
+  const file = writableFile(text);
+  change(file);
+  return isSameJson(file, writableFile(text)) ? text : written(file, text);
+}

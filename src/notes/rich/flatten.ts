@@ -5,13 +5,14 @@ import { emptyScan, type BodyScan } from '../scan/types';
 import { byPosition, shifted, splicePieces } from '../splice';
 import { scanInline } from '../syntax';
 import type { Span, TextEdit } from '../types';
-import { isInline, textAttr } from './nodes';
+import { everyNode, isInline, textAttr } from './nodes';
 import type { RichAttrs, RichNode } from './types';
 
-/** A part of the flat text, and how to put a new value for it into the blocks. */
+/** A part of the flat text, and the field of a node or an attribute that it came from. */
 interface Piece extends Span {
   text: string;
-  write: (text: string) => void;
+  owner: Partial<Record<Piece['key'], unknown>>;
+  key: 'text' | 'href' | 'src';
 }
 
 interface AddressUse extends Span {
@@ -70,7 +71,7 @@ export function flatten(blocks: readonly RichNode[]): FlatRich {
     const from = at;
     let line = '';
     let prose = '';
-    const read = (node: RichNode) => {
+    for (const node of everyNode(nodes)) {
       const text = node.type === 'hardBreak' ? '\n' : (node.text ?? '');
       const to = at + text.length;
       let isCode = block.type === 'codeBlock';
@@ -80,15 +81,13 @@ export function flatten(blocks: readonly RichNode[]): FlatRich {
       }
       takeAddress(node, 'src', to);
       if (node.text) {
-        pieces.push({ from: at, to, text, write: next => (node.text = next) });
+        pieces.push({ from: at, to, text, owner: node, key: 'text' });
       }
       if (isCode) scan.code.push({ from: at, to });
       line += text;
       prose += isCode ? '`'.repeat(text.length) : text;
       at = to;
-      node.content?.forEach(read);
-    };
-    nodes.forEach(read);
+    }
 
     const span = { from, to: at };
     scanProse(prose, from);
@@ -121,7 +120,7 @@ export function flatten(blocks: readonly RichNode[]): FlatRich {
     scan.linked.push(use);
     scan.addresses.push(span);
     scan.hidden.push(text);
-    pieces.push({ ...span, text, write: next => (attrs[key] = next) });
+    pieces.push({ ...span, text, owner: attrs, key });
     at = span.to + 1;
   }
   scan.references.sort(byPosition);
@@ -144,8 +143,8 @@ export function spliceBlocks(
   blocks: RichNode[],
   edits: readonly TextEdit[],
 ): void {
-  splicePieces(flatten(blocks).pieces, edits).forEach((text, piece) =>
-    piece.write(text),
-  );
+  splicePieces(flatten(blocks).pieces, edits).forEach((text, piece) => {
+    piece.owner[piece.key] = text;
+  });
   blocks.forEach(dropEmptyText);
 }

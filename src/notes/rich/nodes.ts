@@ -57,7 +57,7 @@ export function everyNode(
 ): RichNode[] {
   for (const node of nodes) {
     found.push(node);
-    everyNode(node.content ?? [], found);
+    if (node.content) everyNode(node.content, found);
   }
   return found;
 }

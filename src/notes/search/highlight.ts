@@ -62,12 +62,28 @@ export function findTerms(
   return merged(found);
 }
 
-/** One line of a text from just before its first match, or from its start if there is none. */
+/** Most matches are spelled just as their tokens are, and one pattern finds those without reading word by word. */
+function placeOfMatch(text: string, terms: readonly SearchTerm[]): number {
+  const spellings = terms.map(
+    ({ tokens, prefix }) =>
+      tokens.join('[ -/:-@]?') + (prefix ? '' : '(?![a-z])'),
+  );
+  const at = text.search(
+    new RegExp(`(?<![a-z\\d])(?:${spellings.join('|')})`, 'i'),
+  );
+  const isMatch =
+    at >= 0 &&
+    findTerms(text.slice(Math.max(0, at - 1), at + LENGTH - LEAD), terms, 1)
+      .length > 0;
+  return isMatch ? at : (findTerms(text, terms, 1).at(0)?.from ?? 0);
+}
+
+/** One line of a text from just before a match, or from its start if there is none. */
 export function searchExcerpt(
   text: string,
   terms: readonly SearchTerm[],
 ): SearchExcerpt {
-  const first = findTerms(text, terms, 1).at(0)?.from ?? 0;
+  const first = placeOfMatch(text, terms);
   let from = wholeCharacter(text, Math.max(0, first - LEAD));
   if (from > 0) from += text.slice(from, first).search(/\s/) + 1;
   const to = wholeCharacter(text, from + LENGTH);
