@@ -1,0 +1,199 @@
+import { useImperativeHandle, useMemo, useRef, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import type { Atlas } from '../../../graph/atlas';
+import type { Box, Points } from '../../../graph/geometry';
+import { maskOf } from '../../../graph/network';
+import { drawScene } from '../../../graph/scene/scene';
+import { lightAround, type Spotlight } from '../../../graph/scene/spotlight';
+import { radius, typography } from '../../../theme/tokens';
+import DragLayer from './DragLayer';
+import Drawing from './Drawing';
+import { answerKey } from './keyMoves';
+import Labels from './Labels';
+import Plane from './Plane';
+import { type Framed, type Framing, useFraming } from './useFraming';
+import { MORPH_MS, useMorph } from './useMorph';
+import { type OnMove, useNodeDrag } from './useNodeDrag';
+import { type Intents, usePointing } from './usePointing';
+
+export interface MapHandle extends Pick<
+  Framing,
+  'fit' | 'frame' | 'visit' | 'zoomBy'
+> {
+  /** Animates to the positions that the atlas is about to have. */
+  glideTo: (points: Points) => void;
+}
+
+interface Props extends Omit<Framed, 'points'>, Intents {
+  label: string;
+  atlas: Atlas;
+  tints: Int8Array;
+  /** The nodes that are labelled before any other. */
+  named: readonly number[];
+  selected: number | null;
+  hovered: number | null;
+  /** Lit in place of the selected or hovered node. */
+  path?: Spotlight | null;
+  /** Marked without dimming the rest: the note that a local map is about, or the start of a path. */
+  centre: number | null;
+  inline?: boolean;
+  covered?: readonly Box[];
+  ground: string;
+  /** Without it nodes cannot be dragged. */
+  onMove?: OnMove;
+  ref?: Ref<MapHandle>;
+}
+
+const FULL = { dots: 3000, links: 1400, labels: 60 };
+const IN_MOTION = { dots: 700, links: 300, labels: 0, margin: 0 };
+/** On Android a drawing is a bitmap of its own size, so it stays near the screen's. */
+const MARGIN = 140;
+const LARGEST_TEXT_SCALE = 1.6;
+const NOTHING: never[] = [];
+
+export default function MapCanvas(props: Props) {
+  const { label, atlas, tints, nodes, named, selected, hovered, path } = props;
+  const { centre, covered = NOTHING, ground, view, onMove, ref } = props;
+  const { graph, points, pinned } = atlas;
+  const { t } = useTranslation();
+  const surface = useRef<View>(null);
+  const shown = useMemo(() => maskOf(graph.size, nodes), [graph, nodes]);
+  const framing = useFraming({ ...props, points });
+  const { camera } = framing;
+  const { passing, morph } = useMorph(points, framing.redraw);
+  const dragging = useNodeDrag(atlas, shown, onMove);
+  const { drag } = dragging;
+
+  const { fontScale } = useWindowDimensions();
+  const fontSize =
+    typography.tiny.fontSize * Math.min(LARGEST_TEXT_SCALE, fontScale);
+  const detail = useMemo(
+    () => ({
+      ...FULL,
+      ink: 20_000 + (view.width * view.height) / 10,
+      margin: MARGIN,
+      fontSize,
+      covered,
+    }),
+    [covered, fontSize, view],
+  );
+  const subject = useMemo(
+    () => ({
+      graph,
+      points,
+      pinned,
+      tints,
+      nodes,
+      named,
+      ringed: centre === null ? [] : [centre],
+    }),
+    [graph, points, pinned, tints, nodes, named, centre],
+  );
+
+  const base = useMemo(() => {
+    if (passing) {
+      return drawScene({ ...subject, points: passing }, camera, view, {
+        ...detail,
+        ...IN_MOTION,
+      });
+    }
+    const still = drag
+      ? subject.nodes.filter(node => !drag.mask[node])
+      : subject.nodes;
+    return drawScene({ ...subject, nodes: still }, camera, view, detail);
+  }, [subject, passing, drag, camera, view, detail]);
+
+  const focus = selected ?? hovered;
+  const dimmed = !passing && Boolean(drag || path || focus !== null);
+  const lit = useMemo(() => {
+    const node = focus ?? centre;
+    if (passing || drag) return null;
+    const light =
+      path ?? (node !== null && lightAround(subject.graph, shown, node));
+    return light
+      ? drawScene({ ...subject, ...light }, camera, view, detail)
+      : null;
+  }, [
+    subject,
+    shown,
+    path,
+    focus,
+    centre,
+    passing,
+    drag,
+    camera,
+    view,
+    detail,
+  ]);
+  const labels = dimmed ? (lit?.labels ?? NOTHING) : base.labels;
+
+  const gesture = usePointing({
+    ...props,
+    surface,
+    // Hover must not change what is under the pointer, or it would flicker.
+    scene:
+      selected === null && !path
+        ? base
+        : { ...base, labels, nodes: [...(lit?.nodes ?? []), ...base.nodes] },
+    framing,
+    dragging: onMove ? dragging : null,
+    onKey: (key, shift) =>
+      answerKey(key, shift, {
+        ...props,
+        shown,
+        framing,
+        first: base.labels[0]?.node ?? nodes[0],
+      }),
+  });
+
+  useImperativeHandle(ref, () => ({
+    ...framing,
+    glideTo(next) {
+      morph(next);
+      framing.fit(next, MORPH_MS);
+    },
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        ref={surface}
+        accessible
+        collapsable={false}
+        role="application"
+        aria-label={`${label}. ${t('graph.keys')}`}
+        tabIndex={0}
+        style={styles.surface}
+      >
+        <Animated.View aria-hidden style={[styles.world, framing.style]}>
+          <Plane camera={camera} dimmed={dimmed}>
+            <Drawing scene={base} ground={ground} />
+          </Plane>
+          <Plane camera={camera}>
+            {lit && <Drawing scene={lit} ground={ground} lit />}
+            {drag && (
+              <DragLayer
+                {...{ drag, subject, shown, camera, view, detail, ground }}
+              />
+            )}
+            <Labels labels={labels} fontSize={fontSize} ground={ground} />
+          </Plane>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    outlineOffset: -2,
+  },
+  world: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,135 @@
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import {
+  type Box,
+  boxAround,
+  middleOf,
+  type Point,
+  pointOf,
+  type Points,
+} from '../../../graph/geometry';
+import {
+  aimed,
+  type Camera,
+  type Extent,
+  fitted,
+  toView,
+  zoomedAbout,
+} from '../../../graph/scene/camera';
+import { useLens } from './useLens';
+
+/** `whole` says that the camera was showing the whole map, and should go on doing so as the map or the window changes. */
+export type SavedCamera = Camera & { whole: boolean };
+
+export interface Framed {
+  points: Points;
+  nodes: Int32Array;
+  view: Extent;
+  /** The map is fitted anew whenever this changes. */
+  topic: string;
+  savedCamera?: SavedCamera | null;
+  onCamera?: (camera: SavedCamera) => void;
+}
+
+const READING_ZOOM = 1.6;
+/** The height that a note's card takes at the foot of the view. */
+export const CARD_ROOM = 104;
+
+/** The part of the view that nodes are kept in, which leaves room for their labels. */
+function windowOf({ width, height }: Extent, foot = 0): Box {
+  const side = Math.min(80, 0.085 * width);
+  const top = Math.min(48, 0.09 * height);
+  const bottom = height - Math.max(top + 12, Math.min(foot, height / 3));
+  return { left: side, right: width - side, top, bottom };
+}
+
+const holds = (box: Box, { x, y }: Point) =>
+  x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
+
+/** Decides where the camera goes when the user is not steering it. */
+export function useFraming({
+  points,
+  nodes,
+  view,
+  topic,
+  savedCamera,
+  onCamera,
+}: Framed) {
+  const bounds = useMemo(() => boxAround(points, nodes), [points, nodes]);
+  const whole = fitted(bounds, view, windowOf(view));
+  const leastZoom = whole.zoom / 3;
+  const edges = { left: 0, top: 0, right: view.width, bottom: view.height };
+  const showsAll = (camera: Camera) =>
+    camera.zoom > 0.7 * whole.zoom &&
+    holds(edges, toView(camera, view, { x: bounds.left, y: bounds.top })) &&
+    holds(edges, toView(camera, view, { x: bounds.right, y: bounds.bottom }));
+
+  const framing = useRef<'whole' | Box | null>(
+    savedCamera?.whole === false ? null : 'whole',
+  );
+  const onRest = useCallback(
+    (camera: Camera) =>
+      onCamera?.({ ...camera, whole: framing.current === 'whole' }),
+    [onCamera],
+  );
+  const resumes = savedCamera && (!savedCamera.whole || showsAll(savedCamera));
+  const { lens, ...drawn } = useLens(resumes ? savedCamera : whole, onRest);
+
+  function fit(positions = points, duration?: number) {
+    framing.current = 'whole';
+    lens.fly(
+      fitted(boxAround(positions, nodes), view, windowOf(view)),
+      duration,
+    );
+  }
+
+  const seen = useRef({ topic, view });
+  const keepUp = useEffectEvent(() => {
+    const before = seen.current;
+    seen.current = { topic, view };
+    if (topic !== before.topic) fit();
+    else if (framing.current === 'whole') {
+      if (!showsAll(lens.current())) fit();
+    } else if (framing.current && view !== before.view) {
+      lens.fly(fitted(framing.current, view, windowOf(view)));
+    }
+  });
+  useEffect(() => keepUp(), [topic, view, nodes]);
+
+  const steer = () => {
+    framing.current = null;
+  };
+  const aboveCard = windowOf(view, CARD_ROOM + 32);
+  const flyTo = (node: number, zoom: number) => {
+    steer();
+    lens.fly(aimed(view, pointOf(points, node), middleOf(aboveCard), zoom));
+  };
+
+  return {
+    ...drawn,
+    lens,
+    leastZoom,
+    steer,
+    fit,
+    frame: (some: readonly number[], withCard = false) => {
+      framing.current = boxAround(points, some);
+      lens.fly(
+        fitted(framing.current, view, withCard ? aboveCard : windowOf(view)),
+      );
+    },
+    visit: (node: number) =>
+      flyTo(node, Math.max(READING_ZOOM, lens.current().zoom)),
+    /** Moves only if the node is out of sight. */
+    reveal: (node: number) => {
+      const camera = lens.current();
+      const clear = { ...edges, bottom: aboveCard.bottom };
+      if (!holds(clear, toView(camera, view, pointOf(points, node))))
+        flyTo(node, camera.zoom);
+    },
+    zoomBy: (factor: number, at = middleOf(edges), move = lens.fly) => {
+      steer();
+      move(zoomedAbout(lens.current(), view, at, factor, leastZoom));
+    },
+  };
+}
+
+export type Framing = ReturnType<typeof useFraming>;
