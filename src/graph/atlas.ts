@@ -2,11 +2,11 @@ import { linkKey } from '../notes/links/resolve';
 import { inBatches, type Work } from '../utils/work';
 import { findClusters, NO_CLUSTER } from './clusters';
 import { blankPoints, type Points } from './geometry';
-import { layOut } from './layout/layOut';
+import { layOut, WIDE } from './layout/layOut';
 import { placeNewcomers } from './layout/newcomers';
-import { turnToMatch } from './layout/turn';
+import { mirrorToMatch } from './layout/turn';
 import { pullAlong, setDown, towOf } from './layout/tow';
-import { neighboursOf } from './network';
+import { degreesOf, neighboursOf } from './network';
 import { isOrphan, isWritten, type NodeKey, type NoteGraph } from './noteGraph';
 import { tally } from './tally';
 
@@ -46,6 +46,7 @@ const linkCount = ({ written }: NoteGraph) => written.neighbours.length / 2;
 function* surveyed(
   graph: NoteGraph,
   shape: Points,
+  aspect: number,
   before?: Atlas,
 ): Work<Atlas> {
   const points = blankPoints(graph.size);
@@ -53,7 +54,7 @@ function* surveyed(
   points.y.set(shape.y);
   if (graph.size > graph.notes.length) {
     const placed = new Uint8Array(graph.size).fill(1, 0, graph.notes.length);
-    yield* placeNewcomers(graph, points, placed);
+    yield* placeNewcomers(graph, points, placed, aspect);
   }
   const clusters = yield* findClusters(graph.written, points, before?.clusters);
   const pinned = before?.pinned ?? new Uint8Array(graph.size);
@@ -76,10 +77,10 @@ function* returnToPins({ graph, pinned, points: pins }: Atlas, points: Points) {
 }
 
 /** Lays the map out afresh, facing the way that it did. Pinned notes stay. */
-export function* tidied(atlas: Atlas): Work<Atlas> {
-  const shape = yield* layOut(atlas.graph.written);
-  turnToMatch(atlas.graph.written, shape, atlas.points);
-  return yield* surveyed(atlas.graph, shape, atlas);
+export function* tidied(atlas: Atlas, aspect = WIDE): Work<Atlas> {
+  const shape = yield* layOut(atlas.graph.written, aspect);
+  mirrorToMatch(shape, atlas.points, degreesOf(atlas.graph.written));
+  return yield* surveyed(atlas.graph, shape, aspect, atlas);
 }
 
 /** The atlas as it was saved, and which nodes have their place in it. */
@@ -138,21 +139,21 @@ function* joinClusters({ graph, clusters }: Atlas): Work<boolean> {
 
 /**
  * The map of a graph. Saved notes stay where they were, and new ones are put beside their links.
- * A first map has its long side upright if it is for a `tall` screen.
+ * `aspect` is the width over the height of the pane that it is for.
  */
 export function* chart(
   graph: NoteGraph,
   saved: SavedAtlas,
-  tall = false,
+  aspect = WIDE,
 ): Work<Atlas> {
   const { atlas, placed } = yield* restored(graph, saved);
   const known = placed.subarray(0, graph.notes.length).filter(Boolean).length;
   if (known === 0 || graph.notes.length - known > Math.max(FLOOD, known)) {
-    const { x, y } = yield* layOut(graph.written);
-    const shape = tall ? { x: y, y: x } : { x, y };
-    return yield* surveyed(graph, shape, known ? atlas : undefined);
+    const shape = yield* layOut(graph.written, aspect);
+    return yield* surveyed(graph, shape, aspect, known ? atlas : undefined);
   }
-  if (placed.includes(0)) yield* placeNewcomers(graph, atlas.points, placed);
+  if (placed.includes(0))
+    yield* placeNewcomers(graph, atlas.points, placed, aspect);
 
   const links = linkCount(graph);
   const steady = Math.abs(links - saved.clusteredAt) <= CLUSTER_DRIFT * links;

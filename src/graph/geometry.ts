@@ -58,16 +58,6 @@ export const middleOf = (box: Box): Point => ({
   y: (box.top + box.bottom) / 2,
 });
 
-export function circleAround(points: Points, nodes: ArrayLike<number>) {
-  const { x, y } = middleOf(boxAround(points, nodes));
-  let radius = 0;
-  for (let at = 0; at < nodes.length; at++) {
-    const node = nodes[at];
-    radius = Math.max(radius, lengthOf(points.x[node] - x, points.y[node] - y));
-  }
-  return { x, y, radius };
-}
-
 export const boxesMeet = (a: Box, b: Box) =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 

@@ -16,9 +16,11 @@ const LONGEST_STRIDE = 0.5;
 /** The share of nodes that have room where the forces leave them. The rest are nudged aside. */
 const ROOMY = 0.7;
 
-/** A tree has no stray links, and under the usual forces would be mostly long bare boughs. */
-const TREE = { slack: 0, gravity: 2, near: 40 };
-const WEB = { slack: 0.55, gravity: 0.5, near: 8 };
+const MOST_SLACK = 0.55;
+
+/** A graph whose links are short beside its width, as a tree's are, would be small knots far apart unless it were pressed together harder. */
+const KNOTTY = { linkLength: 0.2, gravity: 2, near: 40 };
+const WOVEN = { linkLength: 0.55, gravity: 0.5, near: 8 };
 
 const between = (from: number, to: number, share: number) =>
   from + (to - from) * share;
@@ -32,9 +34,9 @@ class Forces {
   private readonly strengths: Float64Array;
   /** The share of a link's pull that does not grow with its length, so that a stray link does not draw a note out of its topic. */
   private readonly slack: number;
-  private readonly gravity: number;
+
   private readonly spacing: number;
-  private readonly near: number;
+
   private linkLength: number;
   /** Each link's pull times its length, summed. */
   private tension = 0;
@@ -54,27 +56,31 @@ class Forces {
       this.strengths[node] = Math.min(degree, 60) ** 0.42;
     }
     const cycles = neighbours.length / 2 - size + 1;
-    const woven = Math.min(1, (5 * cycles) / size);
-    this.slack = between(TREE.slack, WEB.slack, woven);
-    this.gravity = between(
-      Math.min(TREE.gravity, size / 60),
-      WEB.gravity,
-      woven,
-    );
+    this.slack = MOST_SLACK * Math.min(1, (5 * cycles) / size);
     this.spacing = 3.5 / Math.sqrt(size);
-    this.near = this.spacing * between(TREE.near, WEB.near, woven);
+
     this.linkLength = meanLinkLength(network, start);
   }
 
   /** `heat`, from 1 down to 0, limits how far a node may move. At 0 the pass only takes the links' measure. */
   *pass(heat: number, angle: number): Work {
     const { size, neighbours } = this.network;
+    const woven = Math.max(
+      0,
+      Math.min(
+        1,
+        (this.linkLength - KNOTTY.linkLength) /
+          (WOVEN.linkLength - KNOTTY.linkLength),
+      ),
+    );
+    const gravity = between(KNOTTY.gravity, WOVEN.gravity, woven);
+    const near = this.spacing * between(KNOTTY.near, WOVEN.near, woven);
     this.normalise();
-    yield* this.repulsion.measure(angle, this.near, 0.3 * this.spacing);
+    yield* this.repulsion.measure(angle, near, 0.3 * this.spacing);
     // Push and gravity are scaled to balance the links, so no constant depends on the graph's size or density.
-    const push = (this.tension * (1 + this.gravity)) / this.expansion();
+    const push = (this.tension * (1 + gravity)) / this.expansion();
     const mass = this.repulsion.masses[2 * size - 2];
-    const pull = (this.tension * this.gravity) / (2 * mass);
+    const pull = (this.tension * gravity) / (2 * mass);
     const limit = LONGEST_STRIDE * heat * (heat + this.spacing);
     this.tension = this.lengths = 0;
     yield* inBatches(size, (from, to) => {

@@ -1,21 +1,21 @@
 import type { Work } from '../../utils/work';
-import {
-  circleAround,
-  lengthOf,
-  type Point,
-  type Points,
-  pointOf,
-} from '../geometry';
+import { lengthOf, type Point, type Points, pointOf } from '../geometry';
 import { degreeOf, neighboursOf, type Network, partOf } from '../network';
 import { isOrphan, isWritten, type NoteGraph } from '../noteGraph';
 import { GOLDEN_ANGLE, Ground } from './ground';
 import { layOut, ORPHAN_ROOM, rimAround } from './layOut';
+import { ovalAround } from './packing';
 
 const LINK_LENGTH = 44;
 const ELBOW_ROOM = 12;
 
-const around = ({ x, y }: Point, reach: number, turn: number): Point => ({
-  x: x + reach * Math.cos(turn * GOLDEN_ANGLE),
+const around = (
+  { x, y }: Point,
+  reach: number,
+  turn: number,
+  aspect = 1,
+): Point => ({
+  x: x + aspect * reach * Math.cos(turn * GOLDEN_ANGLE),
   y: y + reach * Math.sin(turn * GOLDEN_ANGLE),
 });
 
@@ -32,6 +32,7 @@ export function* placeNewcomers(
   graph: NoteGraph,
   points: Points,
   placed: Uint8Array,
+  aspect: number,
 ): Work {
   const waiting = () => graph.ranked.filter(node => !placed[node]);
   const ground = new Ground(points, graph.radii);
@@ -56,12 +57,8 @@ export function* placeNewcomers(
     }
   }
   const land = () =>
-    circleAround(
-      points,
-      graph.ranked.filter(
-        node =>
-          placed[node] && isWritten(graph, node) && !isOrphan(graph, node),
-      ),
+    graph.ranked.filter(
+      node => placed[node] && isWritten(graph, node) && !isOrphan(graph, node),
     );
 
   yield* spread(graph.written);
@@ -71,8 +68,11 @@ export function* placeNewcomers(
   );
   if (islanders.length > 0) {
     const shape = yield* layOut(partOf(graph.written, islanders));
-    const { radius } = circleAround(shape, [...islanders.keys()]);
-    const old = land();
+    const { radius } = ovalAround(
+      shape,
+      islanders.map((_, at) => at),
+    );
+    const old = ovalAround(points, land());
     const reach = old.radius && old.radius + radius + LINK_LENGTH;
     const { x, y } = around(old, reach, islanders[0]);
     for (const [at, node] of islanders.entries()) {
@@ -81,10 +81,10 @@ export function* placeNewcomers(
     }
   }
 
-  const centre = land();
+  const centre = ovalAround(points, land(), aspect);
   const rim = rimAround(centre.radius) + ORPHAN_ROOM;
   for (const node of waiting().filter(other => isWritten(graph, other))) {
-    put(node, around(centre, rim, node), ELBOW_ROOM);
+    put(node, around(centre, rim, node, aspect), ELBOW_ROOM);
     yield;
   }
 

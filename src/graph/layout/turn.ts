@@ -1,23 +1,35 @@
-import { lengthOf, type Points } from '../geometry';
-import { degreeOf, type Network } from '../network';
+import type { Points } from '../geometry';
 
-/** Turns, and if it helps mirrors, a layout about the origin so that its hubs lie as they do in `model`. */
-export function turnToMatch(network: Network, { x, y }: Points, model: Points) {
-  let [xx, xy, yx, yy] = [0, 0, 0, 0];
-  for (let node = 0; node < network.size; node++) {
-    const weight = degreeOf(network, node);
-    xx += weight * x[node] * model.x[node];
-    xy += weight * x[node] * model.y[node];
-    yx += weight * y[node] * model.x[node];
-    yy += weight * y[node] * model.y[node];
-  }
-  const flip = lengthOf(xx - yy, xy + yx) > lengthOf(xx + yy, xy - yx) ? -1 : 1;
-  const angle = Math.atan2(xy - flip * yx, xx + flip * yy);
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  for (let node = 0; node < network.size; node++) {
-    const along = x[node];
-    const across = flip * y[node];
-    x[node] = along * cos - across * sin;
-    y[node] = along * sin + across * cos;
+const sumOfProducts = (
+  a: Float64Array,
+  b: Float64Array,
+  weights?: Float64Array,
+) =>
+  a.reduce(
+    (sum, value, node) => sum + value * b[node] * (weights?.[node] ?? 1),
+    0,
+  );
+
+/** Turns a layout about the origin so that its longer axis is x. */
+export function turnLengthwise({ x, y }: Points) {
+  const spread = sumOfProducts(x, x) - sumOfProducts(y, y);
+  const angle = Math.atan2(2 * sumOfProducts(x, y), spread) / 2;
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  x.forEach((along, node) => {
+    x[node] = along * cos + y[node] * sin;
+    y[node] = y[node] * cos - along * sin;
+  });
+}
+
+/** Mirrors a layout on either axis, where that puts its weightiest nodes on the side that they have in `model`. */
+export function mirrorToMatch(
+  points: Points,
+  model: Points,
+  weights: Float64Array,
+) {
+  for (const axis of ['x', 'y'] as const) {
+    if (sumOfProducts(points[axis], model[axis], weights) >= 0) continue;
+    points[axis] = points[axis].map(value => -value);
   }
 }

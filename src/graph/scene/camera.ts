@@ -12,7 +12,7 @@ export interface Extent {
 
 /** Close enough that two touching nodes each have room for a label. */
 const MOST_ZOOM = 14;
-const MOST_FITTED_ZOOM = 2.6;
+const MOST_FITTED_ZOOM = 3.4;
 
 export function toMap(camera: Camera, view: Extent, { x, y }: Point): Point {
   'worklet';

@@ -52,7 +52,7 @@ export function chooseLinks(
     const lot =
       (Math.imul(a + Math.imul(b, 0x85ebca6b), 0x9e3779b1) >>> 24) / 256;
     const passing = sides[a] !== INSIDE && sides[b] !== INSIDE;
-    const cost = (length + 20) * (passing ? 2 + lot : 0.04 + lot);
+    const cost = (length + 20) * (passing ? 2 + lot : 0.004 + lot);
     const rank = Math.min(
       GRADES - 1,
       Math.floor(8 * Math.sqrt(Math.sqrt(cost))),

@@ -27,7 +27,7 @@ export interface Projection {
 }
 
 /** Dots come in few sizes, since each size of each colour is one path to draw. */
-const RADII = [1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10, 12, 15, 19, 24];
+const RADII = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 10, 12, 15, 19, 24];
 const RADIUS_BY_HALVES = Array.from({ length: 49 }, (_, halves) =>
   RADII.reduce((a, b) => (b <= halves / 2 ? b : a)),
 );
@@ -42,8 +42,8 @@ export function project(
   const left = view.width / 2 - camera.x * zoom;
   const top = view.height / 2 - camera.y * zoom;
   // Up close dots grow slower than the gaps, which makes room for labels. From afar hubs shrink slower than the rest.
-  const scale = zoom > 0.8 ? 0.8 * (zoom / 0.8) ** 0.3 : zoom;
-  const hubScale = 0.9 * Math.min(1, zoom) ** 0.35;
+  const scale = 0.88 * zoom ** 0.3;
+  const hubScale = 0.95 * Math.min(1, zoom) ** 0.45;
   return {
     frame: {
       left: -margin,
@@ -54,9 +54,12 @@ export function project(
     xOf: node => x[node] * zoom + left,
     yOf: node => y[node] * zoom + top,
     radiusOf(node) {
-      const radius = Math.max(
+      const radius = Math.min(
         radii[node] * scale,
-        (radii[node] - 7) * hubScale,
+        Math.max(
+          (radii[node] + 1.5) * zoom + 0.5,
+          (radii[node] - 5) * hubScale,
+        ),
       );
       return RADIUS_BY_HALVES[Math.min(48, Math.round(2 * radius))];
     },

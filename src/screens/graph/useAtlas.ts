@@ -11,6 +11,7 @@ import {
   tidied,
 } from '../../graph/atlas';
 import type { Points } from '../../graph/geometry';
+import { WIDE } from '../../graph/layout/layOut';
 import { readRows } from '../../graph/noteGraph';
 import { useAction } from '../../hooks/useAction';
 import { storeKey, useStoreQuery } from '../../hooks/useStoreQuery';
@@ -22,6 +23,12 @@ import { observable } from '../../utils/observable';
 import { finishInSlices, type Work } from '../../utils/work';
 
 const KEY = ['graph', 'atlas'];
+const TALL = 0.66;
+
+function paneAspect() {
+  const { width, height } = Dimensions.get('window');
+  return height > width ? TALL : WIDE;
+}
 
 async function loadAtlas(
   ws: WorkspaceStore,
@@ -35,8 +42,8 @@ async function loadAtlas(
     readPlaces(ws),
     run(readRows(rows)),
   ]);
-  const { width, height } = Dimensions.get('window');
-  const atlas = graph && (await run(chart(graph, saved, height > width)));
+
+  const atlas = graph && (await run(chart(graph, saved, paneAspect())));
   const change = atlas && (await run(changeSince(saved, atlas)));
   if (change) await savePlaces(ws, change);
   return atlas;
@@ -74,7 +81,7 @@ export function useAtlas() {
     progress.set(0);
     setTidying(true);
     const after = await act(() =>
-      finishInSlices(tidied(before), {
+      finishInSlices(tidied(before, paneAspect()), {
         onProgress: progress.set,
         cancelled: () => cancelled.current,
       }),

@@ -36,7 +36,7 @@ export const CARD_ROOM = 104;
 
 /** The part of the view that nodes are kept in, which leaves room for their labels. */
 function windowOf({ width, height }: Extent, foot = 0): Box {
-  const side = Math.min(80, 0.085 * width);
+  const side = Math.min(80, 0.06 * width);
   const top = Math.min(48, 0.09 * height);
   const bottom = height - Math.max(top + 12, Math.min(foot, height / 3));
   return { left: side, right: width - side, top, bottom };
