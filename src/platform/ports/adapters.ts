@@ -3,11 +3,8 @@ import type { Database } from './database';
 import type { DatePicker } from './datePicker';
 import type { EditorSurface } from './editorSurface';
 import type { Files } from './files';
-<<<<<<< Updated upstream
 import type { Sharing } from './sharing';
-=======
 import type { MapInput } from './mapInput';
->>>>>>> Stashed changes
 import type { Gradient, HardwareKeys, PaintFrame } from './shell';
 
 /** Everything that differs between a phone and a browser. Each entry point builds one and hands it to the app. */
