@@ -45,9 +45,14 @@ async function inspect(folder: string) {
   if (exportTo) {
     const create = (path: string) =>
       createFileAt(join(exportTo, basename(resolve(folder)), path));
-    await eachFile(ws, async file =>
-      writeAll(await create(file.path), file.chunks),
-    );
+    if (as === 'html' || as === 'docx') {
+      const documents = await import('../src/store/transfer/exportDocument');
+      await documents.exportEveryNote(ws, as, create);
+    } else {
+      await eachFile(ws, async file =>
+        writeAll(await create(file.path), file.chunks),
+      );
+    }
   }
   const notes = await noteFacts(ws);
   await ws.store.close();

@@ -5,6 +5,7 @@ import { emptyText } from '../notes/parts';
 import { fileNameOf, folderOf, resolvePath } from '../notes/paths';
 import { addTag } from '../notes/tags';
 import type { LinkTarget, NoteFormat } from '../notes/types';
+import { Refusal } from '../utils/refusal';
 import { folderPathOf } from './folderRows';
 import {
   loadNotes,
@@ -116,16 +117,17 @@ export function followLink(
 ): Promise<{ id: string; created: boolean }> {
   return ws.store.transaction(async tx => {
     const from = await requireNote(tx, ws, fromId);
-    const found = resolverOver(await candidatesFor(tx, ws, [link]))(
-      link,
-      from.path,
-    );
+    const resolve = async () =>
+      resolverOver(await candidatesFor(tx, ws, [link]))(link, from.path);
+    const found = await resolve();
     if (found) return { id: found.id, created: false };
     const { folder, title } = placeFor(link, folderOf(from.path));
     const format = formatOf(link.target) ?? from.format;
     const { id } = await insertNote(tx, ws, { format, title }, folder, {
       keepName: true,
     });
+    if (!(await resolve()))
+      throw new Refusal('store.refused.unreachable', { target: link.target });
     return { id, created: true };
   });
 }

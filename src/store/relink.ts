@@ -1,5 +1,6 @@
 import { withoutNoteExtension } from '../notes/formats';
 import { type PathChange, retargetLinks } from '../notes/links/edit';
+import { candidateKeys } from '../notes/links/resolve';
 import { parseNote } from '../notes/parse';
 import { fileNameOf, folderOf, resolvePath } from '../notes/paths';
 import type { LinkTarget } from '../notes/types';
@@ -80,9 +81,13 @@ export async function withLinksKept(
   const sources = await db.all<{ id: string }>(
     `SELECT id FROM notes WHERE key IN (
        SELECT source FROM links WHERE target IN ${LIST}
+       UNION SELECT source FROM links WHERE workspace = ? AND leaf IN ${LIST} AND +target IS NOT NULL
        UNION SELECT note FROM media_uses WHERE workspace = ? AND leaf IN ${LIST})`,
     [
       list(moves.map(note => note.key)),
+      ws.key,
+      // Links to a namesake, which the note might draw to itself from its new place.
+      list(moves.flatMap(candidateKeys)),
       ws.key,
       leavesOf(files.map(file => ({ target: file.path }))),
     ],

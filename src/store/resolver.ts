@@ -18,6 +18,8 @@ export type Resolver<Candidate> = (
 ) => Candidate | null;
 
 const FEW_NAMESAKES = 8;
+/** The path of a note in a folder that no other is in. */
+const NOWHERE = '\0/';
 
 function grouped<Item>(
   items: readonly Item[],
@@ -51,46 +53,54 @@ function* spellingsOf({ path }: LinkCandidate) {
   }
 }
 
+/**
+ * A vault may have an index.md in each of thousands of folders. Of so many namesakes, only those near the note and the
+ * one that the link would mean from anywhere else need be compared.
+ */
+function resolverAmongMany<Candidate extends LinkCandidate>(
+  namesakes: readonly Candidate[],
+): Resolver<Candidate> {
+  const order = new Map(namesakes.map((one, n) => [one, n]));
+  const byPath = grouped(namesakes, spellingsOf);
+  const byFolder = grouped(namesakes, one => [nameKey(folderOf(one.path))]);
+  const fromAfar = new Map<string, Candidate | null>();
+
+  return (link, fromPath) => {
+    const here = nameKey(folderOf(fromPath));
+    const wanted = nameKey(link.target);
+    const asked = link.kind + wanted;
+    if (!fromAfar.has(asked) && !/^\.\.?\//.test(wanted)) {
+      const endingSo =
+        wanted.includes('/') && byPath.get(resolvePath('', wanted) ?? '');
+      fromAfar.set(asked, resolveLink(link, NOWHERE, endingSo || namesakes));
+    }
+    const few = [
+      byPath.get(`/${resolvePath(here, wanted)}`) ?? [],
+      byFolder.get(here) ?? [],
+      fromAfar.get(asked) ?? [],
+    ].flat() as Candidate[];
+    return resolveLink(
+      link,
+      fromPath,
+      few.sort((a, b) => order.get(a)! - order.get(b)!),
+    );
+  };
+}
+
 /** Resolves links among candidates, given in the order they were taken. */
 export function resolverOver<Candidate extends LinkCandidate>(
   candidates: readonly Candidate[],
 ): Resolver<Candidate> {
   const byLeaf = grouped(candidates, candidateKeys);
-  const distant = new Map<string, Candidate | null>();
-  let byPath: Map<string, Candidate[]> | undefined;
-  let byFolder: Map<string, Candidate[]> | undefined;
-
+  const crowded = new Map<string, Resolver<Candidate>>();
   return (link, fromPath) => {
     const leaf = linkKey(link.target);
-    const namesakes = byLeaf.get(leaf) ?? [];
-    if (namesakes.length === 0) return null;
+    const namesakes = byLeaf.get(leaf);
+    if (!namesakes) return null;
     if (namesakes.length <= FEW_NAMESAKES)
       return resolveLink(link, fromPath, namesakes);
-
-    // A vault may have an index.md in each of thousands of folders. Only those near the note, and the one that the
-    // link would mean from anywhere else, can win.
-    byPath ??= grouped(candidates, spellingsOf);
-    byFolder ??= grouped(candidates, one =>
-      candidateKeys(one).map(key => `${nameKey(folderOf(one.path))}/${key}`),
-    );
-    const here = nameKey(folderOf(fromPath));
-    const wanted = nameKey(link.target);
-    const asked = `${link.kind} ${wanted}`;
-    if (!distant.has(asked)) {
-      const pool =
-        wanted.includes('/') && byPath.get(resolvePath('', wanted) ?? '');
-      const relative = /^\.\.?\//.test(wanted);
-      distant.set(
-        asked,
-        relative ? null : resolveLink(link, '\0/', pool || namesakes),
-      );
-    }
-    const far = distant.get(asked);
-    return resolveLink(link, fromPath, [
-      ...(byPath.get(`/${resolvePath(here, wanted)}`) ?? []),
-      ...(byFolder.get(`${here}/${leaf}`) ?? []),
-      ...(far ? [far] : []),
-    ]);
+    if (!crowded.has(leaf)) crowded.set(leaf, resolverAmongMany(namesakes));
+    return crowded.get(leaf)!(link, fromPath);
   };
 }
 

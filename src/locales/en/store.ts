@@ -29,6 +29,7 @@ export default {
     workspaceGone: 'This workspace has been removed.',
     folderGone: 'That folder has been deleted.',
     noteGone: 'That note has been deleted.',
+    unreachable: '“{{target}}” leads outside this workspace.',
     snapshotGone: 'That version is no longer in the history.',
     folderExists: 'There is already a folder called “{{name}}” there.',
     folderIntoItself: 'A folder can’t be moved into itself.',

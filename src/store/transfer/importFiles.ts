@@ -1,5 +1,9 @@
 import { decodeNote } from '../../notes/encoding';
-import { formatOf, mediaKindOf } from '../../notes/formats';
+import {
+  formatOf,
+  mediaKindOf,
+  withoutNoteExtension,
+} from '../../notes/formats';
 import { LIMITS, MEGABYTE } from '../../notes/limits';
 import { linkKey } from '../../notes/links/resolve';
 import { nameKey } from '../../notes/names';
@@ -61,18 +65,36 @@ async function prepare({ media }: Run, file: NoteFile): Promise<NoteFile> {
   return text === file.text ? { ...file, parsed } : { ...file, text };
 }
 
+/** Without those that an earlier import left at their path, or beside it with a number because it was taken. */
 async function newAmong(
   db: Reader,
   ws: WorkspaceStore,
   files: readonly NoteFile[],
-): Promise<NoteFile[]> {
-  const rows = await db.all<NoteFile>(
-    `SELECT n.path, t.text FROM notes n CROSS JOIN note_texts t ON t.note = n.key
-     WHERE n.workspace = ? AND n.deleted_at IS NULL AND n.path_key IN ${LIST}`,
-    [ws.key, list(files.map(file => nameKey(file.path)))],
+): Promise<readonly NoteFile[]> {
+  const notesAt = (condition: string, keys: string[]) =>
+    db.all<NoteFile & { asked: string }>(
+      `SELECT k.value AS asked, n.path, t.text FROM ${LIST} k CROSS JOIN notes n CROSS JOIN note_texts t ON t.note = n.key
+       WHERE n.workspace = ? AND n.deleted_at IS NULL AND n.path_key ${condition}`,
+      [list(keys), ws.key],
+    );
+  const stemOf = (file: NoteFile) => nameKey(withoutNoteExtension(file.path));
+
+  const holders = await notesAt(
+    '= k.value',
+    files.map(file => nameKey(file.path)),
   );
-  const texts = new Map(rows.map(row => [row.path, row.text]));
-  return files.filter(file => texts.get(file.path) !== file.text);
+  if (holders.length === 0) return files;
+  const textAt = new Map(holders.map(note => [note.path, note.text]));
+  const others = files.filter(file => textAt.get(file.path) !== file.text);
+  const numbered = await notesAt(
+    `BETWEEN k.value || ' (' AND k.value || ' )'`,
+    others.filter(file => textAt.has(file.path)).map(stemOf),
+  );
+  const copies = new Set(numbered.map(note => `${note.asked}/${note.text}`));
+  return others.filter(
+    file =>
+      !textAt.has(file.path) || !copies.has(`${stemOf(file)}/${file.text}`),
+  );
 }
 
 /** `covered` is the number of entries that the batch stands for, skipped ones included. */
@@ -173,6 +195,17 @@ async function takeLeftovers(
   }
 }
 
+const isDocument = ({ path }: Entry) => /[^/]\.docx$/i.test(path);
+
+/** A Word document that no note refers to becomes a rich note. */
+async function takeDocuments(run: Run, entries: readonly Entry[]) {
+  if (entries.length === 0) return;
+  const { readDocumentFile } = await import('./importDocument');
+  run.total += entries.length;
+  run.report.left += entries.length;
+  await takeAll(run, entries, readDocumentFile, 1);
+}
+
 /**
  * Imports picked files, a folder or ZIPs. A bad file is named in the report and the rest go on. What has arrived stays
  * if it is cancelled or fails, and importing the same files again adds only what is missing.
@@ -206,9 +239,11 @@ export async function importFiles(
 
   try {
     await takeAll(run, notes, readNoteFile, READ_AT_ONCE);
+    const unused = others.filter(entry => !media.isUsed(entry));
+    await takeDocuments(run, unused.filter(isDocument));
     await takeLeftovers(
       run,
-      others.filter(entry => !media.isUsed(entry)),
+      unused.filter(entry => !isDocument(entry)),
     );
     return report;
   } catch (failure) {
