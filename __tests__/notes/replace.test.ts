@@ -96,7 +96,18 @@ test('in a rich note text is replaced across marks, and never the JSON', () => {
   );
 });
 
+test('a note from a newer version is passed over', () => {
+  const text = JSON.stringify({ version: 2, blocks: [line('teh')] });
+  expect(replaceMatches({ format: 'rich', text }, 'teh', 'the')).toBe(text);
+});
+
 describe('in a header', () => {
+  test("the note's own names are left unless chosen, as links use them", () => {
+    const note = headed('title: teh?\naliases: [teh]');
+    expect(findMatches(note, 'teh').matches).toHaveLength(2);
+    expect(replaceMatches(note, 'teh', 'the')).toBe(note.text);
+  });
+
   test('values change, and keys and comments do not', () => {
     const yaml = (word: string) =>
       `teh: ${word} # teh\nlist: ['${word}', "[[teh]]"]\nlong: |\n  ${word}`;

@@ -1,3 +1,4 @@
+import { isAliasEntry } from './header/fields';
 import type { YamlScalar } from './header/layout';
 import { readHeader } from './header/read';
 import { escapeFor } from './header/write';
@@ -14,7 +15,7 @@ export interface FindOptions {
 }
 
 export interface TextMatch extends NoteSpan {
-  /** In a link's target or a web address, where a change would lead the link elsewhere. */
+  /** In a link's target, a web address, or the header's `title` or `aliases`: a change there can break a link. */
   inLink: boolean;
 }
 
@@ -35,8 +36,13 @@ interface ValueMatch {
 
 type Finder = (text: string) => Span[];
 
-function finder(query: string, { matchCase }: FindOptions): Finder {
-  if (!query) return () => [];
+/** A read-only note has no matches, so that it cannot fail a replacement across the workspace. */
+function finder(
+  { lock }: ScannedNote,
+  query: string,
+  { matchCase }: FindOptions,
+): Finder {
+  if (!query || lock) return () => [];
   const pattern = new RegExp(literalPattern([query]), matchCase ? 'gu' : 'giu');
   return text =>
     Array.from(text.matchAll(pattern), ({ 0: found, index }) => ({
@@ -49,6 +55,11 @@ function valueMatches(
   { yaml, header }: ScannedNote,
   find: Finder,
 ): ValueMatch[] {
+  const isName = overlapTest(
+    header.entries
+      .filter(entry => isAliasEntry(entry) || /^title$/i.test(entry.key))
+      .map(entry => entry.value),
+  );
   return header.scalars.flatMap(scalar => {
     const spans = find(scalar.text);
     if (!yaml || !spans.length) return [];
@@ -60,7 +71,8 @@ function valueMatches(
         written.length === spans.length
           ? shifted(written[index], scalar.from)
           : scalar;
-      const match = { from, to, inHeader: true, inLink: isAddress(inValue) };
+      const inLink = isName(scalar) || isAddress(inValue);
+      const match = { from, to, inHeader: true, inLink };
       return { match, scalar, inValue };
     });
   });
@@ -99,7 +111,7 @@ export function findMatches(
   options: FindOptions = {},
 ): Found {
   const scanned = scanNote(note);
-  const find = finder(query, options);
+  const find = finder(scanned, query, options);
   const matches = valueMatches(scanned, find)
     .map(({ match }) => match)
     .concat(bodyMatches(note, scanned, find));
@@ -153,7 +165,7 @@ export function replaceMatches(
     !match.inLink,
 ): string {
   const scanned = scanNote(note);
-  const find = finder(query, options);
+  const find = finder(scanned, query, options);
   const values = valueMatches(scanned, find);
   const chosenValues = values.filter(({ match }, index) =>
     isChosen(match, index),

@@ -8,7 +8,8 @@ import { entryOf, type Header } from './read';
 
 export const isTagEntry = ({ key }: HeaderEntry) => /^tags?$/i.test(key);
 
-const isAliasEntry = ({ key }: HeaderEntry) => /^alias(?:es)?$/i.test(key);
+export const isAliasEntry = ({ key }: HeaderEntry) =>
+  /^alias(?:es)?$/i.test(key);
 
 /** The text of a scalar, or of each item of a list: '' for one that has none. */
 function textsOf(header: Header, { key, value }: HeaderEntry): string[] {
