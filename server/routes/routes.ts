@@ -2,11 +2,13 @@ import { accountRoutes } from './account';
 import { billingRoutes } from './billing';
 import { healthRoutes } from './health';
 import type { Route } from './route';
+import { suggestRoutes } from './suggest';
 import { supportRoutes } from './support';
 
 export const routes: Route[] = [
   ...healthRoutes,
   ...accountRoutes,
   ...billingRoutes,
+  ...suggestRoutes,
   ...supportRoutes,
 ];
