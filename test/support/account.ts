@@ -5,6 +5,9 @@ import { freshEmail, type TestServer } from './testServer';
 export const field = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true });
 
+export const says = (page: Page, text: string) =>
+  page.getByText(text).filter({ visible: true }).waitFor();
+
 /** Fills in the sign-in screen, which is open, with the code that the server mails. */
 export async function enterMailedCode(
   page: Page,
