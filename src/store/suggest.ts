@@ -1,0 +1,133 @@
+import type { SuggestReply, SuggestRequest } from '../../contract/suggest';
+import {
+  appraise,
+  type Appraisal,
+  type Suggestions,
+} from '../suggest/appraise';
+import { blend, requestFor, UNTRIED, type TrackRecord } from '../suggest/blend';
+import { learn, notesToLearnFrom } from '../suggest/learn';
+import type { Library } from '../suggest/library/Library';
+import { PRIORS, type Weights } from '../suggest/priors';
+import { relatedTo } from '../suggest/related';
+import type { Asked } from '../suggest/subject';
+import { sumOf } from '../suggest/tally';
+import { givenTitle } from '../suggest/titles/style';
+import { finishInSlices } from '../utils/work';
+import { loadNotes, requireNote } from './noteRows';
+import { readPreference, writePreference } from './preferences';
+import { libraryOf } from './suggestIndex';
+import type { Note, WorkspaceStore } from './types';
+
+export type AskModel = (request: SuggestRequest) => Promise<SuggestReply>;
+
+interface Learned {
+  weights: Weights;
+  /** The priors that they started from, and the number of notes and tag uses then. */
+  priors: string;
+  size: number;
+}
+
+const LEARNED = 'suggest.learned';
+const TRACK_RECORD = 'suggest.trackRecord';
+const RELEARN_AFTER = 0.15;
+
+async function askedAbout(ws: WorkspaceStore, note: Note): Promise<Asked> {
+  const rows = await ws.store.batch<{ value: string }[][]>([
+    [
+      'SELECT id AS value FROM notes WHERE key IN (SELECT target FROM links WHERE source = ?)',
+      [note.key],
+    ],
+    [
+      'SELECT id AS value FROM notes WHERE key IN (SELECT source FROM links WHERE target = ?)',
+      [note.key],
+    ],
+    ['SELECT tag AS value FROM suggest_dismissed WHERE note = ?', [note.key]],
+  ]);
+  const [linksTo, linkedFrom, dismissed] = rows.map(found =>
+    found.map(({ value }) => value),
+  );
+  return {
+    ...note,
+    title: givenTitle(note.title),
+    linksTo,
+    linkedFrom,
+    dismissed,
+  };
+}
+
+async function readLearned(ws: WorkspaceStore) {
+  const learned = await readPreference<Learned>(ws, LEARNED);
+  return learned?.priors === JSON.stringify(PRIORS) ? learned : null;
+}
+
+async function relearn(ws: WorkspaceStore, library: Library): Promise<void> {
+  const size =
+    library.notes.size +
+    sumOf(Array.from(library.tagged.values()), notes => notes.size);
+  const before = (await readLearned(ws))?.size ?? 0;
+  if (Math.abs(size - before) <= before * RELEARN_AFTER) return;
+  const notes = await loadNotes(
+    ws.store,
+    ws,
+    notesToLearnFrom(library).map(({ id }) => id),
+  );
+  const weights = await finishInSlices(
+    learn(library, await Promise.all(notes.map(note => askedAbout(ws, note)))),
+  );
+  await writePreference(ws, LEARNED, {
+    weights,
+    size,
+    priors: JSON.stringify(PRIORS),
+  });
+}
+
+const learning = new WeakMap<Library, Promise<void>>();
+
+/** Fits the weights to this writer, if the workspace has changed enough since the last time. Suggestions don't wait for it. */
+export async function learnFromLibrary(ws: WorkspaceStore): Promise<void> {
+  const library = await libraryOf(ws);
+  if (!learning.has(library)) {
+    learning.set(
+      library,
+      relearn(ws, library).finally(() => learning.delete(library)),
+    );
+  }
+  return learning.get(library);
+}
+
+export async function appraiseText(
+  ws: WorkspaceStore,
+  asked: Asked,
+): Promise<Appraisal> {
+  const weights = (await readLearned(ws))?.weights ?? PRIORS;
+  return appraise(await libraryOf(ws), weights, asked);
+}
+
+export async function appraiseNote(
+  ws: WorkspaceStore,
+  id: string,
+): Promise<Appraisal> {
+  await ws.store.flush();
+  return appraiseText(
+    ws,
+    await askedAbout(ws, await requireNote(ws.store, ws, id)),
+  );
+}
+
+/** Asks the model, and blends its answer with what the device found. */
+export async function withModel(
+  ws: WorkspaceStore,
+  appraisal: Appraisal,
+  ask: AskModel,
+): Promise<Suggestions> {
+  const reply = await ask(requestFor(appraisal));
+  const before = await readPreference<TrackRecord>(ws, TRACK_RECORD);
+  const { record, ...suggestions } = blend(appraisal, reply, before ?? UNTRIED);
+  await writePreference(ws, TRACK_RECORD, record);
+  return suggestions;
+}
+
+export async function relatedNotes(ws: WorkspaceStore, id: string) {
+  const asked = await askedAbout(ws, await requireNote(ws.store, ws, id));
+  return relatedTo(await libraryOf(ws), asked);
+}

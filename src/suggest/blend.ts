@@ -1,0 +1,207 @@
+// The operator may have set up any model, so how much it is believed is measured from its answers.
+import { AI_TEXT_LIMIT } from '../../contract/ai';
+import {
+  SUGGEST_LIMITS,
+  type SuggestReply,
+  type SuggestRequest,
+} from '../../contract/suggest';
+import { bodyOf } from '../notes/parts';
+import { wholeCharacter } from '../notes/splice';
+import {
+  chooseTags,
+  offerTest,
+  onDevice,
+  WORTH_SHOWING,
+  type Appraisal,
+  type Suggestions,
+} from './appraise';
+import { logit, sigmoid } from './logistic';
+import { foldTag, tagKey } from './tags/fold';
+import { highest, sumOf } from './tally';
+import { promiseOf } from './titles/drafts';
+import { modelTitles } from './titles/fromModel';
+import { distinctTitles } from './titles/rank';
+
+/** How well a model's picks have agreed with the device, and how well the writer's own tags would be expected to. */
+interface Agreement {
+  earned: number;
+  possible: number;
+}
+
+/** Picking tags that the text names takes no understanding, so the others are also counted apart. */
+export type TrackRecord = Record<'all' | 'unnamed', Agreement>;
+
+export const UNTRIED: TrackRecord = {
+  all: { earned: 1.6, possible: 2 },
+  unnamed: { earned: 0.24, possible: 0.3 },
+};
+
+const MEMORY = 0.97;
+const TRUSTED = 0.45;
+/** In log-odds: what the word of a fully trusted model adds to a tag, and what its silence takes away. */
+const FOR = 4;
+const AGAINST = 1;
+const UNFORESEEN = 0.004;
+
+export const trustIn = (record: TrackRecord) =>
+  Math.max(
+    0,
+    Math.min(
+      1,
+      ...Object.values(record).map(({ earned, possible }) => earned / possible),
+    ),
+  );
+
+/** The best candidates, then the most used tags. */
+function offeredTags({ tagChances, evidence, subject }: Appraisal): string[] {
+  const { tags: most, name: longest } = SUGGEST_LIMITS;
+  const ranked = new Set([
+    ...highest(tagChances, Infinity),
+    ...highest(evidence.used, most),
+  ]);
+  const mayOffer = offerTest(subject.asked);
+  return Array.from(ranked)
+    .filter(
+      tag => evidence.used.has(tag) && tag.length <= longest && mayOffer(tag),
+    )
+    .slice(0, most);
+}
+
+/** The tags go in alphabetical order, so that the model's choice is its own. */
+export function requestFor(appraisal: Appraisal): SuggestRequest {
+  const body = bodyOf(appraisal.subject.asked);
+  return {
+    text: body.slice(0, wholeCharacter(body, AI_TEXT_LIMIT)),
+    tags: offeredTags(appraisal).sort(),
+    titles: appraisal.material.neighbours
+      .slice(0, SUGGEST_LIMITS.titles)
+      .map(({ note }) => note.title.slice(0, SUGGEST_LIMITS.name)),
+  };
+}
+
+function recordAfter(
+  record: TrackRecord,
+  appraisal: Appraisal,
+  picked: readonly string[],
+): TrackRecord {
+  const chanceFor = (tag: string) => appraisal.tagChances.get(tag) ?? 0;
+  function after(
+    { earned, possible }: Agreement,
+    tags: readonly string[],
+  ): Agreement {
+    const usual = sumOf(tags, chanceFor) / tags.length;
+    return {
+      earned:
+        earned * MEMORY +
+        sumOf(
+          tags,
+          tag => Number(picked.includes(tag)) * (chanceFor(tag) - usual),
+        ),
+      possible:
+        possible * MEMORY +
+        sumOf(tags, tag => chanceFor(tag) * (chanceFor(tag) - usual)),
+    };
+  }
+  const offered = offeredTags(appraisal);
+  if (offered.length < 2) return record;
+  return {
+    all: after(record.all, offered),
+    unnamed: after(
+      record.unnamed,
+      offered.filter(tag => !appraisal.evidence.inText.has(tag)),
+    ),
+  };
+}
+
+function pickedTags(
+  { evidence, subject, tagChances }: Appraisal,
+  written: readonly string[],
+): string[] {
+  const spellings = new Map(
+    Array.from(tagChances.keys(), tag => [tagKey(tag), tag]),
+  );
+  const picked = written
+    .flatMap(name => foldTag(name, evidence.names) ?? [])
+    .map(tag => {
+      if (evidence.used.has(tag)) return tag;
+      if (!spellings.has(tagKey(tag))) spellings.set(tagKey(tag), tag);
+      return spellings.get(tagKey(tag))!;
+    });
+  return Array.from(new Set(picked)).filter(offerTest(subject.asked));
+}
+
+function blendTags(
+  appraisal: Appraisal,
+  picked: readonly string[],
+  trust: number,
+): Suggestions['tags'] {
+  const found = onDevice(appraisal).tags.map(({ tag }) => tag);
+  const chances = new Map<string, number>();
+  for (const tag of new Set([...appraisal.tagChances.keys(), ...picked])) {
+    const rank = picked.indexOf(tag);
+    const word = rank < 0 ? -AGAINST : FOR * 0.9 ** rank;
+    chances.set(
+      tag,
+      sigmoid(
+        logit(Math.max(UNFORESEEN, appraisal.tagChances.get(tag) ?? 0)) +
+          word * trust ** 2,
+      ),
+    );
+  }
+  // What the device could not foresee is what a good model is for, so its best such tag comes no lower than third.
+  const unforeseen = picked.find(tag => !found.slice(0, 3).includes(tag));
+  const third = highest(chances, Infinity)
+    .filter(offerTest(appraisal.subject.asked))
+    .at(2);
+  if (trust >= TRUSTED && unforeseen && third && !picked.includes(third)) {
+    chances.set(
+      unforeseen,
+      Math.max(
+        chances.get(unforeseen)!,
+        chances.get(third)! + 1e-6,
+        WORTH_SHOWING,
+      ),
+    );
+  }
+  return chooseTags(appraisal, chances, tag => {
+    if (!picked.includes(tag)) return 'device';
+    return found.includes(tag) ? 'both' : 'model';
+  });
+}
+
+function blendTitles(
+  appraisal: Appraisal,
+  written: readonly string[],
+  trust: number,
+): Suggestions['titles'] {
+  const { material, wordChances, titles: drafted } = appraisal;
+  const proposed = modelTitles(material, written);
+  const promise = (title: string) =>
+    promiseOf(material.wordsIn(title), wordChances, material.style);
+  const [best, ...rest] = highest(
+    proposed.map(title => [title, promise(title)]),
+    Infinity,
+  );
+  const order =
+    trust >= TRUSTED || !best
+      ? [...proposed.slice(0, 2), ...drafted, ...proposed]
+      : [...drafted.slice(0, 1), best, ...drafted, ...rest];
+  return distinctTitles(material, order).map(title => {
+    if (!proposed.includes(title)) return { title, source: 'device' };
+    return { title, source: drafted.includes(title) ? 'both' : 'model' };
+  });
+}
+
+export function blend(
+  appraisal: Appraisal,
+  reply: SuggestReply,
+  record: TrackRecord,
+): Suggestions & { record: TrackRecord } {
+  const picked = pickedTags(appraisal, reply.tags);
+  const trust = trustIn(record);
+  return {
+    tags: blendTags(appraisal, picked, trust),
+    titles: blendTitles(appraisal, reply.titles, trust),
+    record: recordAfter(record, appraisal, picked),
+  };
+}

@@ -1,0 +1,123 @@
+// Without a grammar, where a noun phrase starts and ends is judged from the small words and signs around each word.
+import { looksLikeAdjective, looksLikeVerb } from '../text/english';
+import { ENGLISH, type Language } from '../text/languages';
+import { closesPhrase, type Keyword } from './keywords';
+import { isApart, isSmall, type Word } from './words';
+
+export const MOST_WORDS = 9;
+export const LONGEST_TITLE = 90;
+const MOST_LINKS = 2;
+const UNLIKELY = 0.2;
+/** One with a kana ending is the stem of a verb. */
+const LONE_KANJI = /^[\u4e00-\u9fff]$/;
+const KANJI = /[\u4e00-\u9fff]$/;
+const NEEDS_VERB = /^[をでに]$/;
+const ENDING = /^[いうえきくけげしすせっつてばびべみむめらりるれわ]/;
+
+const isVerb = (
+  { text }: Word,
+  { takesObject, afterLink, capitalised }: Keyword,
+) =>
+  afterLink + capitalised <= takesObject &&
+  !text.endsWith('ing') &&
+  (takesObject > 0 || looksLikeVerb(text.toLowerCase()));
+
+function sureOfStart(
+  word: Word,
+  before: Word,
+  keyword: Keyword,
+  { hasCases }: Language,
+): number {
+  if (word.role !== 'content' || LONE_KANJI.test(word.text)) return 0;
+  if (word.edge !== 'none') return 1;
+  // What follows a number is often a unit, and what follows "we", "can" or "to" a verb.
+  if (before.role === 'number') return UNLIKELY;
+  if (before.role === 'other' || before.role === 'and' || before.key === 'to') {
+    return keyword.afterLink || word.text.endsWith('ing') ? 0.8 : 0.5;
+  }
+  if (before.role !== 'content') return hasCases ? UNLIKELY : 1;
+  if (
+    looksLikeVerb(before.text.toLowerCase()) ||
+    looksLikeAdjective(before.text.toLowerCase())
+  )
+    return 0.8;
+  return keyword.opens >= 2 ? (0.7 * keyword.opens) / keyword.uses : 0;
+}
+
+function sureOfEnd(
+  word: Word,
+  next: Word | undefined,
+  keyword: Keyword,
+): number {
+  const { closes, takesObject, uses } = keyword;
+  if (
+    LONE_KANJI.test(word.text) ||
+    looksLikeAdjective(word.text) ||
+    isVerb(word, keyword) ||
+    takesObject * 2 >= uses
+  )
+    return 0;
+  if (!next || isApart(next) || (word.marked && !next.marked)) return 1;
+  if (next.key === 'to' || (KANJI.test(word.text) && ENDING.test(next.text)))
+    return 0.4;
+  if (closesPhrase(next)) return 0.6 + (0.4 * closes) / (uses + 1);
+  if (looksLikeVerb(next.text)) return 0.6;
+  return closes >= 2 ? (0.7 * closes) / uses : 0;
+}
+
+/** How likely it is that a noun phrase goes on with this word. */
+function sureOfStep(word: Word, before: Word, language: Language): number {
+  if (isApart(word) || word.role === 'other') return 0;
+  if (word.role === 'article')
+    return Number(before.role === 'preposition' || before.role === 'and');
+  if (isSmall(word)) return Number(!isSmall(before));
+  // Within an English compound a noun is singular, so a word in -s there is a verb.
+  return language === ENGLISH &&
+    before.role === 'content' &&
+    /^[a-z]+[^isu'’]s$/.test(before.text)
+    ? UNLIKELY
+    : 1;
+}
+
+/** Where the phrases that start at a word end, and how sure it is, from 0 to 1, that each is whole. */
+export function nounPhrasesFrom(
+  words: readonly Word[],
+  from: number,
+  keywords: Map<string, Keyword>,
+  language: Language,
+) {
+  const found: { to: number; whole: number }[] = [];
+  let sure = isSmall(words[from])
+    ? 0
+    : sureOfStart(
+        words[from],
+        words[from - 1],
+        keywords.get(words[from].key)!,
+        language,
+      );
+  let links = 0;
+  let length = 0;
+  let needsVerb = false;
+  for (
+    let at = from;
+    sure && at < Math.min(words.length, from + MOST_WORDS);
+    at++
+  ) {
+    const word = words[at];
+    length += word.text.length + 1;
+    if (at > from) sure *= sureOfStep(word, words[at - 1], language);
+    if (word.role === 'preposition' || word.role === 'and')
+      sure *= ++links === MOST_LINKS ? 0.7 : 1;
+    if (!sure || links > MOST_LINKS || length > LONGEST_TITLE) break;
+    needsVerb ||= NEEDS_VERB.test(word.text);
+    if (isSmall(word)) continue;
+    const keyword = keywords.get(word.key)!;
+    const end =
+      sureOfEnd(word, words.at(at + 1), keyword) *
+      (needsVerb && !KANJI.test(word.text) ? UNLIKELY : 1);
+    if (end) found.push({ to: at + 1, whole: sure * end });
+    if (isVerb(word, keyword)) sure *= at === from ? 0.4 : UNLIKELY;
+    needsVerb &&= !KANJI.test(word.text);
+  }
+  return found;
+}
