@@ -18,6 +18,8 @@ export interface DocumentDesign {
   /** An HTML file follows its reader's system. */
   dark: Palette;
   paper: Paper;
+  /** STIX Two Math as WOFF2 in base64. Without a font for maths, as on Android, roots and tall brackets are not drawn. */
+  mathFont?: () => Promise<string>;
 }
 
 /** A theme's colours, on the paper that is sold where a locale, by default the device's, is at home. */

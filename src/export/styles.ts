@@ -39,7 +39,7 @@ export const NOTE_STYLES = `
 .note strong { font-weight: 650; }
 .note del { color: var(--muted); }
 .note mark { padding: .05em .15em; border-radius: .25em; background: var(--marker); color: inherit; }
-.note :is(sub, sup) { line-height: 0; }
+.note :is(sub, sup) { font-size: .75em; line-height: 0; }
 .note hr { margin: 1.75em 0; border: 0; border-top: 1px solid var(--line); }
 
 .note :is(a, .link) { color: var(--accent); }
@@ -75,7 +75,7 @@ export const NOTE_STYLES = `
 .note pre code { padding: 0; background: none; font-size: 1em; unicode-bidi: normal; }
 ${codeColors.join('\n')}
 .note :is(.hljs-title, .hljs-section, .hljs-strong, .hljs-selector-class, .hljs-selector-id) { font-weight: 650; }
-.note math { font-size: 1.1em; }
+.note math { font-family: 'STIX Two Math', 'Cambria Math', 'Latin Modern Math', 'DejaVu Math TeX Gyre', math; font-size: 1.1em; }
 .note .math.display { display: block; padding: .4em 0; overflow: auto hidden; text-align: center; }
 
 .note .table { overflow-x: auto; }

@@ -54,7 +54,7 @@ function block(part: BlockPart): string {
   if (part.kind === 'callout') {
     return `${flow(part.title)}\n${flow(part.children)}`.trimEnd();
   }
-  if (/^(?:p|pre|h\d)$/.test(part.tag)) return inline(part);
+  if (/^(?:p|pre|h\d)$/.test(part.tag)) return inline(part).trimEnd();
   switch (part.tag) {
     case 'hr':
       return '———';

@@ -6,6 +6,7 @@ import {
   type TokenizerExtension,
   type TokenizerThis,
 } from 'marked';
+import { LIMITS } from './limits';
 import { wikiLinkAt, type WikiLink } from './syntax';
 
 type AddedToken = { raw: string } & (
@@ -45,6 +46,14 @@ function nextInlineMark(source: string): number | undefined {
   if (source.length <= LOOKAHEAD) return undefined;
   // A stop between two words cuts no address in two.
   return /^[^]*\S (?=\S)/.exec(near)?.[0].length ?? LOOKAHEAD - 1;
+}
+
+/** Lets a footnote or a block of maths stand right under a paragraph. */
+function nextBlockMark(source: string): number | undefined {
+  const found = /\n\n|\n(\[\^[^\s[\]]{1,200}\]:|\$\$\n)/.exec(
+    source.slice(0, 10 * LOOKAHEAD),
+  );
+  return found?.[1] ? found.index + 1 : undefined;
 }
 
 const wikiLink: TokenizerExtension = {
@@ -91,10 +100,13 @@ const extensions = [
     /^ {0,3}\$\$((?:\\[^]|[^\\$]){1,10000})\$\$[ \t]*(?=\n|$)/,
     match => ({ text: match[1].trim(), display: true }),
   ),
-  byPattern('footnote', 'block', FOOTNOTE, (match, lexer) => ({
-    label: match[1].toLowerCase(),
-    tokens: lexer.blockTokens(match[2].replace(/^(?: {4}|\t)/gm, '')),
-  })),
+  {
+    start: nextBlockMark,
+    ...byPattern('footnote', 'block', FOOTNOTE, (match, lexer) => ({
+      label: match[1].toLowerCase(),
+      tokens: lexer.blockTokens(match[2].replace(/^(?: {4}|\t)/gm, '')),
+    })),
+  },
 ];
 
 const NO_EMPHASIS = new RegExp(`\\[\\[[^[\\]\\n]+\\]\\]|${MATH.source}`, 'g');
@@ -110,6 +122,14 @@ const marked = new Marked({
   },
 });
 
-/** Throws a RangeError where quotes or lists nest deeper than the stack allows. */
-export const lexMarkdown = (body: string) =>
-  marked.lexer(body) as MarkdownToken[];
+// Marked would read such a line once for each of its levels.
+const TOO_DEEP = new RegExp(
+  `^(?:[ \\t]{0,4}(?:>|[-+*] |\\d{1,9}[.)] )){${LIMITS.nesting + 1}}(?![-* ]*$)`,
+  'm',
+);
+
+/** Throws a RangeError where quotes or lists nest far too deeply. */
+export function lexMarkdown(body: string): MarkdownToken[] {
+  if (TOO_DEEP.test(body)) throw new RangeError('Nested too deeply');
+  return marked.lexer(body) as MarkdownToken[];
+}

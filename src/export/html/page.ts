@@ -29,7 +29,7 @@ const FILE_SLOT = /(?<= src=")file:(\d+)(?=")/;
 // Deeper levels would leave the text no room on the paper.
 const INDENTED_LEVELS = 9;
 const POLICY =
-  "default-src 'none'; img-src data:; media-src data:; style-src 'unsafe-inline'";
+  "default-src 'none'; img-src data:; media-src data:; font-src data:; style-src 'unsafe-inline'";
 
 const variables = (palette: Palette, inset: string) =>
   Object.entries(noteColors(palette, palette.card, inset))
@@ -59,7 +59,8 @@ ${NOTE_STYLES}
   .note table { width: calc(100% - 1px); min-width: 0; table-layout: fixed; font-size: calc(.925em * var(--scale)); }
   .note col { width: var(--share); }
   .note ${':is(li, blockquote) '.repeat(INDENTED_LEVELS + 1)}{ margin-inline-start: 1px; padding-inline-start: 0; }
-  .note :is(.absent, .callout-title)::before, .note a.back { display: none; }
+  .note ::details-content { content-visibility: visible; }
+  .note :is(.absent, .callout-title)::before, .note summary.callout-title::after, .note a.back { display: none; }
 }`;
 
 /** Writes a note as one HTML file that needs nothing else. Only a small piece of any media file is in memory at a time. */
@@ -86,6 +87,12 @@ export async function writeHtml(
   const margins = print?.setsMargins
     ? ''
     : `@page { margin: ${design.paper.margin}pt; }`;
+  const font =
+    blocks.some(block => block.html.includes('<math')) &&
+    (await design.mathFont?.());
+  const fontFace = font
+    ? `@font-face { font-family: 'STIX Two Math'; src: url(data:font/woff2;base64,${font}); }`
+    : '';
   const html = `<!doctype html>
 <html>
 <head>
@@ -95,7 +102,7 @@ export async function writeHtml(
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeMarkup(title)}</title>
 <style>${pageStyles(design)}
-${margins}</style>
+${margins}${fontFace}</style>
 </head>
 <body>
 <main class="note">

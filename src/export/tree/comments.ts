@@ -1,6 +1,6 @@
 import { scanText } from '../../notes/scan/blocks';
 import { splice } from '../../notes/splice';
-import { countLines } from './fromText';
+import { countLines } from './lines';
 
 /**
  * A Markdown body without its comments, and the line of the body that each of its lines was.

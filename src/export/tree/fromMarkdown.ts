@@ -4,7 +4,8 @@ import { LIMITS } from '../../notes/limits';
 import { lexMarkdown, type MarkdownToken } from '../../notes/markdownTokens';
 import { calloutOf } from './callouts';
 import { withoutComments } from './comments';
-import { countLines, nameBlock, textParts } from './fromText';
+import { nameBlock, textParts } from './fromText';
+import { lineFinder } from './lines';
 import {
   element,
   isElement,
@@ -66,27 +67,22 @@ class MarkdownReader {
   private blocks(tokens: Token[], source: string, line: number): Part[] {
     if (++this.depth > LIMITS.nesting + 1) throw new RangeError('Too deep');
     const collector = new PartCollector(this.from);
-    let at = 0;
+    const lineOf = lineFinder(source, line);
     for (const token of tokens as MarkdownToken[]) {
-      if (token.type === 'checkbox') continue;
-      // Marked drops and tidies some text, so lines are counted in the source and not by adding up its tokens.
-      const { raw } = token;
-      const opening = /\S.{0,40}/.exec(raw)?.[0].trimEnd() ?? '';
-      const ahead = source.slice(at, at + raw.length + 2000).indexOf(opening);
-      if (ahead > 0) line += countLines(source.slice(at, (at += ahead)));
-
       if (token.type === 'html') {
-        collector.addHtml(token.text, text => this.text(text, ''), line);
-      } else {
-        const part = this.block(token, line);
+        collector.addHtml(
+          token.text,
+          text => this.text(text, ''),
+          lineOf(token.raw),
+        );
+      } else if (token.type === 'list') {
+        collector.add(this.list(token, lineOf));
+      } else if (token.type !== 'checkbox') {
+        const part = this.block(token, lineOf(token.raw));
         const named =
           isElement(part) && nameBlock(part, collector.parts.at(-1));
         if (part && named !== 'previous') collector.add(part);
       }
-      for (let left = countLines(raw.trim()); left > 0; left--, line++) {
-        at = source.indexOf('\n', at) + 1 || source.length;
-      }
-      if (opening) at = (source.indexOf('\n', at) + 1 || source.length + 1) - 1;
     }
     this.depth--;
     return collector.parts;
@@ -112,14 +108,14 @@ class MarkdownReader {
       case 'hr':
         return at(element('hr'));
       case 'blockquote': {
-        const children = this.blocks(token.tokens, token.text, line);
+        // `text` repeats lines where a quote inside this one goes on without its marks.
+        const inside = token.raw.replace(/^[ \t]*>/gm, '');
+        const children = this.blocks(token.tokens, inside, line);
         return {
           ...(calloutOf(children) ?? element('blockquote', children)),
           line,
         };
       }
-      case 'list':
-        return at(this.list(token, line));
       case 'table':
         return at(this.table(token));
       default:
@@ -127,22 +123,21 @@ class MarkdownReader {
     }
   }
 
-  private list(list: Tokens.List, line: number): ElementPart {
-    let at = 0;
-    const items = list.items.map(item => {
-      const start = Math.max(at, list.raw.indexOf(item.raw.trim(), at));
-      line += countLines(list.raw.slice(at, start));
-      const part = element('li', this.blocks(item.tokens, item.text, line));
-      part.line = line;
-      if (item.task) part.checked = item.checked;
-      line += countLines(item.raw.trim());
-      at = start + item.raw.trim().length;
-      return part;
+  private list(
+    list: Tokens.List,
+    lineOf: (raw: string) => number,
+  ): ElementPart {
+    const items = list.items.map(({ raw, tokens, task, checked }) => {
+      const line = lineOf(raw);
+      const afterMarker = raw.replace(/^\s*\S+/, '');
+      const part = element('li', this.blocks(tokens, afterMarker, line));
+      return Object.assign(part, { line, checked: task ? checked : undefined });
     });
-    return element(list.ordered ? 'ol' : 'ul', items, {
+    const part = element(list.ordered ? 'ol' : 'ul', items, {
       ...(list.loose && { class: 'loose' }),
       ...(list.ordered && list.start !== 1 && { start: String(list.start) }),
     });
+    return { ...part, line: items[0].line };
   }
 
   private table({ header, rows }: Tokens.Table): ElementPart {

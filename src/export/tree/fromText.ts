@@ -1,13 +1,8 @@
 import { BLOCK_ID } from '../../notes/scan/blockId';
 import { scanInline } from '../../notes/syntax';
+import { countLines } from './lines';
 import { element, isBlank, type ElementPart, type Part } from './parts';
 import { addressLink, wikiPart } from './references';
-
-export function countLines(text: string): number {
-  let count = 0;
-  for (let at = 0; (at = text.indexOf('\n', at) + 1);) count++;
-  return count;
-}
 
 /** Text with its wiki-links and tags picked out. Whether a `#` starts a tag depends on what stands `before` it. */
 export function textParts(text: string, from: string, before = ''): Part[] {

@@ -145,11 +145,11 @@ export const isBlank = (part: Part) =>
 export const headingLevel = (part: Part) =>
   isElement(part) && /^h[1-6]$/.test(part.tag) ? Number(part.tag[1]) : 0;
 
-/** The words of some parts, on one line where they have no line ends of their own. */
 export function wordsOf(parts: Part[]): string {
   let words = '';
   for (const part of parts) {
     if (typeof part === 'string') words += part;
+    else if (part.kind === 'element' && part.tag === 'br') words += '\n';
     else if ('children' in part) words += wordsOf(part.children);
     else if ('text' in part) words += part.text;
   }

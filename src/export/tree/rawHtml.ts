@@ -12,10 +12,8 @@ const INLINE_TAGS = names(
 );
 const EMPTY_TAGS = names('br hr wbr');
 const UNSHOWN = names('script style template svg object noscript head');
-/** Real HTML that is left out without a trace. Any other name, as in `List<String>`, was meant as text. */
-const SKIPPED = names(
-  'area base body button canvas col colgroup embed fieldset form frame frameset html input label legend link map math meta option picture select textarea time track !doctype',
-);
+/** Left out without a trace. Any other tag is shown as text, which `List<String>` or `<input>` is meant to be. */
+const SKIPPED = names('body col colgroup html meta picture track !doctype');
 const SYNONYMS = new Map(
   Object.entries({
     b: 'strong',
@@ -97,6 +95,10 @@ export function keptAttributes(
 export class PartCollector {
   readonly parts: Part[] = [];
   private readonly open: { name: string; children: Part[] }[] = [];
+  private readonly unshown = new Map<
+    string,
+    { among: Part[]; at: number; depth: number }
+  >();
   private readonly from: string;
 
   constructor(noteId: string) {
@@ -128,25 +130,24 @@ export class PartCollector {
     );
   }
 
-  private enter(name: string, part?: Part & { children: Part[] }) {
+  private enter(name: string, part: Part & { children: Part[] }) {
     if (this.open.length >= LIMITS.nesting) return;
-    if (part) this.add(part);
-    this.open.push({ name, children: part?.children ?? [] });
+    this.add(part);
+    this.open.push({ name, children: part.children });
   }
 
   private takeTag(name: string, html: string, ends: boolean, line?: number) {
     const tag = SYNONYMS.get(name) ?? name;
     const isPlain = BLOCK_TAGS.has(tag) || INLINE_TAGS.has(tag);
     const isAddressed = /^(?:a|img|audio|video|source|iframe)$/.test(name);
-    if (!isPlain && !isAddressed && !UNSHOWN.has(name)) {
-      return SKIPPED.has(name);
-    }
+    if (UNSHOWN.has(name)) return this.takeUnshown(name, ends);
+    if (!isPlain && !isAddressed) return SKIPPED.has(name);
     if (ends) {
       const depth = this.open.map(own => own.name).lastIndexOf(name);
       if (depth >= 0) this.open.length = depth;
     } else if (isAddressed) {
       this.takeAddressed(name, readAttributes(html));
-    } else if (isPlain) {
+    } else {
       while (ENDS.get(name)?.has(this.open.at(-1)?.name ?? '')) this.open.pop();
       const written = readAttributes(html);
       if (name === 'center') written.set('align', 'center');
@@ -154,10 +155,26 @@ export class PartCollector {
       const part = { ...element(tag, [], attributes), line };
       if (EMPTY_TAGS.has(tag)) this.add(part);
       else this.enter(name, part);
-    } else if (!html.endsWith('/>')) {
-      this.enter(name);
     }
     return true;
+  }
+
+  /** Such a tag is a word in a sentence until its end tag comes. Then it goes, with all that is between them. */
+  private takeUnshown(name: string, ends: boolean): boolean {
+    const start = this.unshown.get(name);
+    if (ends && start) {
+      start.among.splice(start.at);
+      this.open.splice(start.depth);
+      return this.unshown.delete(name);
+    }
+    const among = this.open.at(-1)?.children ?? this.parts;
+    if (!ends)
+      this.unshown.set(name, {
+        among,
+        at: among.length,
+        depth: this.open.length,
+      });
+    return false;
   }
 
   private takeAddressed(name: string, attributes: Map<string, string>) {

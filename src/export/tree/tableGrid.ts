@@ -23,6 +23,9 @@ export interface TableGrid {
   scale: number;
 }
 
+/** Word's limit. No cell is merged past it. */
+export const MOST_COLUMNS = 63;
+
 // In average letters of a table's text.
 const PAGE_WIDTH = 86;
 const CELL_PADDING = 4;
@@ -30,7 +33,8 @@ const LONGEST_WHOLE_WORD = 24;
 const LONGEST_LINE = 60;
 const PICTURE_WIDTH = 10;
 
-const sum = (numbers: number[]) => numbers.reduce((all, one) => all + one, 0);
+export const sum = (numbers: number[]) =>
+  numbers.reduce((all, one) => all + one, 0);
 
 /** The cells of each row. What HTML has put in a table but in no cell, such as a caption, goes to `outside`. */
 function cellsOf(part: ElementPart, outside: Part[]): ElementPart[][] {
@@ -70,7 +74,10 @@ export function tableGrid(table: ElementPart): TableGrid {
     return cells.map(part => {
       while (takenUntil[next] > index) next++;
       // A cell stops short of one that reaches down from above.
-      const wanted = Number(part.attributes?.colspan ?? 1);
+      const wanted = Math.min(
+        Number(part.attributes?.colspan ?? 1),
+        MOST_COLUMNS - next,
+      );
       let columns = 1;
       while (columns < wanted && !(takenUntil[next + columns] > index))
         columns++;
@@ -78,7 +85,7 @@ export function tableGrid(table: ElementPart): TableGrid {
         part,
         column: next,
         columns,
-        rows: Number(part.attributes?.rowspan ?? 1),
+        rows: next < MOST_COLUMNS ? Number(part.attributes?.rowspan ?? 1) : 1,
       };
       const width = measure(part);
       for (; next < cell.column + cell.columns; next++) {

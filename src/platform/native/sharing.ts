@@ -1,8 +1,11 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Platform } from 'react-native';
+import { readDir, readFile } from 'react-native-fs';
 import Share from 'react-native-share';
+import { folderOf } from '../../notes/paths';
 import { Refusal } from '../../utils/refusal';
 import type { Sharing } from '../ports/sharing';
+import { EDITOR_PAGE, installEditorPage } from './editorFiles';
 import { nativePrinter } from './printer';
 
 // Android passes text to other apps through a buffer of 1 MB, at two bytes a character, and a share holds it twice.
@@ -17,6 +20,13 @@ function checkLength(text: string, limit: number, reason: string) {
 
 export const nativeSharing = {
   printer: nativePrinter,
+  async mathFont() {
+    await installEditorPage();
+    const [font] = (await readDir(folderOf(EDITOR_PAGE))).filter(({ name }) =>
+      /^stix-two-math.*\.woff2$/.test(name),
+    );
+    return readFile(font.path, 'base64');
+  },
   async shareText({ title, text }) {
     checkLength(text, LONGEST_SHARE, 'export.refused.tooLongToShare');
     const result = await Share.open({

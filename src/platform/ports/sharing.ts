@@ -19,6 +19,8 @@ export interface Printer extends PrintNeeds {
 
 export interface Sharing {
   printer: Printer;
+  /** The app's own copy of STIX Two Math, as WOFF2 in base64. */
+  mathFont: () => Promise<string>;
   /** Absent where the system has no share sheet. False when the user backed out. */
   shareText?: (message: { title: string; text: string }) => Promise<boolean>;
   /** Call it at once on a press, with the text still to come: Safari allows copying only then. */

@@ -16,6 +16,7 @@ async function load(html: string): Promise<Window> {
     own.onload = resolve;
     document.body.append(own);
   });
+  await own.contentDocument!.fonts.ready;
   return own.contentWindow!;
 }
 

@@ -16,6 +16,11 @@ async function shareText(message: ShareData): Promise<boolean> {
 
 export const webSharing: Sharing = {
   printer: webPrinter,
+  async mathFont() {
+    const { default: address } =
+      await import('@fontsource/stix-two-math/files/stix-two-math-latin-400-normal.woff2?inline');
+    return address.slice(address.indexOf(',') + 1);
+  },
   shareText: 'share' in navigator ? shareText : undefined,
   async copy(text) {
     const content = text.then(words => new Blob([words], { type: TEXT }));

@@ -27,7 +27,7 @@ export function useExport(noteId: string, onDone: () => void) {
   const { themeColor, tone } = useSettings().settings;
   const [status, setStatus] = useState<Status>({});
   const running = useRef<object | null>(null);
-  const { printer, shareText, copy } = adapters.sharing;
+  const { printer, shareText, copy, mathFont } = adapters.sharing;
 
   useEffect(() => {
     void Promise.allSettled([outputs()]);
@@ -81,7 +81,7 @@ export function useExport(noteId: string, onDone: () => void) {
           {
             format,
             withProperties,
-            design: designOf(themeColor, tone),
+            design: { ...designOf(themeColor, tone), mathFont },
             onProgress(share) {
               goOn();
               const done = Math.round(share * 50) / 50;

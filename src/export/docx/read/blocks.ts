@@ -1,12 +1,12 @@
 import { isInline, richNode, trimmed } from '../../../notes/rich/nodes';
 import type { RichNode } from '../../../notes/rich/types';
+import { MOST_COLUMNS } from '../../tree/tableGrid';
 import { childAt, descendants, valueAt, type XmlNode } from '../xml';
 import { isOn } from './formatting';
 import { InlineReader, UNREAD, type Surroundings } from './inline';
 import { nest, type Placed } from './nesting';
 
 const CHECKBOX = /^([☐☑☒])\ufe0f?\s*/;
-const MOST_COLUMNS = 63;
 const ALIGNMENTS = new Map<string | undefined, string>([
   ['center', 'center'],
   ['right', 'right'],

@@ -38,7 +38,9 @@ export async function readDocx<File extends PackedFile>(
   const { fileAt, partOf } = openPackage(files);
   const main = await partOf('officeDocument');
   const body = childAt(main.root, 'body');
-  if (!body) throw damaged();
+  const lostItsParts =
+    main.relationships.size === 0 && fileAt('word/numbering.xml');
+  if (!body || lostItsParts) throw damaged();
 
   const formatting = new Formatting(
     (await partOf('styles', main)).root,

@@ -31,7 +31,7 @@ const byAttribute = (nodes: XmlNode[], name: string) =>
 
 export const isOn = (node?: XmlNode) =>
   node !== undefined &&
-  !/^(?:0|false|off|none)$/.test(node.attributes.val ?? '');
+  !/^(?:0|false|off|none|nil)$/.test(node.attributes.val ?? '');
 
 function indentOf(node?: XmlNode): number | undefined {
   const { left, start = left } = node?.attributes ?? {};
@@ -121,10 +121,10 @@ export class Formatting {
       strike: isOn(find('strike')) || isOn(find('dstrike')),
       underline: isOn(find('u')),
       highlight: isOn(find('highlight')) || shaded,
+      code,
     });
     return {
-      // In a rich note, code has no other style.
-      marks: code ? ['code'] : marks.flatMap(([type, on]) => (on ? type : [])),
+      marks: marks.flatMap(([type, on]) => (on ? type : [])),
       shift: find('vertAlign')?.attributes.val,
       hidden: isOn(find('vanish')),
     };

@@ -102,9 +102,7 @@ export class InlineReader {
     const look = this.around.formatting.run(run);
     const write = (text: string) => {
       const link = outerLink ?? this.fields.at(-1)?.link;
-      const types = look.marks.filter(
-        type => !link || (type !== 'underline' && type !== 'code'),
-      );
+      const types = look.marks.filter(type => !link || type !== 'underline');
       const marks = [...(link ? [link] : []), ...types.map(type => ({ type }))];
       this.text(shifted(text, look.shift), marks);
     };

@@ -91,6 +91,7 @@ export function openPackage<File extends PackedFile>(files: readonly File[]) {
     const found = [...relationships.values()].find(
       one => one.type === type && !one.external,
     );
+    if (found && !fileAt(found.target)) throw damaged();
     return found ? readPart(found.target) : { relationships: new Map() };
   }
 

@@ -10,29 +10,12 @@ import {
   type ElementPart,
   type Part,
 } from '../../tree/parts';
-import { tableGrid, type GridCell } from '../../tree/tableGrid';
+import { GAP, type Frame } from './frame';
 import { LIST_LEVELS, type Numbering } from './numbering';
-import { setting, shading, STEP, wrapped, type Relationships } from './ooxml';
-import {
-  checkboxXml,
-  isRightToLeft,
-  RunWriter,
-  type Font,
-  type Shared,
-} from './runs';
-import { INSET, TABLE_POINTS } from './styles';
-
-/** Word has no blocks inside blocks. Each paragraph carries what it inherits from those around it. */
-export interface Frame {
-  /** Of the page's text or of a cell, in twips. */
-  width: number;
-  indent: number;
-  /** How many lists it is in. */
-  depth: number;
-  style?: string;
-  align?: string;
-  font?: Partial<Font>;
-}
+import { setting, STEP, wrapped, type Relationships } from './ooxml';
+import { checkboxXml, isRightToLeft, RunWriter, type Shared } from './runs';
+import { INSET } from './styles';
+import { tableXml } from './tables';
 
 /** What only the first paragraph of a list item or a footnote gets. */
 interface Lead {
@@ -40,7 +23,6 @@ interface Lead {
   runs?: string;
 }
 
-const CELL_MARGINS = 200;
 const TONES = {
   info: 'accent',
   tip: 'accent',
@@ -49,9 +31,6 @@ const TONES = {
   danger: 'danger',
   quote: 'muted',
 } as const;
-/** Word joins tables or shaded boxes that touch, and a cell must end in a paragraph. */
-const GAP =
-  '<w:p><w:pPr><w:spacing w:after="0" w:line="160" w:lineRule="exact"/></w:pPr></w:p>';
 
 const setIn = (frame: Frame, by: number): Frame => ({
   ...frame,
@@ -140,7 +119,7 @@ export class BlockWriter {
       case 'embed':
         return this.box(
           { tone: 'info', title: [part.link], children: part.children },
-          setIn(frame, STEP),
+          { ...setIn(frame, STEP), style: 'EmbeddedNote' },
         );
       case 'element':
         return this.element(part, {
@@ -189,7 +168,9 @@ export class BlockWriter {
       case 'ol':
         return this.list(part, frame);
       case 'table':
-        return this.table(part, frame);
+        return tableXml(part, frame, this.shared.colors.page, (...held) =>
+          this.flow(...held),
+        );
       case 'dd':
         return this.flow(children, setIn(frame, STEP));
       case 'dt':
@@ -226,72 +207,6 @@ export class BlockWriter {
         runs: checked === undefined ? '' : checkboxXml(checked),
       });
     });
-    return items.join('');
-  }
-
-  private table(table: ElementPart, frame: Frame): string {
-    const { rows, shares, scale, outside } = tableGrid(table);
-    const caption = outside.length > 0 ? this.flow(outside, frame) : '';
-    if (rows.length === 0) return caption;
-    const total = frame.width - frame.indent;
-    const widths = shares.map(share => Math.floor(share * total));
-    const font = scale < 1 ? { points: TABLE_POINTS * scale } : undefined;
-    const margins = Math.round(CELL_MARGINS * scale * scale);
-    const above: { cell: GridCell; until: number }[] = [];
-
-    const rowsXml = rows.map((cells, index) => {
-      let xml = '';
-      for (let column = 0, next = 0; column < widths.length;) {
-        const own = cells[next]?.column === column ? cells[next++] : undefined;
-        if (own) above[column] = { cell: own, until: index + own.rows };
-        const cell =
-          above[column]?.until > index ? above[column].cell : undefined;
-        const span = cell?.columns ?? 1;
-        const width = widths
-          .slice(column, (column += span))
-          .reduce((sum, one) => sum + one);
-        const heads = cell?.part.tag === 'th';
-        const layout =
-          `<w:tcW w:w="${width}" w:type="dxa"/>` +
-          (span > 1 ? setting('gridSpan', span) : '') +
-          (cell && cell.rows > 1
-            ? setting('vMerge', own ? 'restart' : 'continue')
-            : '') +
-          (heads ? shading(this.shared.colors.page) : '');
-        const content = this.flow(own?.part.children ?? [], {
-          width: Math.max(width - margins, 20),
-          indent: 0,
-          depth: 0,
-          style: heads ? 'TableHeading' : 'TableText',
-          align: cell?.part.attributes?.align,
-          font,
-        });
-        xml += wrapped('tc', wrapped('tcPr', layout) + content);
-      }
-      const repeats =
-        index === 0 && cells.every(cell => cell.part.tag === 'th');
-      return wrapped(
-        'tr',
-        (repeats ? '<w:trPr><w:tblHeader/></w:trPr>' : '') + xml,
-      );
-    });
-
-    const side = `w:w="${margins >> 1}" w:type="dxa"`;
-    const layout =
-      setting('tblStyle', 'TableGrid') +
-      (isRightToLeft(wordsOf(rows[0].map(cell => cell.part)))
-        ? '<w:bidiVisual/>'
-        : '') +
-      `<w:tblW w:w="${total}" w:type="dxa"/><w:tblInd w:w="${frame.indent}" w:type="dxa"/><w:tblLayout w:type="fixed"/>` +
-      wrapped('tblCellMar', `<w:left ${side}/><w:right ${side}/>`);
-    const grid = widths.map(width => `<w:gridCol w:w="${width}"/>`).join('');
-    return (
-      caption +
-      wrapped(
-        'tbl',
-        wrapped('tblPr', layout) + wrapped('tblGrid', grid) + rowsXml.join(''),
-      ) +
-      GAP
-    );
+    return items.join('') || GAP;
   }
 }

@@ -1,7 +1,7 @@
 import { setting, STEP } from './ooxml';
 
 const KINDS = ['bullet', 'task', 'number'] as const;
-const BULLETS = ['•', '◦', '▪'];
+const BULLETS = ['•', '◦', '–'];
 
 export const LIST_LEVELS = 9;
 

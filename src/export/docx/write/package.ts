@@ -121,6 +121,7 @@ export async function writeDocx(
     colors,
     height: height - 2 * margin,
     pictureOf: pictures.find,
+    placed: new Set(),
     idOf: key =>
       ids.get(key ?? -1) ?? ids.set(key ?? ids.size, ids.size + 1).size,
   };

@@ -132,7 +132,7 @@ export function drawingXml(
     flipH: MIRRORED.includes(orientation) && 1,
   };
   return (
-    `<w:drawing><wp:inline>${tag('wp:extent', size)}` +
+    `<w:drawing><wp:inline distT="0" distB="0" distL="0" distR="0">${tag('wp:extent', size)}` +
     tag('wp:effectExtent', { l: side, t: -side, r: side, b: -side }) +
     tag('wp:docPr', named) +
     '<wp:cNvGraphicFramePr><a:graphicFrameLocks noChangeAspect="1"/></wp:cNvGraphicFramePr>' +

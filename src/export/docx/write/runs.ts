@@ -34,6 +34,8 @@ export interface Shared {
   pictureOf: (part: MediaPart) => Picture | undefined;
   /** A number for a drawing or a bookmark: a new one, or the same for the same key. */
   idOf: (key?: string) => number;
+  /** The footnotes that have their one real mark. Any further mark is a cross-reference. */
+  placed: Set<string>;
 }
 
 const FONTS: Partial<Record<string, Partial<Font>>> = {
@@ -58,6 +60,25 @@ const COMPLEX_RUN = new RegExp(
   'u',
 );
 const HAS_COMPLEX = new RegExp(`[${RTL}]|[${SHAPED}]`);
+
+/** A program chooses a font for these scripts by the run's language. With the wrong one, LibreOffice draws nothing. */
+const LANGUAGES = Object.entries({
+  'he-IL': /[\u0590-\u05ff]/,
+  'ar-SA': /[\u0600-\u06ff]/,
+  'hi-IN': /[\u0904-\u097f]/,
+  'bn-IN': /[\u0980-\u09ff]/,
+  'pa-IN': /[\u0a00-\u0a7f]/,
+  'gu-IN': /[\u0a80-\u0aff]/,
+  'ta-IN': /[\u0b80-\u0bff]/,
+  'te-IN': /[\u0c05-\u0c7f]/,
+  'kn-IN': /[\u0c80-\u0cff]/,
+  'ml-IN': /[\u0d05-\u0d7f]/,
+  'si-LK': /[\u0d80-\u0dff]/,
+  'th-TH': /[\u0e00-\u0e7f]/,
+  'lo-LA': /[\u0e80-\u0eff]/,
+  'my-MM': /[\u1000-\u109f]/,
+  'km-KH': /[\u1780-\u17ff]/,
+});
 
 export const isRightToLeft = (text: string) =>
   IS_RTL.test(/\p{L}/u.exec(text)?.[0] ?? '');
@@ -84,11 +105,18 @@ const textXml = (text: string) =>
     sign => `</w:t><w:${sign === '\t' ? 'tab' : 'br'}/>${OPEN_TEXT}`,
   )}</w:t>`;
 
+function scriptOf(text: string): string {
+  const language = LANGUAGES.find(([, letters]) => letters.test(text))?.[0];
+  return (
+    (IS_RTL.test(text) ? '<w:rtl/>' : '<w:cs/>') +
+    (language ? `<w:lang w:bidi="${language}"/>` : '')
+  );
+}
+
 function textRuns(text: string, font: Partial<Font>): string {
   if (!HAS_COMPLEX.test(text)) return text && run(textXml(text), font);
   const pieces = text.split(COMPLEX_RUN).map((piece, index) => {
-    const script = IS_RTL.test(piece) ? '<w:rtl/>' : '<w:cs/>';
-    return piece && run(textXml(piece), font, index % 2 ? script : '');
+    return piece && run(textXml(piece), font, index % 2 ? scriptOf(piece) : '');
   });
   return pieces.join('');
 }
@@ -173,7 +201,9 @@ export class RunWriter {
       case 'footnote': {
         const key = `footnote:${part.number}`;
         const raised = { style: 'FootnoteReference' };
-        return part.repeated
+        const repeated = this.shared.placed.has(key);
+        this.shared.placed.add(key);
+        return repeated
           ? `<w:fldSimple w:instr="NOTEREF ${this.nameOf(key)} \\f \\h">${textRuns(`${part.number}`, raised)}</w:fldSimple>`
           : this.bookmark(
               key,

@@ -83,6 +83,7 @@ export function stylesXml(colors: Palette): string {
       `${rule('left', 18, 10)}<w:ind w:left="${STEP}"/>`,
       ink(colors.muted),
     ),
+    paragraph('Embedded Note', rule('left', 6, 10)),
     paragraph('Callout', shaded + spacing(120, 120) + inset),
     paragraph(
       'Source Code',
