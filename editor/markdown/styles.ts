@@ -1,5 +1,7 @@
+import { syntaxTree } from '@codemirror/language';
 import type { EditorState, Line, TransactionSpec } from '@codemirror/state';
 import type { Command, Style } from '../../src/editing/protocol';
+import type { Span } from '../../src/notes/types';
 import { onOwnLines } from '../text/edits';
 import { nodesAt } from './language';
 import { EMPTY_TABLE } from './tables';
@@ -55,11 +57,23 @@ function selectedLines({ doc, selection: { main } }: EditorState) {
   );
 }
 
+/** The node of a kind that the selection starts in. */
 function enclosing(state: EditorState, name: string) {
-  const { from, to, empty } = state.selection.main;
-  return nodesAt(state, from, empty ? 0 : 1).find(
-    node => node.name === name && node.to >= to,
-  );
+  const { from, empty } = state.selection.main;
+  return nodesAt(state, from, empty ? 0 : 1).find(node => node.name === name);
+}
+
+function withoutMarks(state: EditorState, name: string) {
+  const changes: Span[] = [];
+  const { from, to } = state.selection.main;
+  syntaxTree(state).iterate({
+    from,
+    to,
+    enter({ node }) {
+      if (node.name === name) changes.push(node.firstChild!, node.lastChild!);
+    },
+  });
+  return { changes };
 }
 
 function keepingCursorAfter(
@@ -95,17 +109,13 @@ function toggleInline(
 ): TransactionSpec {
   const { node, sign } = INLINE[style];
   const { main } = state.selection;
-  const styled = enclosing(state, node);
   // One * of the two that close bold is not the end of italics.
   const atBold =
     style === 'italic' &&
     /^\*\*(?!\*)/.test(state.sliceDoc(main.head, main.head + 3));
   const atEnd = main.empty && !atBold && toggleAtCursor(state, sign);
   if (atEnd) return atEnd;
-  if (styled) {
-    const marks = [styled.firstChild!, styled.lastChild!];
-    return { changes: marks.map(({ from, to }) => ({ from, to })) };
-  }
+  if (enclosing(state, node)) return withoutMarks(state, node);
 
   const word = main.empty ? state.wordAt(main.head) : null;
   const range =

@@ -69,6 +69,35 @@ const closeFence: Command = view => {
   });
 };
 
+/** A closing fence that is typed out of habit takes the place of the one that Enter wrote. */
+const typeOverFence = EditorView.inputHandler.of((view, from, to, sign) => {
+  const line = view.state.doc.lineAt(from);
+  const next = `\n${line.text}\``;
+  if (sign !== '`' || to < line.to || line.text.trim() !== '``') return false;
+  if (
+    !fenceAtCursor(view) ||
+    view.state.sliceDoc(to, to + next.length) !== next
+  )
+    return false;
+  return edit(view, {
+    changes: { from: line.from, to: to + 1 },
+    selection: { anchor: to + 1 },
+  });
+});
+
+/** Enter on an empty item or quote leaves it, and a blank line, without which Markdown joins the next line to it. */
+const leaveBlock: Command = view => {
+  const { doc, selection } = view.state;
+  const { from, to, text } = doc.lineAt(selection.main.from);
+  const isEmpty = /^(?:(?:[-*+]|\d+[.)])(?: \[.\])?|>) +$/.test(text);
+  if (!isEmpty || selection.main.from < to || fenceAtCursor(view)) return false;
+  const insert = from > 0 && doc.lineAt(from - 1).text ? '\n' : '';
+  return edit(view, {
+    changes: { from, to, insert },
+    selection: { anchor: from + insert.length },
+  });
+};
+
 const wrapSelection = EditorView.inputHandler.of((view, from, to, sign) => {
   const { main } = view.state.selection;
   const replaces = !main.empty && main.from === from && main.to === to;
@@ -87,10 +116,12 @@ export const markdownTyping: Extension = [
   EditorState.languageData.of(() => PAIRS),
   closeBrackets(),
   wrapSelection,
+  typeOverFence,
   pasteURLAsLink,
   keymap.of([
     { key: 'Enter', run: closeFence },
     { key: 'Enter', run: continueTable },
+    { key: 'Enter', run: leaveBlock },
     {
       key: 'Enter',
       run: insertNewlineContinueMarkupCommand({ nonTightLists: false }),

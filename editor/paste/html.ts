@@ -53,10 +53,20 @@ function flattenCode(body: HTMLElement) {
   for (const end of body.querySelectorAll('pre br')) end.replaceWith('\n');
   for (const line of body.querySelectorAll('pre div')) {
     if (line.nextSibling && !line.textContent.endsWith('\n')) line.append('\n');
+    line.replaceWith(...line.childNodes);
   }
 }
 
-function keepBlankLines(body: HTMLElement) {
+function keepSpacing(body: HTMLElement) {
+  for (const span of body.querySelectorAll<HTMLElement>(
+    '[style*="mso-tab-count"]',
+  )) {
+    const count = /mso-tab-count: ?(\d{1,2})/.exec(
+      span.getAttribute('style')!,
+    )?.[1];
+    span.textContent = '\t'.repeat(Number(count ?? 1));
+    span.style.whiteSpace = 'pre';
+  }
   for (const paragraph of body.querySelectorAll('p')) {
     if (!paragraph.textContent.trim() && !paragraph.querySelector('img')) {
       paragraph.replaceChildren();
@@ -87,7 +97,7 @@ export function cleanHtml(html: string) {
   rebuildWordLists(body);
   markTaskLists(body);
   flattenCode(body);
-  keepBlankLines(body);
+  keepSpacing(body);
   return body.innerHTML;
 }
 

@@ -34,6 +34,8 @@ function linkDecorations(
 ) {
   const [from, to] = [start + link.from, start + link.to];
   const open = selection.from <= to && selection.to >= from;
+  if (link.embed && !open)
+    return [Decoration.inline(from, to, { class: 'concealed' })];
   const wordsFrom = open
     ? from + (link.embed ? 3 : 2)
     : start + link.shownSpan.from;

@@ -1,10 +1,10 @@
-import { Fragment, type Node } from '@tiptap/pm/model';
+import type { Node } from '@tiptap/pm/model';
 import type { Splice } from '../../src/editing/protocol';
 import { flatten } from '../../src/notes/rich/flatten';
 import type { Span } from '../../src/notes/types';
 import { keptLength } from '../passages';
 import { writeNode } from './json';
-import { toMarkdown } from './markdown';
+import { sourceIn } from './markdown';
 import { textBetween } from './rewrite';
 
 /** The top-level blocks that an edit replaced. The others are still the same objects. */
@@ -47,19 +47,6 @@ export function headingBefore(doc: Node, position: number) {
     return !node.isTextblock;
   });
   return index;
-}
-
-/** Words within one block are only words, without its bullet or heading mark. */
-export function sourceIn(doc: Node, { from, to }: Span) {
-  const [$from, $to] = [doc.resolve(from), doc.resolve(to)];
-  const { isTextblock, type } = $from.parent;
-  const onlyWords = $from.sameParent($to) && isTextblock && !type.spec.code;
-  const { content } = doc.slice(from, to, !onlyWords);
-  return toMarkdown(
-    onlyWords
-      ? Fragment.from(type.schema.node('paragraph', null, content))
-      : content,
-  );
 }
 
 export function cutAt(doc: Node, span: Span, limit: number) {

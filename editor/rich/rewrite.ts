@@ -4,7 +4,11 @@ import type { Transaction } from '@tiptap/pm/state';
 import type { Span } from '../../src/notes/types';
 import { tokenDifferences, wordDifferences } from '../../src/utils/difference';
 import { isUnknown, writeNode } from './json';
-import { toMarkdown } from './markdown';
+import { sourceIn, toMarkdown } from './markdown';
+import { paired } from './pairing';
+
+/** Each step copies the list of blocks, so past this many the rest is replaced in one. */
+const MOST_STEPS = 500;
 
 const leafText = ({ type }: Node) =>
   type.name === 'hardBreak' ? '\n' : '\ufffc';
@@ -61,26 +65,22 @@ function rewriteWords(edit: Transaction, span: Span, target: Node) {
   if (before.length !== after.length || !after.every(alike)) return false;
 
   for (const [index, line] of [...before.entries()].reverse()) {
-    let shift = 0;
+    const { text, from: start } = after[index];
+    let shift = text.length - line.text.length;
     for (const { from, to, insert } of wordDifferences(
       line.text,
-      after[index].text,
-    )) {
+      text,
+    ).reverse()) {
       const old = { from: line.from + from, to: line.from + to };
-      const start = after[index].from + from + shift;
+      const end = start + to + shift;
       const kept = (doc.nodeAt(old.from)?.marks ?? []).filter(lostInMarkdown);
       const words = target
-        .slice(start, start + insert.length)
+        .slice(end - insert.length, end)
         .content.content.map(node =>
           node.mark(kept.reduce((set, mark) => mark.addToSet(set), node.marks)),
         );
-      const nodes = Fragment.from([...words, ...unknownIn(doc, old)]);
-      edit.replaceWith(
-        edit.mapping.map(old.from),
-        edit.mapping.map(old.to),
-        nodes,
-      );
-      shift += insert.length - (to - from);
+      edit.replaceWith(old.from, old.to, [...words, ...unknownIn(doc, old)]);
+      shift -= insert.length - (to - from);
     }
   }
   return true;
@@ -96,24 +96,38 @@ export const joining = (blocks: Fragment) =>
 
 /** Replaces a range by what was read from Markdown, keeping all of it that Markdown could not carry. */
 export function rewriteSpan(edit: Transaction, span: Span, target: Node) {
-  if (rewriteWords(edit, span, target)) return;
   const { doc } = edit;
-  const sourceOf = (block: Node) => toMarkdown(Fragment.from(block));
-  const unused = new Set(doc.slice(span.from, span.to, true).content.content);
-  const bySource = new Map([...unused].map(block => [sourceOf(block), block]));
-  const blocks = target.children.map(block => {
-    const same = bySource.get(sourceOf(block));
-    return same && unused.delete(same) ? same : block;
+  const sent: (Span & { textContent: string })[] = [];
+  doc.nodesBetween(span.from, span.to, (block, at) => {
+    const from = Math.max(at, span.from);
+    const to = Math.min(at + block.nodeSize, span.to);
+    const textContent = sourceIn(doc, { from, to });
+    if (textContent) sent.push({ from, to, textContent });
+    return false;
   });
-  const dropped = doc.copy(Fragment.from([...unused]));
-  const unknown = unknownIn(dropped, wholeOf(dropped)).map(node =>
-    node.isBlock ? node : doc.type.schema.node('paragraph', null, node),
-  );
-  edit.replaceRange(
-    span.from,
-    span.to,
-    joining(Fragment.from([...blocks, ...unknown])),
-  );
+
+  const pairs = paired(sent, target.children);
+  for (const [index, [old, block]] of [...pairs.entries()].reverse()) {
+    if (!old) {
+      const at =
+        pairs.findLast(([one], place) => one && place < index)?.[0]!.to ??
+        span.from;
+      edit.replaceRangeWith(at, at, block!);
+      continue;
+    }
+    const blocks = Fragment.from(block);
+    const hasWords = Boolean(block?.textContent);
+    if (toMarkdown(blocks) === old.textContent) continue;
+    if (hasWords && rewriteWords(edit, old, target.copy(blocks))) continue;
+    const unknown = unknownIn(doc, old).map(node =>
+      node.isBlock ? node : doc.type.schema.node('paragraph', null, node),
+    );
+    edit.replaceRange(
+      old.from,
+      old.to,
+      joining(blocks.append(Fragment.from(unknown))),
+    );
+  }
 }
 
 /** Replaces what lies between the common start and the common end of some top-level blocks. */
@@ -130,9 +144,16 @@ function rewriteMiddle(edit: Transaction, { from, to }: Span, target: Node) {
   );
 }
 
+function rewriteBlock(edit: Transaction, span: Span, target: Node) {
+  const rest = edit.doc.content.size - span.to;
+  const { from, to } = edit.selection;
+  if (span.from <= to && from <= span.to) rewriteWords(edit, span, target);
+  rewriteMiddle(edit, { ...span, to: edit.doc.content.size - rest }, target);
+}
+
 /** Makes the document equal to another. */
 export function rewriteDocument(edit: Transaction, target: Node) {
-  const { doc, selection } = edit;
+  const { doc } = edit;
   const keys = (node: Node) =>
     node.children.map(block => JSON.stringify(writeNode(block)));
   const starts = [0];
@@ -147,16 +168,16 @@ export function rewriteDocument(edit: Transaction, target: Node) {
       to + shift - insert.length,
       to + shift,
     );
-    const part = target.copy(Fragment.from(blocks));
-    const span = { from: starts[from], to: starts[to] };
-    const rest = edit.doc.content.size - span.to;
-    if (span.from <= selection.to && selection.from <= span.to)
-      rewriteWords(edit, span, part);
-    rewriteMiddle(
-      edit,
-      { from: span.from, to: edit.doc.content.size - rest },
-      part,
-    );
+    let end = starts[to];
+    for (const [old, block] of paired(
+      doc.children.slice(from, to),
+      blocks,
+    ).reverse()) {
+      if (edit.steps.length > MOST_STEPS) break;
+      const span = { from: end - (old?.nodeSize ?? 0), to: end };
+      rewriteBlock(edit, span, target.copy(Fragment.from(block)));
+      end = span.from;
+    }
     shift -= insert.length - (to - from);
   }
   // A partial replacement is fitted to the schema, which can leave another structure than was meant.

@@ -1,6 +1,6 @@
 import { Editor, Extension } from '@tiptap/core';
 import { isHistoryTransaction, redoDepth, undoDepth } from '@tiptap/pm/history';
-import { Fragment, type Node } from '@tiptap/pm/model';
+import type { Node } from '@tiptap/pm/model';
 import {
   EditorState,
   Plugin,
@@ -23,15 +23,9 @@ import { activeStyles, COMMANDS } from './commands';
 import { decorating, followWindow } from './decorations';
 import { flash, flashing } from './flash';
 import { readDocument, writeNode } from './json';
-import { fromMarkdown } from './markdown';
+import { fromMarkdown, sourceIn } from './markdown';
 import { nodeViews } from './nodeViews';
-import {
-  blockSplice,
-  cutAt,
-  headingBefore,
-  positionOf,
-  sourceIn,
-} from './reading';
+import { blockSplice, cutAt, headingBefore, positionOf } from './reading';
 import {
   joining,
   rewriteDocument,
@@ -82,7 +76,8 @@ const editor = new Editor({
     scrollThreshold: 32,
     scrollMargin: 32,
   },
-  onTransaction: ({ transaction }) => shown?.updated(transaction),
+  onTransaction: ({ transaction, appendedTransactions }) =>
+    shown?.updated(transaction, appendedTransactions),
 });
 
 const { view, schema, state: blank } = editor;
@@ -258,7 +253,10 @@ export class RichNote extends NoteEditor {
     view.dispatch(ownStep(tr).scrollIntoView());
   }
 
-  updated(change: Transaction) {
+  updated(change: Transaction, appended: Transaction[]) {
+    for (const { mapping } of [change, ...appended]) {
+      this.moveTracked((at, side) => mapping.map(at, side));
+    }
     const { children } = view.state.doc;
     const splice =
       (this.synced.length || change.docChanged) &&

@@ -121,5 +121,9 @@ export const RichTyping = Extension.create({
 
   // Each paste, cut and drop is an undo step of its own.
   dispatchTransaction: ({ transaction, next }) =>
-    next(transaction.getMeta('uiEvent') ? ownStep(transaction) : transaction),
+    next(
+      /paste|cut|drop/.test(String(transaction.getMeta('uiEvent')))
+        ? ownStep(transaction)
+        : transaction,
+    ),
 });

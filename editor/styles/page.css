@@ -1,3 +1,9 @@
+/* MathML draws no root sign or tall bracket without a font for it, which Android lacks. */
+@font-face {
+  font-family: 'STIX Two Math';
+  src: url('@fontsource/stix-two-math/files/stix-two-math-latin-400-normal.woff2');
+}
+
 :root {
   --sans: 'Inter Variable', system-ui, sans-serif;
   --mono: 'JetBrains Mono Variable', ui-monospace, monospace;

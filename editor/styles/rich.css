@@ -45,6 +45,10 @@
   overflow-x: auto;
 }
 
+.ProseMirror table {
+  width: 100%;
+}
+
 .ProseMirror :is(td, th) {
   min-width: 5em;
 }

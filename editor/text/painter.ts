@@ -1,9 +1,9 @@
 import { StateEffect, type EditorState, type Range } from '@codemirror/state';
 import {
   Decoration,
+  EditorView,
   ViewPlugin,
   type DecorationSet,
-  type EditorView,
   type ViewUpdate,
   type WidgetType,
 } from '@codemirror/view';
@@ -99,6 +99,22 @@ export class Painter {
   }
 }
 
+/** A click past the end of a line means after the marks that are hidden there, not inside the link or the bold words. */
+function passHiddenEnd(view: EditorView, decorations: DecorationSet) {
+  const { head, empty } = view.state.selection.main;
+  const { to: anchor } = view.state.doc.lineAt(head);
+  if (!empty || head === anchor) return;
+  let reached = head;
+  for (
+    const mark = decorations.iter(head);
+    mark.value && mark.from <= reached;
+    mark.next()
+  ) {
+    if (mark.value === hidden) reached = Math.max(reached, mark.to);
+  }
+  if (reached === anchor) view.dispatch({ selection: { anchor } });
+}
+
 const answered = StateEffect.define<null>();
 
 /** Decorates only what is in view, so that a key costs the same in a note of any length. */
@@ -112,7 +128,7 @@ export function painting(
     paint(painter, view.visibleRanges);
     return Decoration.set(painter.ranges, true);
   };
-  return ViewPlugin.fromClass(
+  const plugin = ViewPlugin.fromClass(
     class {
       decorations: DecorationSet;
       destroy: () => void;
@@ -130,6 +146,16 @@ export function painting(
         }
       }
     },
-    { decorations: plugin => plugin.decorations },
+    { decorations: ({ decorations }) => decorations },
   );
+  const settle = (view: EditorView) =>
+    passHiddenEnd(view, view.plugin(plugin)!.decorations);
+  return [
+    plugin,
+    EditorView.domEventObservers({ click: (_, view) => settle(view) }),
+    EditorView.updateListener.of(({ view, transactions }) => {
+      if (transactions.some(change => change.isUserEvent('select')))
+        settle(view);
+    }),
+  ];
 }

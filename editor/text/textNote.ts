@@ -59,6 +59,11 @@ const basics: Extension = [
     ...historyKeymap,
     { key: 'Mod-Shift-z', run: redo, preventDefault: true },
   ]),
+  // Not every one of CodeMirror's commands asks first.
+  EditorState.changeFilter.of(
+    change =>
+      !change.startState.readOnly || change.annotation(fromHost) === true,
+  ),
   EditorView.perLineTextDirection.of(true),
   EditorView.scrollMargins.of(() => ({ top: 8, bottom: 32 })),
   dropCursor(),

@@ -26,6 +26,14 @@ const PICTURE = `data:image/svg+xml,${encodeURIComponent(
   '<svg xmlns="http://www.w3.org/2000/svg" width="480" height="120"><rect width="480" height="120" fill="teal"/></svg>',
 )}`;
 
+// What is sent in one go crosses in one go, which is much faster.
+const BRIDGE = `{
+  const batch = [];
+  window.ReactNativeWebView = {
+    postMessage: json => batch.push(json) === 1 && setTimeout(() => toHost(batch.splice(0))),
+  };
+}`;
+
 /** The other notes of the workspace, whose ids are their titles. */
 const LIBRARY: Record<string, string> = {
   'Active recall': 'Test yourself.\n\n![[Forgetting curve]]',
@@ -123,6 +131,16 @@ export class PageHost {
     if (taken) this.copy = new BodyCopy(content);
     return taken;
   }
+
+  /** Makes one call many times over, without a round trip for each. */
+  repeat = (times: number, call: keyof PageCalls, value: unknown) =>
+    this.page.evaluate(
+      ([count, data]) => {
+        while (count--)
+          document.dispatchEvent(new MessageEvent('message', { data }));
+      },
+      [times, JSON.stringify({ call, value })] as [number, string],
+    );
 
   /** Types text, and presses each key that is named in braces, as in `one{Enter}two`. */
   async type(keys: string) {
@@ -246,12 +264,10 @@ export function editorUnderTest() {
     page.on('console', message => {
       if (/Error/.test(message.text())) uncaught.push(message.text());
     });
-    await page.exposeFunction('toHost', (json: string) =>
-      host.channel.receive(JSON.parse(json)),
+    await page.exposeFunction('toHost', (batch: string[]) =>
+      batch.forEach(json => host.channel.receive(JSON.parse(json))),
     );
-    await page.addInitScript(
-      'window.ReactNativeWebView = { postMessage: toHost }',
-    );
+    await page.addInitScript(BRIDGE);
     await page.goto(pathToFileURL(join(outDir, 'index.html')).href);
     await host.configure();
     return host;
