@@ -73,7 +73,14 @@ export class BlockWriter {
   ) {
     const { numbering = '', runs: leading = '' } = this.lead ?? {};
     this.lead = undefined;
-    const { style, indent, align } = frame;
+    const { style, align } = frame;
+    // An item that takes its indent from its list moves when the reader changes its level.
+    const indent =
+      numbering &&
+      frame.depth <= LIST_LEVELS &&
+      frame.indent === STEP * frame.depth
+        ? 0
+        : frame.indent;
     // In a right-to-left paragraph, Word's "left" is the side where lines start.
     const side =
       rtl && align !== 'center' ? (align === 'left' ? 'right' : 'left') : align;
