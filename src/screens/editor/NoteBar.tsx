@@ -37,6 +37,7 @@ const Actions = memo(function Actions({
     'note.focusMode',
     !layout.compact && 'note.wordWrap',
     layout.sideWidth ? 'note.history' : 'note.contents',
+    !layout.compact && 'note.export',
     !layout.sideWidth && 'note.sidePane',
   ]);
 

@@ -10,6 +10,7 @@ import {
 import { useSettings } from '../../context/SettingsContext';
 import Warm from '../../navigation/shell/Warm';
 import { useLook } from '../../theme/look';
+import { noteColors } from '../../theme/noteColors';
 import { useFollowing } from './links/useFollowing';
 import type { PaneLayout } from './usePaneLayout';
 
@@ -31,22 +32,21 @@ function NotePage({ layout, hidden }: Props) {
   usePageRequests({ shortcut: useRunCommand(), ...useFollowing() });
 
   useEffect(() => {
-    const { line, text, muted, accent, onAccent, tonal, onTonal } = colors;
+    const { page, card, raised, onAccent } = colors;
     session.configure({
       appearance: {
         colors: {
-          background: phone ? colors.page : colors.card,
-          inset: phone ? colors.card : colors.page,
-          raised: dark ? colors.raised : colors.card,
-          ...{
-            success: colors.onSuccessFill,
-            warning: colors.onWarningFill,
-            danger: colors.danger,
-            marker: colors.warningFill,
-          },
-          ...{ line, text, muted, accent, onAccent, tonal, onTonal },
+          ...noteColors(colors, phone ? page : card, phone ? card : page),
+          raised: dark ? raised : card,
+          onAccent,
         },
-        ...{ dark, textSize, column, mode, focusMode, wordWrap, spellCheck },
+        dark,
+        textSize,
+        column,
+        mode,
+        focusMode,
+        wordWrap,
+        spellCheck,
       },
       strings: i18n.getResource(i18n.language, 'translation', 'page') as Record<
         string,

@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import SectionTitle from '../../components/SectionTitle';
 import type { Note } from '../../store/types';
 import { space } from '../../theme/tokens';
+import NearbyPanel from '../graph/nearby/NearbyPanel';
 import ContentsRow from './ContentsRow';
 import ContentsSheet from './ContentsSheet';
 import NoteLinks from './links/NoteLinks';
@@ -44,6 +45,7 @@ export default function SidePane({ note }: { note: Note }) {
       aria-label={t('editor.sidePane.label')}
       contentContainerStyle={styles.pane}
     >
+      <NearbyPanel noteId={note.id} />
       <Contents note={note} />
       <NoteLinks noteId={note.id} ground="card" />
     </ScrollView>

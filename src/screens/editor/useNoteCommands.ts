@@ -5,7 +5,9 @@ import { useOfferCommands, type Command } from '../../context/CommandContext';
 import { useOpenNote } from '../../context/OpenNoteContext';
 import { useSettings } from '../../context/SettingsContext';
 import { goBack } from '../../navigation/go';
+import ExportSheet from '../export/ExportSheet';
 import HistorySheet from '../history/HistorySheet';
+import NearbySheet from '../graph/nearby/NearbySheet';
 import ContentsSheet from './ContentsSheet';
 import ConvertSheet from './ConvertSheet';
 import BacklinksSheet from './links/BacklinksSheet';
@@ -77,6 +79,12 @@ export function useNoteCommands(layout: PaneLayout): readonly Command[] {
         shortcut: 'Mod-Shift-l',
         run: () => showSheet(BacklinksSheet),
       },
+      {
+        id: 'note.nearby',
+        label: t('graph.nearby.title'),
+        icon: 'waypoints',
+        run: () => showSheet(NearbySheet),
+      },
       editable && {
         id: 'note.save',
         label: t('editor.save.now'),
@@ -109,6 +117,14 @@ export function useNoteCommands(layout: PaneLayout): readonly Command[] {
         icon: 'history',
         shortcut: 'Mod-Shift-h',
         run: () => showSheet(HistorySheet),
+      },
+      {
+        id: 'note.export',
+        menu,
+        label: t('export.command'),
+        icon: 'share',
+        shortcut: 'Mod-Shift-e',
+        run: () => showSheet(ExportSheet),
       },
       editable && {
         id: 'note.convert',
