@@ -26,6 +26,7 @@ export interface StoreChange {
     | 'snapshots'
     | 'attachments'
     | 'preferences'
+    | 'proposals'
     | 'workspaces';
   /** The notes that were written, trashed, restored or purged. */
   noteIds: readonly string[];
