@@ -6,6 +6,12 @@ const port = Number(process.env.PORT ?? 5173);
 /** Answers each of the app's addresses with the dev entry page, which hands in the stand-ins. */
 const devEntry = (serverPaths: RegExp | null): Plugin => ({
   name: 'dev-entry',
+  // The editor page allows no network, and Vite reloads it over a socket.
+  transformIndexHtml: html =>
+    html.replace(
+      "default-src 'none';",
+      `$& connect-src ws://localhost:${port} ws://127.0.0.1:${port};`,
+    ),
   configureServer({ middlewares }) {
     middlewares.use((request, _response, next) => {
       const path = request.url?.split('?')[0] ?? '/';
@@ -32,6 +38,8 @@ async function main() {
       host: '127.0.0.1',
       port,
       strictPort: true,
+      warmup: { clientFiles: ['dev/web.ts', 'editor/main.ts'] },
+      watch: { ignored: ['**/{.cache,android,dist,ios}/**'] },
       proxy: paths ? { [paths.source]: { target: server.url } } : undefined,
     },
   });
