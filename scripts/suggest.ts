@@ -1,4 +1,8 @@
-import { appraiseText, withModel } from '../src/store/suggest';
+import {
+  appraiseText,
+  learnFromLibrary,
+  withModel,
+} from '../src/store/suggest';
 import { onDevice } from '../src/suggest/appraise';
 import {
   labelled,
@@ -14,6 +18,7 @@ async function main(files: string[]) {
   const ask = modelFromEnvironment();
   const queries = readLines(files[1], query);
   const ws = await workspaceOf(readLines(files[0], labelled));
+  await learnFromLibrary(ws);
   for (const [at, { body }] of queries.entries()) {
     const appraisal = await appraiseText(ws, {
       format: 'markdown',

@@ -5,7 +5,7 @@ import { askForSuggestions } from '../server/services/suggest';
 import { modelSettings } from '../server/settings/model';
 import { readEnvironment } from '../server/settings/read';
 import { nameKey, noteFileName, safeName } from '../src/notes/names';
-import { learnFromLibrary, type AskModel } from '../src/store/suggest';
+import type { AskModel } from '../src/store/suggest';
 import { addFiles } from '../src/store/takeFiles';
 import { tally } from '../src/suggest/tally';
 import { scratchWorkspace } from './scratchWorkspace';
@@ -32,7 +32,7 @@ export const readLines = <Line>(file: string, shape: z.ZodType<Line>) =>
       }
     });
 
-/** A workspace of these notes, written in this order, with its weights learned. */
+/** A workspace of these notes, written in this order. */
 export async function workspaceOf(library: readonly Labelled[]) {
   const ws = await scratchWorkspace();
   const namesakes = new Map<string, number>();
@@ -49,7 +49,6 @@ export async function workspaceOf(library: readonly Labelled[]) {
       };
     }),
   );
-  await learnFromLibrary(ws);
   return ws;
 }
 

@@ -60,19 +60,27 @@ async function readLearned(ws: WorkspaceStore) {
   return learned?.priors === JSON.stringify(PRIORS) ? learned : null;
 }
 
+/** The notes that weights are learned from. */
+export async function workedExamples(
+  ws: WorkspaceStore,
+  library: Library,
+): Promise<Asked[]> {
+  const notes = await loadNotes(
+    ws.store,
+    ws,
+    notesToLearnFrom(library).map(({ id }) => id),
+  );
+  return Promise.all(notes.map(note => askedAbout(ws, note)));
+}
+
 async function relearn(ws: WorkspaceStore, library: Library): Promise<void> {
   const size =
     library.notes.size +
     sumOf(Array.from(library.tagged.values()), notes => notes.size);
   const before = (await readLearned(ws))?.size ?? 0;
   if (Math.abs(size - before) <= before * RELEARN_AFTER) return;
-  const notes = await loadNotes(
-    ws.store,
-    ws,
-    notesToLearnFrom(library).map(({ id }) => id),
-  );
   const weights = await finishInSlices(
-    learn(library, await Promise.all(notes.map(note => askedAbout(ws, note)))),
+    learn(library, await workedExamples(ws, library)),
   );
   await writePreference(ws, LEARNED, {
     weights,

@@ -1,6 +1,6 @@
 // Auto-organize. Its queue and its proposals are stored, so that a review can be left and taken up again.
 import { nameKey } from '../notes/names';
-import { onDevice, type Suggestions } from '../suggest/appraise';
+import { onDevice, plausible, type Suggestions } from '../suggest/appraise';
 import { changesNothing, firstChoice, type Choice } from '../suggest/choice';
 import { isUntitled } from '../suggest/titles/style';
 import { pause } from '../utils/pause';
@@ -207,7 +207,7 @@ export async function workThroughQueue(
     const titles = isUntitled(title)
       ? found.titles.filter(offer => !promised.has(nameKey(offer.title)))
       : [];
-    const suggestions = { tags: found.tags, titles };
+    const suggestions = plausible({ tags: found.tags, titles });
     const choice = firstChoice(suggestions, title);
     promised.add(nameKey(choice.title ?? ''));
     if (!cancelled())

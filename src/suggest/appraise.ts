@@ -51,7 +51,7 @@ export interface Appraisal {
 
 const FEWEST_TAGS = 3;
 const MOST_TAGS = 6;
-const MOST_NEW = 2;
+export const MOST_NEW = 2;
 export const WORTH_SHOWING = 0.1;
 
 export function appraise(
@@ -84,21 +84,33 @@ export function offerTest({
     !barred.has(tagKey(tag)) && !tags.some(own => isWithinTag(own, tag));
 }
 
-/** The tags to show. New ones come last: where one is likelier than an existing tag past the second, that tag is left out. */
+/** Those that may be offered, the likeliest first, each in one spelling. */
+export function rankedTags(
+  { subject }: Appraisal,
+  chances: Map<string, number>,
+): string[] {
+  const keys = new Set<string>();
+  return highest(chances, Infinity)
+    .filter(offerTest(subject.asked))
+    .filter(tag => keys.size < keys.add(tagKey(tag)).size);
+}
+
+/** The best tags, at least three if there are as many. New ones come last: where one is likelier than an existing tag past the second, that tag is left out. */
 export function chooseTags(
-  { subject, evidence }: Appraisal,
+  appraisal: Appraisal,
   chances: Map<string, number>,
   sourceOf: (tag: string) => Source,
 ): SuggestedTag[] {
+  const { subject, evidence } = appraisal;
   const isNew = (tag: string) => !evidence.used.has(tag);
   const chanceFor = (tag: string | undefined) => chances.get(tag ?? '') ?? 0;
-  const ranked = highest(chances, Infinity).filter(offerTest(subject.asked));
+  const ranked = rankedTags(appraisal, chances);
   const known = ranked.filter(tag => !isNew(tag));
   const coined = ranked
     .filter(
       tag =>
         isNew(tag) &&
-        (known.length < FEWEST_TAGS || chanceFor(tag) >= WORTH_SHOWING),
+        chanceFor(tag) >= Math.min(WORTH_SHOWING, chanceFor(known.at(1))),
     )
     .slice(0, MOST_NEW);
   const kept = known
@@ -122,4 +134,13 @@ export function chooseTags(
 export const onDevice = (appraisal: Appraisal): Suggestions => ({
   tags: chooseTags(appraisal, appraisal.tagChances, () => 'device'),
   titles: appraisal.titles.map(title => ({ title, source: 'device' })),
+});
+
+/** Without the tags that only make up the three. */
+export const plausible = ({ tags, titles }: Suggestions): Suggestions => ({
+  titles,
+  tags: tags.filter(
+    ({ chance, isNew, reason }) =>
+      isNew || chance >= WORTH_SHOWING / (reason.kind === 'used' ? 1 : 2),
+  ),
 });

@@ -11,6 +11,7 @@ import {
   chooseTags,
   offerTest,
   onDevice,
+  rankedTags,
   WORTH_SHOWING,
   type Appraisal,
   type Suggestions,
@@ -148,20 +149,15 @@ function blendTags(
       ),
     );
   }
-  // What the device could not foresee is what a good model is for, so its best such tag comes no lower than third.
-  const unforeseen = picked.find(tag => !found.slice(0, 3).includes(tag));
-  const third = highest(chances, Infinity)
-    .filter(offerTest(appraisal.subject.asked))
-    .at(2);
-  if (trust >= TRUSTED && unforeseen && third && !picked.includes(third)) {
-    chances.set(
-      unforeseen,
-      Math.max(
-        chances.get(unforeseen)!,
-        chances.get(third)! + 1e-6,
-        WORTH_SHOWING,
-      ),
-    );
+  if (trust >= TRUSTED) {
+    const raise = (tag: string, floor: number) =>
+      chances.set(tag, Math.max(chances.get(tag)!, floor));
+    for (const tag of picked) raise(tag, WORTH_SHOWING);
+    // What the device could not foresee is what a good model is for, so its first such tag comes no lower than third.
+    const unforeseen = picked.find(tag => !found.slice(0, 3).includes(tag));
+    const third = rankedTags(appraisal, chances).at(2);
+    if (unforeseen && third && !picked.includes(third))
+      raise(unforeseen, chances.get(third)! * 1.001);
   }
   return chooseTags(appraisal, chances, tag => {
     if (!picked.includes(tag)) return 'device';

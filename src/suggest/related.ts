@@ -2,7 +2,7 @@ import { termIn, weightOf } from './library/entries';
 import type { Library } from './library/Library';
 import { rarity } from './library/postings';
 import { subjectOf, type Asked } from './subject';
-import { SIMILAR } from './tags/reasons';
+import { isSimilar } from './tags/reasons';
 import { highest } from './tally';
 import { keywordsOf } from './titles/keywords';
 import { linesOf, wordSplitter } from './titles/words';
@@ -28,9 +28,13 @@ export function relatedTo(library: Library, asked: Asked): RelatedNote[] {
   const words = Array.from(keywords.values(), ({ word }) => word).filter(
     ({ role, text }) => role === 'content' && text.length > 1,
   );
+  const closest = subject.likenesses.reduce(
+    (best, likeness) => Math.max(best, likeness),
+    0,
+  );
   return library
     .nearest(subject.likenesses, MOST_NOTES, ({ id }) => !linked.has(id))
-    .filter(({ likeness }) => likeness >= SIMILAR)
+    .filter(({ likeness }) => isSimilar(likeness, closest))
     .map(({ note: { id, title, entries } }) => {
       const theirs = new Map(
         Array.from(entries, entry => [termIn(entry), weightOf(entry)]),

@@ -21,8 +21,12 @@ export interface Reason {
 }
 
 /** Below this cosine, two notes share no more than any two in one language. */
-export const SIMILAR = 0.06;
+const BY_CHANCE = 0.08;
+const PLAINLY_ALIKE = 0.2;
 const NEAREST = 10;
+
+export const isSimilar = (likeness: number, closest: number) =>
+  likeness >= Math.max(BY_CHANCE, Math.min(PLAINLY_ALIKE, closest / 2));
 
 /** The most telling of the things that are true of a tag and a note. */
 export function reasonFor(
@@ -38,10 +42,7 @@ export function reasonFor(
   const nearest = evidence.neighbours.slice(0, NEAREST);
   const similar = withTag(
     nearest
-      .filter(
-        ({ likeness }) =>
-          likeness >= Math.max(SIMILAR, nearest[0].likeness / 3),
-      )
+      .filter(({ likeness }) => isSimilar(likeness, nearest[0].likeness))
       .map(({ note }) => note),
   );
   const signals = evidence.candidates.get(tag);
