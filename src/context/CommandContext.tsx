@@ -17,7 +17,7 @@ import { requiredContext } from './required';
 export interface Command extends MenuItem {
   id: string;
   /** The menu that lists it, besides the palette. */
-  menu?: 'library' | 'note';
+  menu?: 'library' | 'note' | 'ai';
 }
 
 const [CommandContext, useTable] =

@@ -33,6 +33,11 @@ export const pages = [
     'settings/support',
     () => import('../screens/pro/SupportScreen'),
   ),
+  page(
+    'Organize',
+    'organize',
+    () => import('../screens/suggest/organize/OrganizeScreen'),
+  ),
   page('Trash', 'trash', () => import('../screens/trash/TrashScreen')),
   page(
     'Settings',

@@ -11,6 +11,7 @@ import { useFolders } from '../../hooks/useLibrary';
 import { useNewNote } from '../../hooks/useNewNote';
 import Palette from '../../screens/palette/Palette';
 import { dailyNote, pickAtRandom } from '../../store/resurface';
+import { useOrganizeItem } from '../../screens/suggest/useOrganizeItem';
 import { useWorkspaceExport } from '../../screens/transfer/useWorkspaceExport';
 import { useLook } from '../../theme/look';
 import { goTo, showNote, showView } from '../go';
@@ -40,6 +41,7 @@ export default function AppCommands() {
   const { dark } = useLook();
   const newNote = useNewNote();
   const exportWorkspace = useWorkspaceExport();
+  const organize = useOrganizeItem();
   const newFolder = useNewFolder();
   useDropLostFolder();
 
@@ -108,6 +110,7 @@ export default function AppCommands() {
           label: t('library.folder.new'),
           run: () => newFolder(null),
         },
+        { id: 'organize', menu: 'library', ...organize() },
         {
           id: 'import',
           icon: 'file-down',
@@ -150,6 +153,7 @@ export default function AppCommands() {
         filter,
         newFolder,
         newNote,
+        organize,
         present,
         t,
         toast,

@@ -10,6 +10,7 @@ import { noteIdsIn } from '../../store/lists';
 import type { NoteSummary } from '../../store/types';
 import { useStyles, type Look } from '../../theme/look';
 import { radius, space } from '../../theme/tokens';
+import { useOrganizeItem } from '../suggest/useOrganizeItem';
 
 interface Props {
   selection: ReadonlySet<string>;
@@ -27,14 +28,17 @@ export default function SelectionBar({ selection, notes, onChange }: Props) {
   const allStarred = notes.every(
     note => note.favorite || !selection.has(note.id),
   );
-  const actions = useNoteActions()([...selection], allStarred);
-  const items = Object.values(actions).map((item): MenuItem => ({
-    ...item,
-    run: () => {
-      onChange(null);
-      return item.run();
-    },
-  }));
+  const { trash, ...actions } = useNoteActions()([...selection], allStarred);
+  const organize = useOrganizeItem()([...selection]);
+  const items = [...Object.values(actions), organize, trash].map(
+    (item): MenuItem => ({
+      ...item,
+      run: () => {
+        onChange(null);
+        return item.run();
+      },
+    }),
+  );
   const title = t('library.select.count', { count: selection.size });
 
   return (
