@@ -38,7 +38,7 @@ function between(from: string, to: string): Condition {
 /** The WHERE clause, on `notes n`, for the workspace's notes outside the Trash that pass the filter. */
 export function filterSql(
   ws: WorkspaceStore,
-  { folderId, tags = [], favorite, format, from, to }: NoteFilter = {},
+  { folderId, tags = [], favorite, format, from, to, where }: NoteFilter = {},
 ): Condition {
   const conditions = [
     { sql: 'n.workspace = ? AND n.deleted_at IS NULL', params: [ws.key] },
@@ -52,5 +52,6 @@ export function filterSql(
   if (from || to) {
     conditions.push(between(from || '0001-01-01', to || '9999-12-31'));
   }
+  if (where) conditions.push(where);
   return allOf(conditions);
 }

@@ -1,6 +1,7 @@
 import type { NoteFormat } from '../notes/types';
 import type { SqlRow, SqlValue, Statement } from '../platform/ports/database';
 import type { MediaFiles } from '../platform/ports/files';
+import type { Condition } from './filter';
 
 export interface Reader {
   all<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
@@ -133,6 +134,8 @@ export interface NoteFilter {
   /** YYYY-MM-DD, both inclusive. A note is in the range if its day is, or the day it was last changed. */
   from?: string | null;
   to?: string | null;
+  /** What else a note must meet, for the store's own lists. */
+  where?: Condition;
 }
 
 export type Cursor = readonly (string | number)[];
