@@ -1,0 +1,166 @@
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AccentFill from '../../components/AccentFill';
+import Tap from '../../components/Tap';
+import Text from '../../components/Text';
+import type { BusyDay } from '../../store/calendar';
+import { useStyles, type Look } from '../../theme/look';
+import { radius } from '../../theme/tokens';
+import { spellDay } from './months';
+
+interface Props {
+  day: string;
+  notes?: BusyDay;
+  chosen: boolean;
+  isToday: boolean;
+  /** It belongs to the month before or after. */
+  outside: boolean;
+  roomy: boolean;
+  onPress: () => void;
+  ref?: Ref<View>;
+}
+
+export default function DayCell({
+  day,
+  notes,
+  chosen,
+  isToday,
+  outside,
+  roomy,
+  ...tap
+}: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles(styleSheet);
+  const { count = 0, titles = [] } = notes ?? {};
+  const quiet = outside ? 'muted' : 'text';
+  const ink = chosen ? 'onAccent' : isToday ? 'onTonal' : quiet;
+
+  const number = (
+    <View
+      style={[styles.disc, roomy && styles.smallDisc, isToday && styles.today]}
+    >
+      {chosen && <AccentFill />}
+      <Text
+        variant={roomy ? 'section' : chosen || isToday ? 'button' : 'row'}
+        color={ink}
+        maxFontSizeMultiplier={1.4}
+      >
+        {Number(day.slice(8))}
+      </Text>
+      {!roomy && count > 0 && (
+        <View
+          style={[styles.dot, styles.under, chosen && styles.dotOnAccent]}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Tap
+      {...tap}
+      aria-label={t('views.calendar.day', {
+        count,
+        day: spellDay(day, {
+          weekday: 'long',
+          day: 'numeric',
+          month: 'long',
+          year: 'numeric',
+        }),
+      })}
+      aria-pressed={chosen}
+      aria-current={isToday || undefined}
+      accessibilityState={{ selected: chosen }}
+      tabIndex={chosen ? 0 : -1}
+      style={
+        roomy
+          ? [styles.box, !outside && styles.inMonth, chosen && styles.chosen]
+          : styles.spot
+      }
+    >
+      {roomy ? (
+        <>
+          <View style={styles.top}>
+            {number}
+            {count > titles.length && (
+              <Text variant="tiny" color="muted">
+                {t('views.calendar.more', { count: count - titles.length })}
+              </Text>
+            )}
+          </View>
+          {titles.map(title => (
+            <View key={title} style={styles.line}>
+              <View style={styles.dot} />
+              <Text
+                variant="tiny"
+                color={quiet}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+            </View>
+          ))}
+        </>
+      ) : (
+        number
+      )}
+    </Tap>
+  );
+}
+
+const styleSheet = ({ colors }: Look) =>
+  StyleSheet.create({
+    spot: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      minHeight: 46,
+      borderRadius: radius.pill,
+    },
+    box: {
+      flex: 1,
+      minHeight: 92,
+      gap: 1,
+      padding: 3,
+      borderRadius: radius.input,
+      borderWidth: 2,
+      borderColor: 'transparent',
+    },
+    inMonth: { backgroundColor: colors.page },
+    chosen: { borderColor: colors.accent },
+    top: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      paddingEnd: 4,
+      marginBottom: 2,
+    },
+    disc: {
+      width: 42,
+      maxWidth: '100%',
+      aspectRatio: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      borderRadius: radius.pill,
+    },
+    smallDisc: { width: 26 },
+    today: { backgroundColor: colors.tonal },
+    dot: {
+      width: 5,
+      height: 5,
+      borderRadius: radius.pill,
+      backgroundColor: colors.accent,
+    },
+    under: { position: 'absolute', bottom: 4 },
+    dotOnAccent: { backgroundColor: colors.onAccent },
+    line: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 5,
+      paddingStart: 4,
+    },
+    title: { flex: 1, fontWeight: '400' },
+  });

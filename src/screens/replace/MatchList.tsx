@@ -1,0 +1,187 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import Pending from '../../components/Pending';
+import TagChip from '../../components/TagChip';
+import Tap from '../../components/Tap';
+import Text from '../../components/Text';
+import Tick from '../../components/Tick';
+import { useAction } from '../../hooks/useAction';
+import { showNote } from '../../navigation/go';
+import { replaceOne, type Survey } from '../../store/replace';
+import { useStyles, type Look } from '../../theme/look';
+import { radius, space } from '../../theme/tokens';
+import MatchLine from './MatchLine';
+import type { Choices } from './useChoices';
+import { useMatchRows, type MatchRow } from './useMatchRows';
+
+interface Props {
+  survey: Survey;
+  replacement: string;
+  choices: Choices;
+}
+
+const keyOf = (row: MatchRow) =>
+  `${row.note.id} ${row.kind} ${'match' in row ? row.match.nth : ''}`;
+
+export default function MatchList({ survey, replacement, choices }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles(styleSheet);
+  const act = useAction();
+  const { query, loadMore, showMore } = useMatchRows(survey);
+  if (!query.data) return <Pending query={query} />;
+  const { rows, search } = query.data;
+
+  function draw(row: MatchRow) {
+    const { note } = row;
+    const included = choices.includes(note);
+    switch (row.kind) {
+      case 'title':
+        return (
+          <Tick
+            label={t('tools.replace.include', { title: note.title })}
+            checked={included}
+            onChange={() => choices.toggleNote(note)}
+            style={styles.fill}
+          >
+            <Text variant="subheading" numberOfLines={1} style={styles.fill}>
+              {note.title}
+            </Text>
+            <TagChip
+              name={t('tools.replace.matches', {
+                count: note.inText + note.inLinks,
+              })}
+            />
+          </Tick>
+        );
+      case 'match': {
+        const { from, to, inHeader, line } = row.match;
+        return (
+          <>
+            <Tap
+              tooltip={t('tools.replace.open', { title: note.title })}
+              onPress={() =>
+                showNote(note.id, inHeader ? undefined : { from, to })
+              }
+              style={styles.match}
+            >
+              <MatchLine
+                line={line}
+                replacement={included ? replacement : ''}
+              />
+            </Tap>
+            <IconButton
+              icon="replace"
+              color="accent"
+              label={t('tools.replace.one')}
+              onPress={() =>
+                void act(
+                  ws => replaceOne(ws, search, replacement, note.id, row.match),
+                  t('tools.replace.replacedOne'),
+                )
+              }
+            />
+          </>
+        );
+      }
+      case 'links':
+        return (
+          <Text variant="tiny" color="muted" style={styles.apart}>
+            {t('tools.replace.inLinks')}
+          </Text>
+        );
+      case 'link': {
+        const { line, nth } = row.match;
+        const ticked = included && choices.isTicked(note, nth);
+        return (
+          <Tick
+            label={t('tools.replace.tick', { line: line.text })}
+            checked={ticked}
+            disabled={!included}
+            onChange={() => choices.toggleLink(note, nth)}
+            style={styles.fill}
+          >
+            <MatchLine line={line} replacement={ticked ? replacement : ''} />
+          </Tick>
+        );
+      }
+      case 'end':
+        return (
+          row.unshown > 0 && (
+            <Button
+              compact
+              kind="text"
+              label={t('tools.replace.more', { count: row.unshown })}
+              onPress={() => showMore(note)}
+            />
+          )
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      key={JSON.stringify(search)}
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={row => row.kind}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => (
+        <View
+          style={[
+            styles.row,
+            item.kind === 'title' && styles.first,
+            item.kind === 'end' && styles.last,
+          ]}
+        >
+          {draw(item)}
+        </View>
+      )}
+    />
+  );
+}
+
+const styleSheet = ({ colors }: Look) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginHorizontal: space.md,
+      paddingHorizontal: 6,
+      backgroundColor: colors.card,
+    },
+    first: {
+      paddingTop: 6,
+      borderTopLeftRadius: radius.card,
+      borderTopRightRadius: radius.card,
+    },
+    last: {
+      minHeight: 14,
+      marginBottom: 10,
+      paddingBottom: space.sm,
+      borderBottomLeftRadius: radius.card,
+      borderBottomRightRadius: radius.card,
+    },
+    match: {
+      flex: 1,
+      justifyContent: 'center',
+      alignSelf: 'stretch',
+      paddingHorizontal: 12,
+      borderRadius: radius.input,
+    },
+    apart: {
+      flex: 1,
+      marginHorizontal: 12,
+      marginTop: space.xs,
+      paddingTop: 10,
+      borderTopWidth: 1,
+      borderColor: colors.line,
+    },
+  });

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Icon from '../../components/Icon';
+import Tap from '../../components/Tap';
+import Text from '../../components/Text';
+import type { TableColumn, TableOrder } from '../../store/table';
+import { useStyles, type Look } from '../../theme/look';
+import { radius, TOUCH } from '../../theme/tokens';
+import { cells, ROW_INSET, tableColumns } from './columns';
+
+interface Props {
+  order: TableOrder;
+  onSort: (column: TableColumn) => void;
+}
+
+export default function TableHead({ order, onSort }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles(styleSheet);
+  const way = order.descending ? 'descending' : 'ascending';
+  return (
+    <View role="row" style={styles.head}>
+      {tableColumns.map(column => {
+        const sorted = column === order.column;
+        return (
+          <View
+            key={column}
+            role="columnheader"
+            aria-sort={sorted ? way : undefined}
+            style={[cells[column], styles.bare]}
+          >
+            <Tap
+              accessibilityHint={sorted ? t(`views.table.${way}`) : undefined}
+              onPress={() => onSort(column)}
+              style={[cells[column], styles.button]}
+            >
+              <Text
+                variant="section"
+                color={sorted ? 'accent' : 'muted'}
+                numberOfLines={1}
+              >
+                {t(`views.table.${column}`)}
+              </Text>
+              {sorted && (
+                <Icon
+                  name={order.descending ? 'arrow-down' : 'arrow-up'}
+                  size={15}
+                  color="accent"
+                />
+              )}
+            </Tap>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styleSheet = ({ colors }: Look) =>
+  StyleSheet.create({
+    head: {
+      flexDirection: 'row',
+      paddingHorizontal: ROW_INSET,
+      paddingVertical: 3,
+      borderBottomWidth: 1,
+      borderColor: colors.line,
+    },
+    bare: { paddingHorizontal: 0 },
+    button: { flexGrow: 1, minHeight: TOUCH - 4, borderRadius: radius.input },
+  });

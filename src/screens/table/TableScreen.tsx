@@ -1,0 +1,121 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import ComposeButton from '../../components/ComposeButton';
+import NoNotes from '../../components/NoNotes';
+import Pending from '../../components/Pending';
+import { useNoteMenu } from '../../components/useNoteActions';
+import ViewFrame from '../../components/ViewFrame';
+import { useFilter } from '../../context/FilterContext';
+import { usePreference } from '../../hooks/usePreference';
+import { useStorePages } from '../../hooks/useStoreQuery';
+import {
+  pageTable,
+  type TableColumn,
+  type TableOrder,
+} from '../../store/table';
+import { useStyles, type Look } from '../../theme/look';
+import { useSize } from '../../theme/size';
+import { radius, space } from '../../theme/tokens';
+import { LEAST_WIDTH, tableColumns } from './columns';
+import TableHead from './TableHead';
+import TableRow from './TableRow';
+
+const usualOrder: TableOrder = { column: 'updated', descending: true };
+const greatestFirst: TableColumn[] = ['created', 'updated', 'words'];
+
+export default function TableScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles(styleSheet);
+  const phone = useSize() === 'phone';
+  const { filter } = useFilter();
+  const noteMenu = useNoteMenu();
+  const [order, setOrder, known] = usePreference('table.order', usualOrder);
+  const rows = useStorePages(
+    ['table', filter, order],
+    (ws, after) =>
+      pageTable(ws, { ...order, filter, after, limit: after ? 400 : 80 }),
+    { enabled: known },
+  );
+
+  const sortBy = (column: TableColumn) =>
+    setOrder({
+      column,
+      descending:
+        column === order.column
+          ? !order.descending
+          : greatestFirst.includes(column),
+    });
+
+  return (
+    <ViewFrame
+      view="Table"
+      menu={tableColumns.map(column => ({
+        icon:
+          column !== order.column
+            ? 'arrow-down-up'
+            : order.descending
+              ? 'arrow-down'
+              : 'arrow-up',
+        label: t('views.table.sortBy', { column: t(`views.table.${column}`) }),
+        checked: column === order.column,
+        run: () => sortBy(column),
+      }))}
+    >
+      {rows.items?.length === 0 ? (
+        <NoNotes />
+      ) : (
+        <ScrollView
+          horizontal
+          bounces={false}
+          style={phone ? styles.edgeToEdge : styles.card}
+          contentContainerStyle={styles.sheet}
+        >
+          <View
+            role="table"
+            aria-label={t('library.view.Table')}
+            style={styles.table}
+          >
+            <TableHead order={order} onSort={sortBy} />
+            {rows.items ? (
+              <FlashList
+                key={JSON.stringify([filter, order])}
+                role="rowgroup"
+                data={rows.items}
+                keyExtractor={note => note.id}
+                onEndReached={rows.loadMore}
+                onEndReachedThreshold={5}
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={phone ? styles.clearOfButton : undefined}
+                renderItem={({ item }) => (
+                  <TableRow note={item} onMenu={noteMenu} />
+                )}
+              />
+            ) : null}
+          </View>
+        </ScrollView>
+      )}
+      {!rows.items && (
+        <View style={styles.waiting}>
+          <Pending query={rows} />
+        </View>
+      )}
+      <ComposeButton />
+    </ViewFrame>
+  );
+}
+
+const styleSheet = ({ colors }: Look) =>
+  StyleSheet.create({
+    edgeToEdge: { backgroundColor: colors.card },
+    card: {
+      marginHorizontal: space.md,
+      marginBottom: space.md,
+      borderRadius: radius.card,
+      backgroundColor: colors.card,
+    },
+    sheet: { flexGrow: 1, width: LEAST_WIDTH },
+    table: { flex: 1 },
+    clearOfButton: { paddingBottom: 84 },
+    waiting: { position: 'absolute', inset: 0, top: 56 },
+  });
