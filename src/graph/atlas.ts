@@ -143,7 +143,7 @@ function* joinClusters({ graph, clusters }: Atlas): Work<boolean> {
  */
 export function* chart(
   graph: NoteGraph,
-  saved: SavedAtlas,
+  saved: SavedAtlas = { places: [], clusteredAt: 0 },
   aspect = WIDE,
 ): Work<Atlas> {
   const { atlas, placed } = yield* restored(graph, saved);

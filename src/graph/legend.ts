@@ -132,7 +132,9 @@ export function leadersOf({ groups, tints }: Legend, shown: Int32Array) {
   const mask = maskOf(tints.length, shown);
   return groups
     .flatMap(({ id, nodes }) =>
-      id ? (nodes.find(node => mask[node]) ?? []) : [],
+      id && nodes.length >= shown.length / 200
+        ? (nodes.find(node => mask[node]) ?? [])
+        : [],
     )
     .slice(0, LEADERS);
 }

@@ -28,15 +28,16 @@ export function finish<Result>(work: Work<Result>): Result {
 interface Watcher {
   onProgress?: (share: number) => void;
   cancelled?: () => boolean;
+  sliceMs?: number;
 }
 
 /** Runs the work between input and drawing. Resolves to null once cancelled. */
 export async function finishInSlices<Result>(
   work: Work<Result>,
-  { onProgress, cancelled }: Watcher = {},
+  { onProgress, cancelled, sliceMs = SLICE_MS }: Watcher = {},
 ): Promise<Result | null> {
   while (!cancelled?.()) {
-    const deadline = Date.now() + SLICE_MS;
+    const deadline = Date.now() + sliceMs;
     let share;
     do {
       const step = work.next();

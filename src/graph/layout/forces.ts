@@ -19,8 +19,8 @@ const ROOMY = 0.7;
 const MOST_SLACK = 0.55;
 
 /** A graph whose links are short beside its width, as a tree's are, would be small knots far apart unless it were pressed together harder. */
-const KNOTTY = { linkLength: 0.2, gravity: 2, near: 40 };
-const WOVEN = { linkLength: 0.55, gravity: 0.5, near: 8 };
+const KNOTTY = { linkLength: 0.15, gravity: 2, near: 40 };
+const WOVEN = { linkLength: 0.42, gravity: 0.5, near: 8 };
 
 const between = (from: number, to: number, share: number) =>
   from + (to - from) * share;

@@ -46,18 +46,10 @@ export function aimed(
   };
 }
 
-/** Zooms, keeping still what is at one point of the view. */
-export function zoomedAbout(
-  camera: Camera,
-  view: Extent,
-  at: Point,
-  factor: number,
-  leastZoom: number,
-): Camera {
+/** A zoom times a factor, as far as the limits allow. */
+export function zoomWithin(zoom: number, factor: number, least: number) {
   'worklet';
-  const least = Math.min(leastZoom, camera.zoom);
-  const zoom = Math.max(least, Math.min(MOST_ZOOM, camera.zoom * factor));
-  return aimed(view, toMap(camera, view, at), at, zoom);
+  return Math.max(Math.min(least, zoom), Math.min(MOST_ZOOM, zoom * factor));
 }
 
 /** The camera that shows a box of the map within a `window` of the view. */
@@ -83,4 +75,9 @@ export function cameraBetween(from: Camera, to: Camera, share: number): Camera {
     y: from.y + (to.y - from.y) * gone,
     zoom,
   };
+}
+
+export function sameCamera(a: Camera, b: Camera) {
+  'worklet';
+  return a.x === b.x && a.y === b.y && a.zoom === b.zoom;
 }

@@ -1,3 +1,4 @@
+import type { Work } from '../../utils/work';
 import type { Projection, Subject } from './projection';
 
 /** Dots of one colour and size, as strokes of no length with round ends: far less to parse and paint than arcs. */
@@ -8,11 +9,11 @@ export interface DotPath {
 }
 
 /** The nodes within the frame. Where they are too many, the most important of each cell of a grid stands for the rest. */
-export function chooseDots(
+export function* chooseDots(
   nodes: ArrayLike<number>,
   { frame, xOf, yOf }: Projection,
   most: number,
-): number[] {
+): Work<number[]> {
   let chosen: number[] = [];
   for (let at = 0; at < nodes.length; at++) {
     const x = xOf(nodes[at]);
@@ -27,6 +28,7 @@ export function chooseDots(
     }
   }
   for (let cell = 3; chosen.length > most; cell *= 1.25) {
+    yield;
     const columns = Math.ceil((frame.right - frame.left) / cell);
     const rows = Math.ceil((frame.bottom - frame.top) / cell);
     const taken = new Uint8Array(columns * rows);

@@ -22,6 +22,9 @@ export interface LabelRules {
 export const LABEL_PADDING = 3;
 export const LINE_HEIGHT = 4 / 3;
 const WIDEST_EMS = 13;
+/** In a crowded view there is a label for every so many square ems. */
+const EMS_EACH = 105;
+const FEWEST = 8;
 const CELL = 4;
 const MOST_TRIED = 400;
 /** A lesser node is labelled once its dot has this radius. */
@@ -65,6 +68,13 @@ class DotGrid {
   }
 }
 
+const grown = ({ left, top, right, bottom }: Box, by: number): Box => ({
+  left: left - by,
+  top: top - by,
+  right: right + by,
+  bottom: bottom + by,
+});
+
 /** Below, above, right and left of a dot. The first two slide sideways to stay in view. */
 function spotsAround(
   x: number,
@@ -95,10 +105,10 @@ export function placeLabels(
   drawn: readonly number[],
   { xOf, yOf, radiusOf }: Projection,
   view: Extent,
-  { labels: most, fontSize, covered }: LabelRules,
+  { labels: limit, fontSize, covered }: LabelRules,
 ): Label[] {
   const labels: Label[] = [];
-  if (most === 0) return labels;
+  if (limit === 0) return labels;
   const inView = (node: number) =>
     xOf(node) >= 0 &&
     xOf(node) <= view.width &&
@@ -123,14 +133,18 @@ export function placeLabels(
   const covers = (box: Box) =>
     dots.stamp(box.left, box.top, box.right, box.bottom);
   // Where not every node can have a label, those that do keep apart, so that they spread over the view.
-  const air = visible.length > most ? fontSize * 0.75 : 1;
+  const room = Math.max(
+    FEWEST,
+    (view.width * view.height) / (EMS_EACH * fontSize ** 2),
+  );
+  const crowded = visible.length > Math.min(limit, 2 * room);
+  const most = crowded ? Math.min(limit, room) : limit;
+  const air = crowded ? fontSize * 0.75 : 1;
 
   const leading = new Set(named.filter(inView));
   const lesser = visible
     .slice(0, MOST_TRIED)
-    .filter(
-      node => visible.length <= most || radiusOf(node) >= SMALLEST_LABELLED,
-    );
+    .filter(node => !crowded || radiusOf(node) >= SMALLEST_LABELLED);
   for (const node of new Set([...leading, ...lesser])) {
     if (labels.length >= most) break;
     const title = graph.titles[node];
@@ -146,19 +160,16 @@ export function placeLabels(
     const open = spotsAround(xOf(node), yOf(node), reach, size, view).filter(
       isOpen,
     );
-    const bearable = strong ? LARGE - 1 : radiusOf(node) / 2;
+    const isAlone = (box: Box) =>
+      !labels.some(other => boxesMeet(grown(box, 4 * fontSize), other));
     const spot =
       open.find(box => covers(box) === 0) ??
-      open.find(box => covers(box) <= bearable) ??
-      (strong ? open[0] : undefined);
+      (strong
+        ? (open.find(box => covers(box) < LARGE) ?? open[0])
+        : open.find(box => covers(box) < radiusOf(node) && isAlone(box)));
     if (!spot) continue;
     labels.push({ ...spot, node, title, strong });
-    taken.push({
-      left: spot.left - air,
-      top: spot.top - air,
-      right: spot.right + air,
-      bottom: spot.bottom + air,
-    });
+    taken.push(grown(spot, air));
   }
   return labels;
 }

@@ -1,3 +1,4 @@
+import { inBatches, type Work } from '../../utils/work';
 import { type Box, lengthOf } from '../geometry';
 import { NEUTRAL } from '../legend';
 import { linksTo } from '../noteGraph';
@@ -32,12 +33,12 @@ function sidesOf({ graph, nodes }: Subject, { frame, xOf, yOf }: Projection) {
  * The two nodes of each link to draw, in turn. Over budget, a link's chance falls with its length, by a lot
  * that is always the same for that link, so that the picture holds still from one redraw to the next.
  */
-export function chooseLinks(
+export function* chooseLinks(
   subject: Subject,
   projection: Projection,
   zoom: number,
   budget: LinkBudget,
-): number[] {
+): Work<number[]> {
   const { x, y } = subject.points;
   const { frame } = projection;
   const sides = sidesOf(subject, projection);
@@ -66,11 +67,13 @@ export function chooseLinks(
     for (let at = 0; at < ends.length; at += 2) grade(ends[at], ends[at + 1]);
   } else {
     const { size, starts, neighbours } = subject.graph.all;
-    for (let node = 0; node < size; node++) {
-      for (let at = starts[node]; at < starts[node + 1]; at++) {
-        if (neighbours[at] > node) grade(node, neighbours[at]);
+    yield* inBatches(size, (from, to) => {
+      for (let node = from; node < to; node++) {
+        for (let at = starts[node]; at < starts[node + 1]; at++) {
+          if (neighbours[at] > node) grade(node, neighbours[at]);
+        }
       }
-    }
+    });
   }
 
   // Whole grades are taken while they fit, then an even share of the next.
@@ -128,9 +131,9 @@ function arrowhead(
   return `M${corner(0, 0)}L${corner(1, 0.45)}L${corner(1, -0.45)}z`;
 }
 
-/** One path for the links within each colour, and a neutral one for those between two. */
+/** One path for the links within each colour, and a neutral one for those between two and for lit ones. */
 export function traceLinks(
-  { graph, tints }: Subject,
+  { graph, tints, ends: lit }: Subject,
   ends: readonly number[],
   projection: Projection,
   withArrows: boolean,
@@ -143,7 +146,7 @@ export function traceLinks(
   for (let at = 0; at < ends.length; at += 2) {
     const a = ends[at];
     const b = ends[at + 1];
-    const tint = tints[a] === tints[b] ? tints[a] : NEUTRAL;
+    const tint = !lit && tints[a] === tints[b] ? tints[a] : NEUTRAL;
     let lines = paths.get(tint);
     if (!lines) paths.set(tint, (lines = { tint, path: '', arrows: '' }));
     const x = xOf(a);

@@ -1,9 +1,11 @@
-import { lengthOf, type Point } from '../geometry';
+import type { Work } from '../../utils/work';
+import { type Box, lengthOf, type Point } from '../geometry';
+import type { NoteGraph } from '../noteGraph';
 import type { Camera, Extent } from './camera';
 import { chooseDots, traceDots } from './dots';
-import { type LabelRules, placeLabels } from './labels';
+import { type Label, type LabelRules, placeLabels } from './labels';
 import { chooseLinks, type LinkBudget, traceLinks } from './links';
-import { project, type Subject } from './projection';
+import { project, type Projection, type Subject } from './projection';
 
 export interface Detail extends LinkBudget, LabelRules {
   dots: number;
@@ -12,30 +14,74 @@ export interface Detail extends LinkBudget, LabelRules {
 }
 
 const ARROW_ZOOM = 1.4;
+/** On Android a drawing is a bitmap of its own size, so it stays near the screen's. */
+export const MARGIN = 140;
+
+/** As much as a slow device draws between two frames. */
+export const detailFor = (
+  view: Extent,
+  fontSize: number,
+  covered: Detail['covered'] = [],
+): Detail => ({
+  dots: Math.min(3000, 1500 + (view.width * view.height) / 400),
+  links: 1400,
+  ink: 20_000 + (view.width * view.height) / 10,
+  labels: 60,
+  margin: MARGIN,
+  fontSize,
+  covered,
+});
+
+export interface Picture extends ReturnType<typeof traceDots> {
+  frame: Box;
+  links: ReturnType<typeof traceLinks>;
+  linkCount: number;
+}
+
+export interface Scene extends Picture {
+  graph: NoteGraph;
+  camera: Camera;
+  view: Extent;
+  projection: Projection;
+  /** Those that have a dot. */
+  nodes: number[];
+  labels: Label[];
+}
 
 /** A picture of the map from one camera, as a few paths and labels, whose size does not grow with the graph's. */
-export function drawScene(
+export function* drawScene(
   subject: Subject,
   camera: Camera,
   view: Extent,
   detail: Detail,
-) {
+): Work<Scene> {
   const projection = project(subject, camera, view, detail.margin);
-  const nodes = chooseDots(subject.nodes, projection, detail.dots);
-  const ends = chooseLinks(subject, projection, camera.zoom, detail);
+  const nodes = yield* chooseDots(subject.nodes, projection, detail.dots);
+  const dots = traceDots(subject, nodes, projection);
+  yield;
+  const ends = yield* chooseLinks(subject, projection, camera.zoom, detail);
+  const links = traceLinks(
+    subject,
+    ends,
+    projection,
+    camera.zoom >= ARROW_ZOOM,
+  );
+  yield;
+  const labels = placeLabels(subject, nodes, projection, view, detail);
+  yield;
   return {
+    graph: subject.graph,
     camera,
     view,
     projection,
+    frame: projection.frame,
     nodes,
+    ...dots,
+    links,
     linkCount: ends.length / 2,
-    links: traceLinks(subject, ends, projection, camera.zoom >= ARROW_ZOOM),
-    ...traceDots(subject, nodes, projection),
-    labels: placeLabels(subject, nodes, projection, view, detail),
+    labels,
   };
 }
-
-export type Scene = ReturnType<typeof drawScene>;
 
 export interface Hit {
   node: number;

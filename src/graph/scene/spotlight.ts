@@ -39,25 +39,3 @@ export const lightApart = (nodes: number[]): Spotlight => ({
   named: nodes,
   ringed: nodes,
 });
-
-/** Some of the other links of the nodes that follow a drag, which must be drawn anew as they move. */
-export function trailingLinks(
-  graph: NoteGraph,
-  shown: Uint8Array,
-  [dragged, ...followers]: number[],
-  most: number,
-): Spotlight {
-  const ends = [];
-  for (const node of followers) {
-    for (const other of neighboursOf(graph.all, node)) {
-      if (ends.length >= 2 * most) break;
-      if (shown[other] && other !== dragged) ends.push(node, other);
-    }
-  }
-  return {
-    nodes: [...new Set([...followers, ...ends])],
-    ends,
-    named: [],
-    ringed: [],
-  };
-}

@@ -1,44 +1,37 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { copyPoints, lengthOf } from '../../../graph/geometry';
-import { pullAlong } from '../../../graph/layout/tow';
+import { lengthOf } from '../../../graph/geometry';
 import type { Camera, Extent } from '../../../graph/scene/camera';
-import type { Subject } from '../../../graph/scene/projection';
-import { type Detail, drawScene } from '../../../graph/scene/scene';
-import { lightAround, trailingLinks } from '../../../graph/scene/spotlight';
+import { dragPainter } from '../../../graph/scene/dragging';
 import Drawing from './Drawing';
-import Labels from './Labels';
 import type { Drag } from './useNodeDrag';
 
 interface Props {
   drag: Drag;
-  subject: Subject;
-  shown: Uint8Array;
+  tints: Int8Array;
   camera: Camera;
   view: Extent;
-  detail: Detail;
   ground: string;
 }
 
-const TRAILING_LINKS = 120;
 /** The share of their lag that followers make up in a frame. */
 const CATCH_UP = 0.22;
-const STILL = { x: 0, y: 0 };
 
 /** The dragged note and its followers, which are all that is redrawn during a drag. */
 export default function DragLayer({
   drag,
-  subject,
-  shown,
+  tints,
   camera,
   view,
-  detail,
   ground,
 }: Props) {
   const catchUp = useReducedMotion() ? 1 : CATCH_UP;
-  const [{ lead, lag }, setOffsets] = useState({ lead: STILL, lag: STILL });
+  const [{ lead, lag }, setOffsets] = useState({
+    lead: drag.offset,
+    lag: drag.offset,
+  });
   useEffect(() => {
-    let behind = STILL;
+    let behind = drag.offset;
     let frame = requestAnimationFrame(function follow() {
       frame = requestAnimationFrame(follow);
       const dx = drag.offset.x - behind.x;
@@ -50,30 +43,10 @@ export default function DragLayer({
     return () => cancelAnimationFrame(frame);
   }, [camera.zoom, catchUp, drag]);
 
-  const { graph } = subject;
-  const { points, trail, light } = useMemo(
-    () => ({
-      points: copyPoints(drag.home),
-      trail: trailingLinks(graph, shown, drag.moving, TRAILING_LINKS),
-      light: lightAround(graph, drag.mask, drag.node),
-    }),
-    [drag, graph, shown],
+  const paint = useMemo(
+    () => dragPainter(drag, tints, camera, view),
+    [drag, tints, camera, view],
   );
-  pullAlong(drag.tow, drag.home, lag, points);
-  pullAlong(new Map([[drag.node, 1]]), drag.home, lead, points);
-  const draw = (part: typeof light, labels: number) =>
-    drawScene({ ...subject, ...part, points }, camera, view, {
-      ...detail,
-      labels,
-      margin: 0,
-    });
-  const lit = draw(light, 1);
-
-  return (
-    <>
-      <Drawing scene={draw(trail, 0)} ground={ground} />
-      <Drawing scene={lit} ground={ground} lit />
-      <Labels labels={lit.labels} fontSize={detail.fontSize} ground={ground} />
-    </>
-  );
+  const { trail, ...picture } = paint(lead, lag);
+  return <Drawing lit picture={picture} trail={trail} ground={ground} />;
 }

@@ -1,30 +1,32 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { NEUTRAL } from '../../../graph/legend';
-import type { Scene } from '../../../graph/scene/scene';
+import type { Picture } from '../../../graph/scene/scene';
 import { useLook } from '../../../theme/look';
 import { tintColor } from '../tints';
 
 interface Props {
-  scene: Scene;
+  picture: Picture;
   /** The colour behind the map. */
   ground: string;
   lit?: boolean;
+  /** A path of faint links, under the rest. */
+  trail?: string;
 }
 
 /** The more links there are, the fainter each, so that they never bury the notes. */
 const strength = (links: number) =>
   Math.max(0.22, 0.62 - Math.log10(1 + links / 30) / 5);
 
-function Drawing({ scene, ground, lit }: Props) {
+function Drawing({ picture, ground, lit, trail }: Props) {
   const { colors } = useLook();
-  const { left, top, right, bottom } = scene.projection.frame;
+  const { left, top, right, bottom } = picture.frame;
+  const { links, linkCount, loops, dots, hollows, pins, rings } = picture;
   const [width, height] = [right - left, bottom - top];
-  const few = scene.linkCount < 60;
+  const few = linkCount < 60;
   const lineOf = (tint: number) => ({
     color: lit ? colors.accent : tintColor(colors, tint),
-    opacity:
-      strength(scene.linkCount) * (lit ? 1.6 : tint === NEUTRAL ? 0.85 : 1),
+    opacity: strength(linkCount) * (lit ? 1.6 : tint === NEUTRAL ? 0.85 : 1),
   });
 
   return (
@@ -35,7 +37,10 @@ function Drawing({ scene, ground, lit }: Props) {
       fill="none"
       style={{ position: 'absolute', left, top }}
     >
-      {scene.links.map(({ tint, path }) => (
+      {trail ? (
+        <Path d={trail} stroke={colors.outline} strokeOpacity={0.4} />
+      ) : null}
+      {links.map(({ tint, path }) => (
         <Path
           key={tint}
           d={path}
@@ -44,7 +49,7 @@ function Drawing({ scene, ground, lit }: Props) {
           strokeWidth={few ? 1.5 : 1}
         />
       ))}
-      {scene.links.map(
+      {links.map(
         ({ tint, arrows }) =>
           arrows !== '' && (
             <Path
@@ -55,8 +60,10 @@ function Drawing({ scene, ground, lit }: Props) {
             />
           ),
       )}
-      <Path d={scene.loops} stroke={colors.outline} strokeWidth={1.25} />
-      {scene.dots.map(({ tint, radius, path }) => (
+      {loops !== '' && (
+        <Path d={loops} stroke={colors.outline} strokeWidth={1.25} />
+      )}
+      {dots.map(({ tint, radius, path }) => (
         <Path
           key={`${tint} ${radius}`}
           d={path}
@@ -65,14 +72,16 @@ function Drawing({ scene, ground, lit }: Props) {
           strokeLinecap="round"
         />
       ))}
-      <Path
-        d={scene.hollows}
-        fill={ground}
-        stroke={colors.outline}
-        strokeWidth={1.25}
-      />
-      <Path d={scene.pins} fill={ground} />
-      <Path d={scene.rings} stroke={colors.text} strokeWidth={2} />
+      {hollows !== '' && (
+        <Path
+          d={hollows}
+          fill={ground}
+          stroke={colors.outline}
+          strokeWidth={1.25}
+        />
+      )}
+      {pins !== '' && <Path d={pins} fill={ground} />}
+      {rings !== '' && <Path d={rings} stroke={colors.text} strokeWidth={2} />}
     </Svg>
   );
 }

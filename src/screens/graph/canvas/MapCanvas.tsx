@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 import type { Atlas } from '../../../graph/atlas';
 import type { Box, Points } from '../../../graph/geometry';
 import { maskOf } from '../../../graph/network';
-import { drawScene } from '../../../graph/scene/scene';
+import { detailFor } from '../../../graph/scene/scene';
 import { lightAround, type Spotlight } from '../../../graph/scene/spotlight';
 import { radius, typography } from '../../../theme/tokens';
 import DragLayer from './DragLayer';
@@ -18,6 +18,7 @@ import { type Framed, type Framing, useFraming } from './useFraming';
 import { MORPH_MS, useMorph } from './useMorph';
 import { type OnMove, useNodeDrag } from './useNodeDrag';
 import { type Intents, usePointing } from './usePointing';
+import { useScenes } from './useScenes';
 
 export interface MapHandle extends Pick<
   Framing,
@@ -47,10 +48,6 @@ interface Props extends Omit<Framed, 'points'>, Intents {
   ref?: Ref<MapHandle>;
 }
 
-const FULL = { dots: 3000, links: 1400, labels: 60 };
-const IN_MOTION = { dots: 700, links: 300, labels: 0, margin: 0 };
-/** On Android a drawing is a bitmap of its own size, so it stays near the screen's. */
-const MARGIN = 140;
 const LARGEST_TEXT_SCALE = 1.6;
 const NOTHING: never[] = [];
 
@@ -71,13 +68,7 @@ export default function MapCanvas(props: Props) {
   const fontSize =
     typography.tiny.fontSize * Math.min(LARGEST_TEXT_SCALE, fontScale);
   const detail = useMemo(
-    () => ({
-      ...FULL,
-      ink: 20_000 + (view.width * view.height) / 10,
-      margin: MARGIN,
-      fontSize,
-      covered,
-    }),
+    () => detailFor(view, fontSize, covered),
     [covered, fontSize, view],
   );
   const subject = useMemo(
@@ -93,51 +84,36 @@ export default function MapCanvas(props: Props) {
     [graph, points, pinned, tints, nodes, named, centre],
   );
 
-  const base = useMemo(() => {
-    if (passing) {
-      return drawScene({ ...subject, points: passing }, camera, view, {
-        ...detail,
-        ...IN_MOTION,
-      });
-    }
-    const still = drag
-      ? subject.nodes.filter(node => !drag.mask[node])
-      : subject.nodes;
-    return drawScene({ ...subject, nodes: still }, camera, view, detail);
-  }, [subject, passing, drag, camera, view, detail]);
-
-  const focus = selected ?? hovered;
-  const dimmed = !passing && Boolean(drag || path || focus !== null);
-  const lit = useMemo(() => {
-    const node = focus ?? centre;
-    if (passing || drag) return null;
-    const light =
-      path ?? (node !== null && lightAround(subject.graph, shown, node));
-    return light
-      ? drawScene({ ...subject, ...light }, camera, view, detail)
-      : null;
-  }, [
+  const moving = Boolean(drag || passing);
+  const focus = selected ?? hovered ?? centre;
+  const light = useMemo(
+    () =>
+      moving
+        ? null
+        : (path ?? (focus === null ? null : lightAround(graph, shown, focus))),
+    [graph, shown, path, focus, moving],
+  );
+  const { base, lit, lifted } = useScenes({
     subject,
-    shown,
-    path,
-    focus,
-    centre,
-    passing,
-    drag,
     camera,
     view,
     detail,
-  ]);
-  const labels = dimmed ? (lit?.labels ?? NOTHING) : base.labels;
+    light,
+    drag,
+    passing,
+  });
+  const dimmed = Boolean(lifted || (lit && (path || focus !== centre)));
+  const labelled = dimmed ? lit : base;
+  // A hover does not change what can be pressed, or what is under the pointer would flicker.
+  const pressable =
+    dimmed && (path || selected !== null)
+      ? [lit, base && { ...base, labels: NOTHING }]
+      : [base];
 
   const gesture = usePointing({
     ...props,
     surface,
-    // Hover must not change what is under the pointer, or it would flicker.
-    scene:
-      selected === null && !path
-        ? base
-        : { ...base, labels, nodes: [...(lit?.nodes ?? []), ...base.nodes] },
+    scenes: pressable.flatMap(scene => (scene?.graph === graph ? scene : [])),
     framing,
     dragging: onMove ? dragging : null,
     onKey: (key, shift) =>
@@ -145,7 +121,7 @@ export default function MapCanvas(props: Props) {
         ...props,
         shown,
         framing,
-        first: base.labels[0]?.node ?? nodes[0],
+        first: base?.labels[0]?.node ?? nodes[0],
       }),
   });
 
@@ -169,18 +145,26 @@ export default function MapCanvas(props: Props) {
         style={styles.surface}
       >
         <Animated.View aria-hidden style={[styles.world, framing.style]}>
-          <Plane camera={camera} dimmed={dimmed}>
-            <Drawing scene={base} ground={ground} />
-          </Plane>
-          <Plane camera={camera}>
-            {lit && <Drawing scene={lit} ground={ground} lit />}
-            {drag && (
-              <DragLayer
-                {...{ drag, subject, shown, camera, view, detail, ground }}
-              />
-            )}
-            <Labels labels={labels} fontSize={fontSize} ground={ground} />
-          </Plane>
+          {base && (
+            <Plane camera={base.camera} dimmed={dimmed}>
+              <Drawing picture={base} ground={ground} />
+            </Plane>
+          )}
+          {lit && (
+            <Plane camera={lit.camera}>
+              <Drawing lit picture={lit} ground={ground} />
+            </Plane>
+          )}
+          {lifted && (
+            <Plane camera={camera}>
+              <DragLayer drag={lifted} {...{ tints, camera, view, ground }} />
+            </Plane>
+          )}
+          {labelled && (
+            <Plane camera={labelled.camera}>
+              <Labels labels={labelled.labels} {...{ fontSize, ground }} />
+            </Plane>
+          )}
         </Animated.View>
       </View>
     </GestureDetector>

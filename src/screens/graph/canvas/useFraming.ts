@@ -12,8 +12,9 @@ import {
   type Camera,
   type Extent,
   fitted,
+  toMap,
   toView,
-  zoomedAbout,
+  zoomWithin,
 } from '../../../graph/scene/camera';
 import { useLens } from './useLens';
 
@@ -37,8 +38,8 @@ export const CARD_ROOM = 104;
 /** The part of the view that nodes are kept in, which leaves room for their labels. */
 function windowOf({ width, height }: Extent, foot = 0): Box {
   const side = Math.min(80, 0.06 * width);
-  const top = Math.min(48, 0.09 * height);
-  const bottom = height - Math.max(top + 12, Math.min(foot, height / 3));
+  const top = Math.min(56, 0.1 * height);
+  const bottom = height - Math.max(top * 0.4 + 20, Math.min(foot, height / 3));
   return { left: side, right: width - side, top, bottom };
 }
 
@@ -88,7 +89,7 @@ export function useFraming({
     seen.current = { topic, view };
     if (topic !== before.topic) fit();
     else if (framing.current === 'whole') {
-      if (!showsAll(lens.current())) fit();
+      if (view !== before.view || !showsAll(lens.current())) fit();
     } else if (framing.current && view !== before.view) {
       lens.fly(fitted(framing.current, view, windowOf(view)));
     }
@@ -127,7 +128,9 @@ export function useFraming({
     },
     zoomBy: (factor: number, at = middleOf(edges), move = lens.fly) => {
       steer();
-      move(zoomedAbout(lens.current(), view, at, factor, leastZoom));
+      const camera = lens.current();
+      const zoom = zoomWithin(camera.zoom, factor, leastZoom);
+      move(aimed(view, toMap(camera, view, at), at, zoom));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import {
   Easing,
   useAnimatedReaction,
@@ -7,12 +7,19 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { type Camera, cameraBetween } from '../../../graph/scene/camera';
+import { lengthOf } from '../../../graph/geometry';
+import {
+  type Camera,
+  cameraBetween,
+  sameCamera,
+} from '../../../graph/scene/camera';
+import { MARGIN } from '../../../graph/scene/scene';
 
 /** The picture is redrawn once the camera has been still for this long. */
 const REST_MS = 90;
-/** While it moves, redrawing may take one part in this many of the time, so a small map keeps up and a slow device drops few frames. */
-const MOVING_SHARE = 40;
+/** While it moves, it is redrawn once it shows a blank edge or has grown coarse, but no more often than this. */
+const MOVING_MS = 500;
+const COARSE = 2.5;
 const FLIGHT_MS = 450;
 
 /**
@@ -46,46 +53,39 @@ export function useLens(initial: Camera, onRest?: (camera: Camera) => void) {
     return { current, jump, fly };
   }, [trip, progress]);
 
-  const pace = useRef({ asked: 0, due: Infinity });
+  const drawn = useRef({ camera: initial, time: 0 });
   const redraw = useCallback(() => {
-    pace.current = { asked: Date.now(), due: Infinity };
-    setCamera(lens.current());
+    const now = lens.current();
+    if (sameCamera(now, drawn.current.camera)) return;
+    drawn.current = { camera: now, time: Date.now() };
+    setCamera(now);
   }, [lens]);
 
-  const cost = useRef(20);
-  useEffect(() => {
-    const { asked } = pace.current;
-    if (asked) cost.current = Math.max(3, Date.now() - asked);
-    pace.current.asked = 0;
-  }, [camera]);
-
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const moved = useCallback(() => {
-    const now = Date.now();
-    if (now >= pace.current.due) redraw();
-    else
-      pace.current.due = Math.min(
-        pace.current.due,
-        now + MOVING_SHARE * cost.current,
-      );
-    clearTimeout(resting.current);
-    resting.current = setTimeout(() => {
-      redraw();
-      onRest?.(lens.current());
-    }, REST_MS);
-  }, [lens, onRest, redraw]);
+  const moved = useCallback(
+    (now: Camera) => {
+      const {
+        camera: { x, y, zoom },
+        time,
+      } = drawn.current;
+      const drift = lengthOf(now.x - x, now.y - y) * now.zoom;
+      const scale = now.zoom / zoom;
+      const outgrown =
+        drift > 1.5 * MARGIN * scale || scale > COARSE || scale < 0.6;
+      if (outgrown && Date.now() - time > MOVING_MS) redraw();
+      clearTimeout(resting.current);
+      resting.current = setTimeout(() => {
+        redraw();
+        onRest?.(lens.current());
+      }, REST_MS);
+    },
+    [lens, onRest, redraw],
+  );
 
   useAnimatedReaction(
     () => cameraBetween(trip.value.from, trip.value.to, progress.value),
     (now, before) => {
-      if (!before) return;
-      if (
-        now.x !== before.x ||
-        now.y !== before.y ||
-        now.zoom !== before.zoom
-      ) {
-        scheduleOnRN(moved);
-      }
+      if (before && !sameCamera(now, before)) scheduleOnRN(moved, now);
     },
   );
 

@@ -1,147 +1,147 @@
 import {
+  type GestureTouchEvent,
   PointerType,
-  useLongPressGesture,
   usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
-  useTapGesture,
 } from 'react-native-gesture-handler';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '../../../graph/geometry';
-import { type Extent, zoomedAbout } from '../../../graph/scene/camera';
+import {
+  aimed,
+  type Extent,
+  toMap,
+  zoomWithin,
+} from '../../../graph/scene/camera';
 import type { Lens } from './useLens';
 
 export interface Touch extends Point {
   mouse: boolean;
 }
 
-export interface Touches {
-  /** Each of these two returns whether a node is now held, so that moving drags it instead of the map. */
-  onDown: (touch: Touch) => boolean;
-  onHold: (touch: Touch) => boolean;
-  onTap: (touch: Touch) => void;
+interface Touches {
+  /** Calls `hold`, now or later, if moving is to drag a node instead of the map. */
+  onDown: (touch: Touch, hold: () => void) => void;
+  /** The press has become a pan, a pinch or a drag. */
+  onMoving: () => void;
   /** In pixels from where the node was taken. */
   onDrag: (offset: Point) => void;
-  onDrop: () => void;
-  /** The user has begun to move the camera. */
-  onSteer: () => void;
+  onEnd: (how: 'tap' | 'drop' | 'other') => void;
 }
 
 const { MOUSE } = PointerType;
 const SLOP = 8;
-const HOLD_MS = 450;
 const COAST_MS = 900;
 const SLOWEST_FLING = 150;
 
-function touchOf(event: Point & { pointerType: PointerType }): Touch {
+/** The middle of the first two fingers, and how far apart they are. */
+function handOf({ allTouches }: GestureTouchEvent) {
   'worklet';
-  return { x: event.x, y: event.y, mouse: event.pointerType === MOUSE };
+  const a = allTouches[0];
+  const b = allTouches[1] ?? a;
+  return {
+    fingers: allTouches.length,
+    at: { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 },
+    span: Math.max(1, Math.hypot(a.x - b.x, a.y - b.y)),
+  };
 }
 
+/**
+ * One recogniser serves tap, pan, pinch and drag: the spot of the map that the fingers took stays between them.
+ * In a browser each further recogniser would measure the page again for every move of every finger.
+ */
 export function useMapGestures(
   { current, jump, fly }: Lens,
   view: Extent,
   leastZoom: number,
-  { onDown, onHold, onTap, onDrag, onDrop, onSteer }: Touches,
+  { onDown, onMoving, onDrag, onEnd }: Touches,
 ) {
   const coasts = !useReducedMotion();
   const held = useSharedValue(false);
-  const dragging = useSharedValue(false);
-  const pinched = useSharedValue(false);
-  const start = useSharedValue({ x: 0, y: 0 });
-  const down = (touch: Touch) => held.set(onDown(touch));
-  const hold = (touch: Touch) => held.set(onHold(touch));
+  const mode = useSharedValue<'idle' | 'press' | 'pan' | 'pinch' | 'drag'>(
+    'idle',
+  );
+  const grip = useSharedValue<
+    (ReturnType<typeof handOf> & { spot: Point; zoom: number }) | null
+  >(null);
+  const down = (touch: Touch) => onDown(touch, () => held.set(true));
 
-  const pan = usePanGesture({
+  const takeHold = (event: GestureTouchEvent) => {
+    'worklet';
+    const hand = handOf(event);
+    const camera = current();
+    jump(camera);
+    grip.value = {
+      ...hand,
+      spot: toMap(camera, view, hand.at),
+      zoom: camera.zoom,
+    };
+  };
+
+  return usePanGesture({
     minDistance: SLOP,
-    averageTouches: true,
-    onBegin: event => {
+    onTouchesDown: event => {
       'worklet';
-      jump(current());
-      held.value = pinched.value = false;
-      start.value = { x: event.x, y: event.y };
-      scheduleOnRN(down, touchOf(event));
-    },
-    onActivate: event => {
-      'worklet';
-      dragging.value = held.value && event.numberOfPointers === 1;
-      scheduleOnRN(onSteer);
-    },
-    onUpdate: event => {
-      'worklet';
-      if (!dragging.value) {
-        const { x, y, zoom } = current();
-        jump({
-          x: x - event.changeX / zoom,
-          y: y - event.changeY / zoom,
-          zoom,
-        });
-      } else if (event.numberOfPointers === 1) {
-        scheduleOnRN(onDrag, {
-          x: event.x - start.value.x,
-          y: event.y - start.value.y,
-        });
+      const { fingers, at } = handOf(event);
+      if (fingers === 1) {
+        mode.value = 'press';
+        held.value = false;
+        scheduleOnRN(down, { ...at, mouse: event.pointerType === MOUSE });
+      } else if (mode.value === 'drag') {
+        return;
+      } else {
+        mode.value = 'pinch';
+        scheduleOnRN(onMoving);
       }
+      takeHold(event);
+    },
+    onTouchesMove: event => {
+      'worklet';
+      const taken = grip.value;
+      if (!taken) return;
+      const { fingers, at, span } = handOf(event);
+      const offset = { x: at.x - taken.at.x, y: at.y - taken.at.y };
+      if (mode.value === 'press') {
+        if (Math.hypot(offset.x, offset.y) < SLOP) return;
+        mode.value = held.value ? 'drag' : 'pan';
+        scheduleOnRN(onMoving);
+      }
+      if (mode.value === 'drag') {
+        if (fingers === 1) scheduleOnRN(onDrag, offset);
+      } else if (fingers === taken.fingers) {
+        jump(
+          aimed(
+            view,
+            taken.spot,
+            at,
+            zoomWithin(taken.zoom, span / taken.span, leastZoom),
+          ),
+        );
+      } else {
+        takeHold(event);
+      }
+    },
+    onTouchesUp: () => {
+      'worklet';
+      if (mode.value !== 'press') return;
+      mode.value = 'idle';
+      scheduleOnRN(onEnd, 'tap');
     },
     onDeactivate: ({ velocityX, velocityY }) => {
       'worklet';
-      if (dragging.value) scheduleOnRN(onDrop);
-      else if (
-        coasts &&
-        !pinched.value &&
-        Math.hypot(velocityX, velocityY) > SLOWEST_FLING
-      ) {
-        const { x, y, zoom } = current();
-        // A cubic ease starts at three times its mean speed, so this leaves the finger at the finger's speed.
-        const carry = COAST_MS / 3000 / zoom;
-        fly(
-          { x: x - velocityX * carry, y: y - velocityY * carry, zoom },
-          COAST_MS,
-        );
-      }
-      dragging.value = false;
-    },
-  });
-
-  const pinch = usePinchGesture({
-    onActivate: () => {
-      'worklet';
-      pinched.value = true;
-      scheduleOnRN(onSteer);
-    },
-    onUpdate: ({ focalX, focalY, scaleChange }) => {
-      'worklet';
-      if (dragging.value) return;
-      jump(
-        zoomedAbout(
-          current(),
-          view,
-          { x: focalX, y: focalY },
-          scaleChange,
-          leastZoom,
-        ),
+      const flung = Math.hypot(velocityX, velocityY) > SLOWEST_FLING;
+      if (!coasts || !flung || mode.value !== 'pan') return;
+      const { x, y, zoom } = current();
+      // A cubic ease starts at three times its mean speed, so the map leaves the finger at the finger's speed.
+      const carry = COAST_MS / 3000 / zoom;
+      fly(
+        { x: x - velocityX * carry, y: y - velocityY * carry, zoom },
+        COAST_MS,
       );
     },
-  });
-
-  const tap = useTapGesture({
-    maxDistance: SLOP,
-    maxDuration: HOLD_MS,
-    onActivate: event => {
+    onFinalize: () => {
       'worklet';
-      if (!pinched.value) scheduleOnRN(onTap, touchOf(event));
+      scheduleOnRN(onEnd, mode.value === 'drag' ? 'drop' : 'other');
+      grip.value = null;
     },
   });
-
-  const press = useLongPressGesture({
-    maxDistance: SLOP,
-    minDuration: HOLD_MS,
-    onActivate: event => {
-      'worklet';
-      if (!pinched.value) scheduleOnRN(hold, touchOf(event));
-    },
-  });
-
-  return useSimultaneousGestures(pan, pinch, tap, press);
 }

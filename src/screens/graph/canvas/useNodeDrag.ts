@@ -1,22 +1,14 @@
 import { useRef, useState } from 'react';
 import { type Atlas, withPins } from '../../../graph/atlas';
-import type { Point, Points } from '../../../graph/geometry';
-import { dropped, type Tow, towOf } from '../../../graph/layout/tow';
-import { maskOf } from '../../../graph/network';
+import type { Point } from '../../../graph/geometry';
+import { dropped } from '../../../graph/layout/tow';
+import { lift, type Lifted } from '../../../graph/scene/dragging';
 import { finishInSlices } from '../../../utils/work';
 
-export interface Drag {
-  node: number;
-  tow: Tow;
-  home: Points;
-  /** The nodes that are drawn as they move. The rest of a large tow joins them on release. */
-  moving: number[];
-  mask: Uint8Array;
+export interface Drag extends Lifted {
   /** In the map's units. It is changed in place, and read once a frame. */
   offset: Point;
 }
-
-const MOST_MOVING = 60;
 
 export type OnMove = (atlas: Atlas, moved: number[]) => void;
 
@@ -26,14 +18,7 @@ export function useNodeDrag(atlas: Atlas, shown: Uint8Array, onMove?: OnMove) {
 
   function dragTo(node: number, offset: Point) {
     if (!active.current) {
-      const tow = towOf(atlas.graph, atlas.pinned, node);
-      const towed = [...tow.keys()].filter(
-        other => other === node || shown[other],
-      );
-      const stride = Math.ceil(towed.length / MOST_MOVING);
-      const moving = towed.filter((_, at) => at % stride === 0);
-      const mask = maskOf(atlas.graph.size, moving);
-      active.current = { node, tow, home: atlas.points, moving, mask, offset };
+      active.current = { ...lift(atlas, shown, node), offset };
       setDrag(active.current);
     }
     active.current.offset = offset;
@@ -42,15 +27,15 @@ export function useNodeDrag(atlas: Atlas, shown: Uint8Array, onMove?: OnMove) {
   async function drop() {
     const ended = active.current;
     active.current = null;
-    if (ended?.home !== atlas.points) return;
-    const { node, tow, home, offset } = ended;
+    if (ended?.atlas !== atlas) return;
+    const { node, tow, offset } = ended;
     const points = await finishInSlices(
-      dropped(atlas.graph, tow, home, offset),
+      dropped(atlas.graph, tow, atlas.points, offset),
     );
     if (points)
       onMove?.(withPins({ ...atlas, points }, [node], true), [...tow.keys()]);
   }
 
   // A drag shows until the positions that it led to arrive.
-  return { drag: drag?.home === atlas.points ? drag : null, dragTo, drop };
+  return { drag: drag?.atlas === atlas ? drag : null, dragTo, drop };
 }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { lengthOf, type Point } from '../../../graph/geometry';
-import { toMap, toView } from '../../../graph/scene/camera';
+import { type Extent, toMap, toView } from '../../../graph/scene/camera';
 import { type Hit, hitTest, type Scene } from '../../../graph/scene/scene';
 import type { Framing } from './useFraming';
 import { type Touch, useMapGestures } from './useMapGestures';
@@ -17,7 +17,8 @@ export interface Intents {
 interface Options extends Intents {
   surface: RefObject<View | null>;
   /** What can be pressed. */
-  scene: Scene;
+  scenes: Scene[];
+  view: Extent;
   framing: Framing;
   dragging: ReturnType<typeof useNodeDrag> | null;
   /** Inside a page that scrolls, the plain wheel is left to the page. */
@@ -27,6 +28,7 @@ interface Options extends Intents {
 
 const FINGER_REACH = 22;
 const MOUSE_REACH = 8;
+const HOLD_MS = 450;
 const DOUBLE_TAP_MS = 280;
 const DOUBLE_TAP_REACH = 32;
 /** A pointer that only crosses a dot does not light it. */
@@ -39,7 +41,8 @@ const isSure = ({ miss, radius }: Hit, { mouse }: Touch) =>
 /** Turns touches, the mouse and the wheel into what the user means by them. */
 export function usePointing({
   surface,
-  scene,
+  scenes,
+  view,
   framing,
   dragging,
   inline,
@@ -48,21 +51,23 @@ export function usePointing({
   const { mapInput } = useAdapters();
   const { lens } = framing;
   const held = useRef<number | null>(null);
+  const pressed = useRef<Touch | null>(null);
+  const holding = useRef<ReturnType<typeof setTimeout>>(undefined);
   const lastTap = useRef<(Point & { time: number }) | null>(null);
   const opening = useRef<ReturnType<typeof setTimeout>>(undefined);
   const hovering = useRef<ReturnType<typeof setTimeout>>(undefined);
   const under = useRef<number | null>(null);
 
-  const hitAt = (touch: Touch) =>
-    hitTest(
-      scene,
-      toView(
-        scene.camera,
-        scene.view,
-        toMap(lens.current(), scene.view, touch),
-      ),
-      touch.mouse ? MOUSE_REACH : FINGER_REACH,
-    );
+  function hitAt(touch: Touch): Hit | undefined {
+    const spot = toMap(lens.current(), view, touch);
+    const reach = touch.mouse ? MOUSE_REACH : FINGER_REACH;
+    return scenes
+      .flatMap(
+        scene =>
+          hitTest(scene, toView(scene.camera, scene.view, spot), reach) ?? [],
+      )
+      .sort((a, b) => a.miss - b.miss)[0];
+  }
 
   function hover(at: Point | null) {
     const node = at && (hitAt({ ...at, mouse: true })?.node ?? null);
@@ -116,8 +121,8 @@ export function usePointing({
     };
   }, [inline, lens, mapInput, surface]);
 
-  return useMapGestures(lens, scene.view, framing.leastZoom, {
-    onDown(touch) {
+  return useMapGestures(lens, view, framing.leastZoom, {
+    onDown(touch, hold) {
       const before = lastTap.current;
       const again =
         before &&
@@ -125,24 +130,31 @@ export function usePointing({
         lengthOf(touch.x - before.x, touch.y - before.y) < DOUBLE_TAP_REACH;
       if (again) clearTimeout(opening.current);
       else lastTap.current = null;
-      const hit = dragging && hitAt(touch);
-      held.current =
-        hit && !hit.onLabel && isSure(hit, touch) ? hit.node : null;
-      return held.current !== null;
+      const take = (node: number | null) => {
+        held.current = node;
+        if (dragging && node !== null) hold();
+      };
+      const hit = hitAt(touch);
+      take(hit && !hit.onLabel && isSure(hit, touch) ? hit.node : null);
+      pressed.current = touch;
+      holding.current = setTimeout(() => {
+        pressed.current = null;
+        take(hit?.node ?? null);
+        intents.onSelect(held.current);
+      }, HOLD_MS);
     },
-    onHold(touch) {
-      held.current = hitAt(touch)?.node ?? null;
-      intents.onSelect(held.current);
-      return dragging !== null && held.current !== null;
-    },
-    onTap: tap,
     onDrag({ x, y }) {
       const { zoom } = lens.current();
       if (held.current !== null)
         dragging?.dragTo(held.current, { x: x / zoom, y: y / zoom });
     },
-    onDrop: () => void dragging?.drop(),
-    onSteer() {
+    onEnd(how) {
+      clearTimeout(holding.current);
+      if (how === 'tap' && pressed.current) tap(pressed.current);
+      if (how === 'drop') void dragging?.drop();
+    },
+    onMoving() {
+      clearTimeout(holding.current);
       framing.steer();
       hover(null);
     },

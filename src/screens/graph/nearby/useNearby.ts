@@ -8,8 +8,6 @@ import { finish, finishInSlices } from '../../../utils/work';
 
 export const MOST_NEARBY = 120;
 
-const UNSAVED = { places: [], clusteredAt: 0 };
-
 export interface Nearby {
   atlas: Atlas;
   centre: number;
@@ -31,7 +29,7 @@ export function useNearby(noteId: string) {
       const before = last.current?.nearby.topic === topic ? last.current : null;
       if (before?.read === read) return before.nearby;
 
-      const saved = before ? toSaved(before.nearby.atlas) : UNSAVED;
+      const saved = before ? toSaved(before.nearby.atlas) : undefined;
       const atlas = await finishInSlices(chart(finish(readRows(rows)), saved), {
         cancelled: () => signal.aborted,
       });
