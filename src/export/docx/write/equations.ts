@@ -24,7 +24,7 @@ function symbols(node: XmlNode): string {
   const slanted = node.name === 'mi' && text.length === 1 && !variant;
   const look =
     (ALPHABETS.test(variant) ? option('scr', variant) : '') +
-    option('sty', variant.startsWith('bold') ? 'b' : slanted ? 'i' : 'p');
+    (slanted ? '' : option('sty', variant.startsWith('bold') ? 'b' : 'p'));
   const words = tag('m:t', { 'xml:space': 'preserve' }, escapeMarkup(text));
   return (
     text &&
