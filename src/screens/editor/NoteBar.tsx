@@ -8,6 +8,7 @@ import { useEditorSession } from '../../context/OpenNoteContext';
 import { useOverlay } from '../../context/OverlayContext';
 import { goBack } from '../../navigation/go';
 import type { Note } from '../../store/types';
+import AiButton from '../suggest/AiButton';
 import NoteStatus from './NoteStatus';
 import { commandsNamed } from './useNoteCommands';
 import type { PaneLayout } from './usePaneLayout';
@@ -66,6 +67,7 @@ const Actions = memo(function Actions({
           onPress={() => attempt(run)}
         />
       ))}
+      <AiButton />
       <IconButton
         icon="ellipsis-vertical"
         label={t('editor.menu')}

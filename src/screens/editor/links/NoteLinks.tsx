@@ -1,10 +1,9 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import Pending from '../../../components/Pending';
-import SectionTitle from '../../../components/SectionTitle';
 import Text from '../../../components/Text';
 import { useAction } from '../../../hooks/useAction';
 import { useStorePages, useStoreQuery } from '../../../hooks/useStoreQuery';
@@ -16,6 +15,8 @@ import {
 import { outgoingLinks } from '../../../store/links';
 import { useLook } from '../../../theme/look';
 import { space } from '../../../theme/tokens';
+import RelatedNotes from '../../suggest/RelatedNotes';
+import LinkGroup from './LinkGroup';
 import { useBacklinkCount, whenOthersChange } from './queries';
 import ReferrerCard from './ReferrerCard';
 import { useFollowing } from './useFollowing';
@@ -28,35 +29,6 @@ interface Props {
   ground: 'card' | 'page';
 }
 
-interface GroupProps {
-  title: string;
-  count?: number;
-  onMore: (() => void) | false;
-  children: ReactNode;
-}
-
-function Group({ title, count, onMore, children }: GroupProps) {
-  const { t } = useTranslation();
-  return (
-    <View role="region" aria-label={title}>
-      <SectionTitle
-        title={count ? t('editor.links.counted', { title, count }) : title}
-      />
-      <View style={styles.cards}>
-        {children}
-        {onMore && (
-          <Button
-            compact
-            kind="text"
-            label={t('editor.links.more')}
-            onPress={onMore}
-          />
-        )}
-      </View>
-    </View>
-  );
-}
-
 function Backlinks({ noteId, ground }: Props) {
   const { t } = useTranslation();
   const count = useBacklinkCount(noteId);
@@ -66,7 +38,7 @@ function Backlinks({ noteId, ground }: Props) {
     whenOthersChange(noteId),
   );
   return (
-    <Group
+    <LinkGroup
       title={t('editor.links.backlinks')}
       count={count}
       onMore={query.hasMore && query.loadMore}
@@ -83,7 +55,7 @@ function Backlinks({ noteId, ground }: Props) {
           {t('editor.links.none')}
         </Text>
       )}
-    </Group>
+    </LinkGroup>
   );
 }
 
@@ -97,7 +69,7 @@ function Mentions({ noteId, ground }: Props) {
   );
   if (!items?.length) return null;
   return (
-    <Group
+    <LinkGroup
       title={t('editor.links.mentions')}
       count={hasMore ? undefined : items.length}
       onMore={hasMore && loadMore}
@@ -126,7 +98,7 @@ function Mentions({ noteId, ground }: Props) {
           />
         );
       })}
-    </Group>
+    </LinkGroup>
   );
 }
 
@@ -140,7 +112,7 @@ function Outgoing({ noteId, ground }: Props) {
   ).data;
   if (!links?.length) return null;
   return (
-    <Group
+    <LinkGroup
       title={t('editor.links.outgoing')}
       count={links.length}
       onMore={links.length > shown && (() => setShown(shown * 3))}
@@ -157,7 +129,7 @@ function Outgoing({ noteId, ground }: Props) {
           />
         ))}
       </View>
-    </Group>
+    </LinkGroup>
   );
 }
 
@@ -167,6 +139,7 @@ function NoteLinks(props: Props) {
     <>
       <Backlinks {...props} />
       <Mentions {...props} />
+      <RelatedNotes {...props} />
       <Outgoing {...props} />
     </>
   );
@@ -175,7 +148,6 @@ function NoteLinks(props: Props) {
 export default memo(NoteLinks);
 
 const styles = StyleSheet.create({
-  cards: { gap: space.sm },
   hint: { paddingHorizontal: space.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: { maxWidth: '100%' },
