@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Anchor } from '../context/OverlayContext';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
-import { useNewNote } from '../hooks/useNewNote';
+import { useNewNote, type NoteStart } from '../hooks/useNewNote';
 import { useLook, useStyles, type Look } from '../theme/look';
 import { useSize, type Size } from '../theme/size';
 import { radius, space } from '../theme/tokens';
@@ -20,10 +20,11 @@ const unmeasured = { x: 0, y: 0, width: 0, height: 0 };
 interface Props {
   /** The layout that this one is for: it floats on a phone, and stands in the rail or the sidebar elsewhere. */
   on?: Size;
+  start?: NoteStart;
 }
 
 /** "New note", with its three formats. */
-export default function ComposeButton({ on = 'phone' }: Props) {
+export default function ComposeButton({ on = 'phone', start }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   const window = useWindowDimensions();
@@ -97,7 +98,7 @@ export default function ComposeButton({ on = 'phone' }: Props) {
                 }
                 onPress={() => {
                   setAnchor(null);
-                  newNote({ format });
+                  newNote({ ...start, format });
                 }}
               />
             ))}

@@ -14,6 +14,9 @@ function page<Name extends keyof Routes>(
 /** The pages of the stack that need a workspace. */
 export const pages = [
   page('Search', 'search', () => import('../screens/search/FindScreen')),
+  page('Replace', 'replace', () => import('../screens/replace/ReplaceScreen')),
+  page('Audit', 'audit', () => import('../screens/audit/AuditScreen')),
+  page('Tags', 'tags', () => import('../screens/tags/TagsScreen')),
   page('Import', 'import', () => import('../screens/transfer/ImportScreen')),
   // Comes with the app, so that a free user's tap on AI makes no request at all.
   page('Paywall', 'pro', () => Promise.resolve({ default: PaywallScreen })),

@@ -55,7 +55,7 @@ export async function createWorkspace(page: Page, name = 'Home') {
 /** Goes back until a view of the Library shows. On a wide screen the sidebar is always there. */
 export async function backToLibrary(page: Page) {
   await eventually(async () => {
-    if (await button(page, 'New note').isVisible()) return;
+    if (await page.getByRole('tab', { name: 'Graph' }).isVisible()) return;
     await button(page, 'Back').click({ timeout: 2000 });
     throw new Error('The Library is not showing.');
   });

@@ -98,6 +98,25 @@ export default function AppCommands() {
           shortcut: 'Mod-Shift-f',
           run: () => goTo('Search'),
         },
+        {
+          id: 'replace',
+          icon: 'replace-all',
+          label: t('tools.replace.command'),
+          menu: 'library',
+          run: () => goTo('Replace', {}),
+        },
+        {
+          id: 'audit',
+          icon: 'stethoscope',
+          label: t('library.goTo', { view: t('tools.audit.title') }),
+          run: () => goTo('Audit'),
+        },
+        {
+          id: 'tags',
+          icon: 'tags',
+          label: t('tools.tags.manage'),
+          run: () => goTo('Tags'),
+        },
         ...views.map(({ name, icon }) => ({
           id: `view.${name}`,
           icon,

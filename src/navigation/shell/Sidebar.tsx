@@ -5,6 +5,7 @@ import ComposeButton from '../../components/ComposeButton';
 import IconButton from '../../components/IconButton';
 import { useFilter, type SharedFilter } from '../../context/FilterContext';
 import { useWorkspaceDetails } from '../../context/WorkspaceContext';
+import { useAuditBadge } from '../../screens/audit/useAuditCounts';
 import { space } from '../../theme/tokens';
 import { goTo, showView } from '../go';
 import type { Routes } from '../routes';
@@ -32,6 +33,7 @@ function Sidebar({ here, onLeave }: Props) {
   const { filter, filtered, only } = useFilter();
   const { noteCount, favoriteCount, trashCount } = useWorkspaceDetails();
   const { branches, expand } = useFolderTree();
+  const toMend = useAuditBadge();
   const newFolder = useNewFolder();
   const { height, fontScale } = useWindowDimensions();
   const pinned = height >= ROOM_TO_PIN * fontScale;
@@ -85,6 +87,12 @@ function Sidebar({ here, onLeave }: Props) {
         count={favoriteCount}
         active={filter.favorite}
         onPress={() => show({ favorite: true }, filter.favorite)}
+      />
+      <SideRow
+        icon="stethoscope"
+        label={t('tools.audit.title')}
+        count={toMend}
+        {...page('Audit')}
       />
       <SideRow
         icon="trash-2"
@@ -145,6 +153,7 @@ function Sidebar({ here, onLeave }: Props) {
         ListFooterComponent={
           <>
             <TagRows
+              onManage={page('Tags').onPress}
               onPick={tag => show({ tags: [tag] }, filter.tags.includes(tag))}
             />
             {!pinned && places}

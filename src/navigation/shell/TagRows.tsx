@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import IconButton from '../../components/IconButton';
 import TagPicker from '../../components/TagPicker';
 import { useFilter } from '../../context/FilterContext';
 import { useOverlay } from '../../context/OverlayContext';
@@ -8,8 +9,13 @@ import SideRow from './SideRow';
 
 const TAGS_SHOWN = 8;
 
+interface Props {
+  onPick: (tag: string) => void;
+  onManage: () => void;
+}
+
 /** The most used tags, and the way to all the others. */
-export default function TagRows({ onPick }: { onPick: (tag: string) => void }) {
+export default function TagRows({ onPick, onManage }: Props) {
   const { t } = useTranslation();
   const { present } = useOverlay();
   const current = useFilter().filter.tags;
@@ -19,7 +25,16 @@ export default function TagRows({ onPick }: { onPick: (tag: string) => void }) {
       <SideHeading
         title={t('library.tag.heading')}
         hint={tags?.length === 0 && t('library.tag.hint')}
-      />
+      >
+        {!!tags?.length && (
+          <IconButton
+            icon="sliders-horizontal"
+            color="muted"
+            label={t('tools.tags.manage')}
+            onPress={onManage}
+          />
+        )}
+      </SideHeading>
       {tags
         ?.filter(
           ({ name }, rank) => rank < TAGS_SHOWN || current.includes(name),

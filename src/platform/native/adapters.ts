@@ -2,6 +2,7 @@ import type { Adapters } from '../ports/adapters';
 import { nativeAccount } from './account';
 import { nativeDatabase } from './database';
 import DatePicker from './DatePicker';
+import DragArea from './DragArea';
 import EditorSurface from './EditorSurface';
 import { nativeFiles } from './files';
 import { Gradient } from './Gradient';
@@ -18,6 +19,7 @@ export const phoneAdapters: Adapters = {
   paintFrame,
   sharing: nativeSharing,
   DatePicker,
+  DragArea,
   EditorSurface,
   Gradient,
 };

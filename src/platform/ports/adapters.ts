@@ -1,6 +1,7 @@
 import type { AccountAdapters } from './account';
 import type { Database } from './database';
 import type { DatePicker } from './datePicker';
+import type { DragArea } from './dragArea';
 import type { EditorSurface } from './editorSurface';
 import type { Files } from './files';
 import type { Sharing } from './sharing';
@@ -18,6 +19,7 @@ export interface Adapters {
   paintFrame: PaintFrame;
   sharing: Sharing;
   DatePicker: DatePicker;
+  DragArea: DragArea;
   EditorSurface: EditorSurface;
   Gradient: Gradient;
 }

@@ -2,6 +2,7 @@ import type { Adapters } from '../ports/adapters';
 import { webAccount } from './account';
 import { webDatabase } from './database';
 import DatePicker from './DatePicker';
+import DragArea from './DragArea';
 import EditorSurface from './EditorSurface';
 import { webFiles } from './files';
 import { Gradient } from './Gradient';
@@ -19,6 +20,7 @@ export const browserAdapters: Adapters = {
   paintFrame,
   sharing: webSharing,
   DatePicker,
+  DragArea,
   EditorSurface,
   Gradient,
 };
