@@ -4,7 +4,7 @@ import { useNoteActions } from '../../components/useNoteActions';
 import { useOfferCommands, type Command } from '../../context/CommandContext';
 import { useOpenNote } from '../../context/OpenNoteContext';
 import { useSettings } from '../../context/SettingsContext';
-import { goBack } from '../../navigation/go';
+import { goBack, goTo } from '../../navigation/go';
 import ExportSheet from '../export/ExportSheet';
 import HistorySheet from '../history/HistorySheet';
 import NearbySheet from '../graph/nearby/NearbySheet';
@@ -108,6 +108,14 @@ export function useNoteCommands(layout: PaneLayout): readonly Command[] {
         label: t('editor.header.edit'),
         icon: 'file-code',
         run: () => showSheet(HeaderSheet),
+      },
+      editable && {
+        id: 'note.replace',
+        menu,
+        label: t('tools.replace.title'),
+        icon: 'replace',
+        shortcut: 'Mod-f',
+        run: () => goTo('Replace', { noteId: id }),
       },
       editable && { id: 'note.move', menu, ...actions.move },
       {
