@@ -1,0 +1,6 @@
+const objectToClosing = (event: Event) => event.preventDefault();
+
+export function warnBeforeClosing() {
+  window.addEventListener('beforeunload', objectToClosing);
+  return () => window.removeEventListener('beforeunload', objectToClosing);
+}
