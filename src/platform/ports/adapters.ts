@@ -17,6 +17,8 @@ export interface Adapters {
   /** Absent where there is only touch. */
   mapInput?: MapInput;
   paintFrame: PaintFrame;
+  /** In a browser: closing the page needs the user's consent, until the result is called. */
+  warnBeforeClosing?: () => () => void;
   sharing: Sharing;
   DatePicker: DatePicker;
   DragArea: DragArea;

@@ -9,6 +9,7 @@ import { Gradient } from './Gradient';
 import { keys } from './keys';
 import { mapInput } from './mapInput';
 import { paintFrame } from './paintFrame';
+import { warnBeforeClosing } from './warnBeforeClosing';
 import { webSharing } from './sharing';
 
 export const browserAdapters: Adapters = {
@@ -18,6 +19,7 @@ export const browserAdapters: Adapters = {
   keys,
   mapInput,
   paintFrame,
+  warnBeforeClosing,
   sharing: webSharing,
   DatePicker,
   DragArea,
