@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Problem } from '../problem';
 import type { ModelSettings } from '../settings/model';
+import { postJson } from './postJson';
 
 export interface ModelMessage {
   role: 'system' | 'user' | 'assistant';
@@ -98,26 +99,19 @@ function requestFor(settings: ModelSettings, prompt: Prompt) {
 }
 
 async function post(settings: ModelSettings, prompt: Prompt) {
-  const { AI_API_KEY: key } = settings;
   const deadline = new AbortController();
   const timer = setTimeout(
     () => deadline.abort(),
     settings.AI_TIMEOUT_SECONDS * 1000,
   );
   try {
-    const response = await fetch(`${settings.AI_BASE_URL}/chat/completions`, {
-      method: 'POST',
-      headers: {
-        'content-type': 'application/json',
-        ...(key && { authorization: `Bearer ${key}` }),
-      },
-      body: JSON.stringify(requestFor(settings, prompt)),
-      redirect: 'error',
+    const url = `${settings.AI_BASE_URL}/chat/completions`;
+    return await postJson(url, requestFor(settings, prompt), {
+      token: settings.AI_API_KEY,
       signal: prompt.signal
         ? AbortSignal.any([deadline.signal, prompt.signal])
         : deadline.signal,
     });
-    return { status: response.status, reply: await response.text() };
   } catch (cause) {
     if (prompt.signal?.aborted) throw new ModelFailure('The caller left', true);
     throw deadline.signal.aborted
@@ -146,11 +140,11 @@ export function connectModel(settings: ModelSettings): Model {
       if (needed > contextTokens) {
         throw new ModelFailure('A prompt exceeds AI_CONTEXT_TOKENS', false);
       }
-      const { status, reply } = await post(settings, prompt);
+      const { status, body } = await post(settings, prompt);
       if (status !== 200) {
         throw new ModelFailure(`AI_BASE_URL answered ${status}`, false);
       }
-      return answerIn(reply);
+      return answerIn(body);
     },
   };
 }

@@ -25,7 +25,8 @@ export const accountsMigration = `
   );
   CREATE INDEX ON sessions (account_id);
 
-  CREATE TABLE counters (
+  -- Unlogged, so that counting a request never waits for the disk. If PostgreSQL crashes, the counts start again.
+  CREATE UNLOGGED TABLE counters (
     key_hash bytea PRIMARY KEY,
     used integer NOT NULL,
     expires_at timestamptz NOT NULL
