@@ -239,7 +239,7 @@ export class HtmlWriter {
         return tag(
           link ? 'a' : 'span',
           { ...absent, ...link },
-          words(alt || host, alt && host),
+          words(alt || host, alt && link ? host : ''),
         );
       }
     } else if (type !== 'image' && medium === 'paper') {

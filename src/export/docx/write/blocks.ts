@@ -150,7 +150,9 @@ export class BlockWriter {
     const { tag, children, attributes } = part;
     const level = headingLevel(part);
     if (level) {
-      const style = attributes?.class === 'title' ? 'Title' : `Heading${level}`;
+      // A heading of the note's own, which has an id, stays one when it serves as the title.
+      const style =
+        attributes?.class === 'title' && !part.id ? 'Title' : `Heading${level}`;
       return this.line(part, { ...frame, style });
     }
     switch (tag) {

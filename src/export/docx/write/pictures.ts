@@ -116,7 +116,6 @@ export function drawingXml(
     (room.height * EMU_PER_TWIP) / down,
   );
   const size = { cx: Math.ceil(width * scale), cy: Math.ceil(height * scale) };
-  const side = Math.round(((across - width) * scale) / 2);
   const named = {
     id: ids.drawing,
     name: `Picture ${ids.drawing}`,
@@ -133,7 +132,6 @@ export function drawingXml(
   };
   return (
     `<w:drawing><wp:inline distT="0" distB="0" distL="0" distR="0">${tag('wp:extent', size)}` +
-    tag('wp:effectExtent', { l: side, t: -side, r: side, b: -side }) +
     tag('wp:docPr', named) +
     '<wp:cNvGraphicFramePr><a:graphicFrameLocks noChangeAspect="1"/></wp:cNvGraphicFramePr>' +
     `<a:graphic><a:graphicData uri="${SCHEMAS}/drawingml/2006/picture"><pic:pic>` +

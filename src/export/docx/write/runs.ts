@@ -223,7 +223,13 @@ export class RunWriter {
   ) {
     if (name === 'br') return run('<w:br/>', font);
     if (attributes?.href) return this.webLink(attributes.href, children, font);
-    return this.runs(children, { ...font, ...FONTS[name] });
+    const own = FONTS[name];
+    // A run has only one style, so code in a link takes the link's look by itself.
+    const asLink =
+      font.linked && own?.style
+        ? { color: this.shared.colors.accent, underline: true }
+        : {};
+    return this.runs(children, { ...font, ...own, ...asLink });
   }
 
   private hyperlink(target: Record<string, string>, parts: Part[], font: Font) {
