@@ -4,6 +4,8 @@ import { AI_TEXT_LIMIT } from '../../contract/ai';
 import { cannedAnswer } from '../../dev/cannedAnswers';
 import { modelFaults } from '../../dev/serverModel';
 import { grantPro } from '../../server/db/grants';
+import { postJson } from '../../server/services/postJson';
+import { eventually } from '../support/steps';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 let server: TestServer;
@@ -79,4 +81,18 @@ test('note text is not logged, whatever goes wrong', async () => {
   await server.send('GET /marzipan');
   expect(server.log.join()).toContain('The model refused');
   expect(server.log.join()).not.toContain('marzipan');
+});
+
+test('a caller that hangs up is not waited for', async () => {
+  const { accessToken: token } = await server.signedIn({ pro: true });
+  const caller = new AbortController();
+  const { signal } = caller;
+  server.model.fault = 'timeout';
+  const reply = postJson(`${server.url}/ai/suggest`, NOTE, { token, signal });
+  await eventually(() => expect(server.prompts).toHaveLength(1));
+  caller.abort();
+  await expect(reply).rejects.toThrow('aborted');
+  await eventually(() =>
+    expect(server.log.join()).toContain('The caller left'),
+  );
 });

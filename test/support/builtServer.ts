@@ -8,6 +8,8 @@ import { promisify } from 'node:util';
 import type { Environment } from '../../server/settings/read';
 
 const run = promisify(execFile);
+const build = (script: string, into: string) =>
+  run(process.execPath, ['--import', 'tsx', script, into]);
 
 /** The local PostgreSQL may need the `PG*` variables. Nothing else of ours reaches the server. */
 const isolated = (env: Environment) => ({
@@ -20,12 +22,7 @@ const isolated = (env: Environment) => ({
 /** Builds the production server into a folder far from any node_modules, to be run as processes of its own. */
 export async function buildServerApart() {
   const cwd = await mkdtemp(join(tmpdir(), 'quipu-server-'));
-  await run(process.execPath, [
-    '--import',
-    'tsx',
-    'scripts/buildServer.ts',
-    cwd,
-  ]);
+  await build('scripts/buildServer.ts', cwd);
   const stops: ((signal: NodeJS.Signals) => Promise<unknown>)[] = [];
 
   async function start(env: Environment) {
@@ -48,12 +45,13 @@ export async function buildServerApart() {
       });
       void exited.then(() => reject(new Error('The server did not start')));
     });
-    return { url, pid: child.pid, stop };
+    return { url, stop };
   }
 
   return {
     folder: cwd,
     start,
+    addWebApp: () => build('scripts/buildWeb.ts', join(cwd, 'web')),
     /** Runs one of its commands to the end. A failure rejects with `code` and `stderr`. */
     run: (words: string[], env: Environment) =>
       run(process.execPath, words, { cwd, env: isolated(env) }),

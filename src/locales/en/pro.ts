@@ -53,7 +53,7 @@ export default {
   purchase: 'Purchase',
   restore: 'Restore',
   whereToBuy:
-    'Buy Pro in Quipu for iPhone, iPad or Android. Then sign in here with the same email address, and it works here too.',
+    'Buy Pro in Quipu for iPhone, iPad or Android. With the same email address, it works here too.',
   outcome: {
     pending:
       'Your purchase is waiting for approval or payment. Pro turns on as soon as it goes through.',
