@@ -27,7 +27,7 @@ export default {
     summary: '{{matches}} in {{notes}}',
     include: 'Replace in {{title}}',
     open: 'Open {{title}}',
-    one: 'Replace this match',
+    one: 'Replace',
     inLinks: 'In links and names · left alone unless ticked',
     allLinks: 'Also the {{count, number}} in links',
     tick: 'Also replace in {{line}}',

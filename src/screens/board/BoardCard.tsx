@@ -25,6 +25,9 @@ interface Props {
 
 export const openCard = (note: NoteSummary) => showNote(note.id);
 
+/** A long press lifts the card. Its menu opens if it is put back unmoved. */
+const leaveToDrag = () => {};
+
 function BoardCard({ note, lane, lifted, grab, onMenu }: Props) {
   const styles = useStyles(styleSheet);
   const view = useRef<View>(null);
@@ -46,8 +49,9 @@ function BoardCard({ note, lane, lifted, grab, onMenu }: Props) {
       <NoteTile
         note={note}
         onPress={openCard}
+        onLongPress={leaveToDrag}
         onMenu={menu}
-        style={lifted && styles.gone}
+        style={[styles.tile, lifted && styles.gone]}
       />
     </View>
   );
@@ -55,9 +59,12 @@ function BoardCard({ note, lane, lifted, grab, onMenu }: Props) {
 
 export default memo(BoardCard);
 
-const styleSheet = ({ colors }: Look) =>
+const styleSheet = ({ colors, dark }: Look) =>
   StyleSheet.create({
     card: { marginHorizontal: space.sm, marginBottom: space.sm },
+    tile: dark
+      ? { backgroundColor: colors.raised, borderColor: colors.raised }
+      : {},
     gone: { opacity: 0 },
     outline: {
       position: 'absolute',

@@ -98,11 +98,11 @@ function BoardLane({
 
 export default memo(BoardLane);
 
-const styleSheet = ({ colors }: Look) =>
+const styleSheet = ({ colors, dark }: Look) =>
   StyleSheet.create({
     lane: { marginEnd: LANE_GAP },
     lifted: { opacity: 0.4 },
-    ground: { backgroundColor: colors.raised },
+    ground: { backgroundColor: dark ? colors.card : colors.raised },
     targeted: { backgroundColor: colors.tonal },
     top: {
       borderTopLeftRadius: radius.card,

@@ -20,7 +20,7 @@ import { useCardMenu } from './useCardMenu';
 import { useMoveCard } from './useCards';
 import { useDragging } from './useDragging';
 
-const LANE_WIDTH = 280;
+const LANE_WIDTH = 272;
 /** Enough of the next column to show that there is one. */
 const PEEK = 72;
 
@@ -126,6 +126,6 @@ const styleSheet = ({ colors }: Look) =>
       pointerEvents: 'none',
       borderRadius: radius.card,
       backgroundColor: colors.raised,
-      boxShadow: `0 12px 32px ${colors.shadow}, 0 0 0 1px ${colors.hover}`,
+      boxShadow: `0 12px 32px ${colors.shadow}, 0 0 0 1px ${colors.line}`,
     },
   });

@@ -90,11 +90,11 @@ export default function DayCell({
           </View>
           {titles.map(title => (
             <View key={title} style={styles.line}>
-              <View style={styles.dot} />
+              <View style={[styles.dot, styles.bullet]} />
               <Text
                 variant="tiny"
                 color={quiet}
-                numberOfLines={1}
+                numberOfLines={count === 1 ? 3 : 1}
                 maxFontSizeMultiplier={1.2}
                 style={styles.title}
               >
@@ -110,7 +110,7 @@ export default function DayCell({
   );
 }
 
-const styleSheet = ({ colors }: Look) =>
+const styleSheet = ({ colors, dark }: Look) =>
   StyleSheet.create({
     spot: {
       flex: 1,
@@ -128,7 +128,7 @@ const styleSheet = ({ colors }: Look) =>
       borderWidth: 2,
       borderColor: 'transparent',
     },
-    inMonth: { backgroundColor: colors.page },
+    inMonth: { backgroundColor: dark ? colors.hover : colors.page },
     chosen: { borderColor: colors.accent },
     top: {
       flexDirection: 'row',
@@ -156,11 +156,7 @@ const styleSheet = ({ colors }: Look) =>
     },
     under: { position: 'absolute', bottom: 4 },
     dotOnAccent: { backgroundColor: colors.onAccent },
-    line: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 5,
-      paddingStart: 4,
-    },
-    title: { flex: 1, fontWeight: '400' },
+    bullet: { marginTop: 6 },
+    line: { flexDirection: 'row', gap: 5, paddingStart: 4 },
+    title: { flexShrink: 1, fontWeight: '400' },
   });

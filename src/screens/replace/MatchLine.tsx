@@ -3,6 +3,8 @@ import Text from '../../components/Text';
 import type { Excerpt } from '../../notes/excerpt';
 import { useStyles, type Look } from '../../theme/look';
 
+const THIN_SPACE = '\u2009';
+
 interface Props {
   line: Excerpt;
   /** What the match would become. Without it, the match is only marked. */
@@ -20,6 +22,7 @@ export default function MatchLine({
       <Span style={replacement ? styles.going : styles.found}>
         {text.slice(from, to)}
       </Span>
+      {replacement && THIN_SPACE}
       <Span style={styles.coming}>{replacement}</Span>
       {text.slice(to)}
     </Text>

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
+
 import Pending from '../../components/Pending';
 import TagChip from '../../components/TagChip';
 import Tap from '../../components/Tap';
@@ -72,10 +72,11 @@ export default function MatchList({ survey, replacement, choices }: Props) {
                 replacement={included ? replacement : ''}
               />
             </Tap>
-            <IconButton
-              icon="replace"
-              color="accent"
+            <Button
+              compact
+              kind="text"
               label={t('tools.replace.one')}
+              accessibilityHint={line.text}
               onPress={() =>
                 void act(
                   ws => replaceOne(ws, search, replacement, note.id, row.match),
@@ -172,8 +173,8 @@ const styleSheet = ({ colors }: Look) =>
     match: {
       flex: 1,
       justifyContent: 'center',
-      alignSelf: 'stretch',
-      paddingHorizontal: 12,
+      minHeight: 44,
+      paddingStart: 12,
       borderRadius: radius.input,
     },
     apart: {

@@ -7,13 +7,15 @@ import type { TableColumn, TableOrder } from '../../store/table';
 import { useStyles, type Look } from '../../theme/look';
 import { radius, TOUCH } from '../../theme/tokens';
 import { cells, ROW_INSET, tableColumns } from './columns';
+import TitleCell, { type Shift } from './TitleCell';
 
 interface Props {
   order: TableOrder;
+  shift: Shift;
   onSort: (column: TableColumn) => void;
 }
 
-export default function TableHead({ order, onSort }: Props) {
+export default function TableHead({ order, shift, onSort }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   const way = order.descending ? 'descending' : 'ascending';
@@ -21,13 +23,10 @@ export default function TableHead({ order, onSort }: Props) {
     <View role="row" style={styles.head}>
       {tableColumns.map(column => {
         const sorted = column === order.column;
-        return (
-          <View
-            key={column}
-            role="columnheader"
-            aria-sort={sorted ? way : undefined}
-            style={[cells[column], styles.bare]}
-          >
+        const head = {
+          role: 'columnheader' as const,
+          'aria-sort': sorted ? way : undefined,
+          children: (
             <Tap
               accessibilityHint={sorted ? t(`views.table.${way}`) : undefined}
               onPress={() => onSort(column)}
@@ -48,7 +47,12 @@ export default function TableHead({ order, onSort }: Props) {
                 />
               )}
             </Tap>
-          </View>
+          ),
+        };
+        return column === 'title' ? (
+          <TitleCell key={column} {...head} shift={shift} style={styles.bare} />
+        ) : (
+          <View key={column} {...head} style={[cells[column], styles.bare]} />
         );
       })}
     </View>

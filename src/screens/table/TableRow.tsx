@@ -12,15 +12,17 @@ import type { NoteSummary } from '../../store/types';
 import { useStyles, type Look } from '../../theme/look';
 import { TOUCH } from '../../theme/tokens';
 import { cells, ROW_INSET } from './columns';
+import TitleCell, { type Shift } from './TitleCell';
 
 const TAGS_SHOWN = 2;
 
 interface Props {
   note: NoteSummary;
+  shift: Shift;
   onMenu: (note: NoteSummary, from: GestureResponderEvent) => void;
 }
 
-function TableRow({ note, onMenu }: Props) {
+function TableRow({ note, shift, onMenu }: Props) {
   const styles = useStyles(styleSheet);
   const moreTags = note.tags.length - TAGS_SHOWN;
   const fact = (column: TableColumn, text: string) => (
@@ -38,12 +40,12 @@ function TableRow({ note, onMenu }: Props) {
       onMenu={from => onMenu(note, from)}
       style={styles.row}
     >
-      <View role="rowheader" style={cells.title}>
+      <TitleCell role="rowheader" shift={shift}>
         <Text variant="label" numberOfLines={1} style={styles.title}>
           {note.title}
         </Text>
         {note.favorite && <Icon filled name="star" size={14} color="star" />}
-      </View>
+      </TitleCell>
       {fact('folder', folderOf(note.path))}
       <View role="cell" style={cells.tags}>
         {note.tags.slice(0, TAGS_SHOWN).map((tag, index) => (

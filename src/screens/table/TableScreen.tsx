@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import ComposeButton from '../../components/ComposeButton';
 import NoNotes from '../../components/NoNotes';
 import Pending from '../../components/Pending';
@@ -38,6 +39,10 @@ export default function TableScreen() {
     { enabled: known },
   );
 
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const [narrow, setNarrow] = useState(phone);
+  const shift = narrow ? scrolled : undefined;
+
   const sortBy = (column: TableColumn) =>
     setOrder({
       column,
@@ -65,10 +70,18 @@ export default function TableScreen() {
       {rows.items?.length === 0 ? (
         <NoNotes />
       ) : (
-        <ScrollView
+        <Animated.ScrollView
           horizontal
           bounces={false}
-          style={phone ? styles.edgeToEdge : styles.card}
+          scrollEventThrottle={1}
+          onScroll={Animated.event(
+            [{ nativeEvent: { contentOffset: { x: scrolled } } }],
+            { useNativeDriver: Platform.OS !== 'web' },
+          )}
+          onLayout={({ nativeEvent }) =>
+            setNarrow(nativeEvent.layout.width < LEAST_WIDTH)
+          }
+          style={styles.card}
           contentContainerStyle={styles.sheet}
         >
           <View
@@ -76,7 +89,7 @@ export default function TableScreen() {
             aria-label={t('library.view.Table')}
             style={styles.table}
           >
-            <TableHead order={order} onSort={sortBy} />
+            <TableHead order={order} shift={shift} onSort={sortBy} />
             {rows.items ? (
               <FlashList
                 key={JSON.stringify([filter, order])}
@@ -88,12 +101,12 @@ export default function TableScreen() {
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={phone ? styles.clearOfButton : undefined}
                 renderItem={({ item }) => (
-                  <TableRow note={item} onMenu={noteMenu} />
+                  <TableRow note={item} shift={shift} onMenu={noteMenu} />
                 )}
               />
             ) : null}
           </View>
-        </ScrollView>
+        </Animated.ScrollView>
       )}
       {!rows.items && (
         <View style={styles.waiting}>
@@ -107,10 +120,9 @@ export default function TableScreen() {
 
 const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
-    edgeToEdge: { backgroundColor: colors.card },
     card: {
       marginHorizontal: space.md,
-      marginBottom: space.md,
+      marginBottom: space.sm,
       borderRadius: radius.card,
       backgroundColor: colors.card,
     },

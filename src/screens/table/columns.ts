@@ -19,9 +19,9 @@ const cell = (
 
 /** The place of each column's cells, in the header and in every row. */
 export const cells = {
-  title: cell(200, 3),
-  folder: cell(130, 1),
-  tags: cell(190, 1.5),
+  title: cell(170, 4),
+  folder: cell(140, 1),
+  tags: cell(210, 1.5),
   created: cell(116),
   updated: cell(116),
   words: cell(88, 0, 'flex-end'),
