@@ -7,6 +7,8 @@ const NAME = 'quipu.database';
 const RELOAD_GRACE_MS = 600;
 const HELD_FILE_TRIES = 20;
 const TAKE_OVER_MS = 20_000;
+const RESERVE = 'reserve';
+const RESERVE_BYTES = 256 * 1024;
 
 function startWorker() {
   const worker = new Worker(new URL('./databaseWorker.ts', import.meta.url), {
@@ -40,14 +42,36 @@ function startWorker() {
   return { ask, end };
 }
 
+/** Opening the database makes a small file. This keeps room for it, so that notes can be read and exported on a full disk. */
+async function keepReserve(): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const handle = await root.getFileHandle(RESERVE, { create: true });
+  if ((await handle.getFile()).size > 0) return;
+  await new Blob([new Uint8Array(RESERVE_BYTES)])
+    .stream()
+    .pipeTo(await handle.createWritable());
+}
+
+const spendReserve = async () =>
+  (await navigator.storage.getDirectory()).removeEntry(RESERVE).then(
+    () => true,
+    () => false,
+  );
+
 async function openWorker() {
   for (let tries = 1; ; tries++) {
     const worker = startWorker();
     try {
       await worker.ask('open');
+      void Promise.allSettled([keepReserve()]);
       return worker;
     } catch (error) {
       worker.end();
+      if (
+        String(error).includes('QuotaExceededError') &&
+        (await spendReserve())
+      )
+        continue;
       const held = String(error).includes('NoModificationAllowedError');
       if (!held || tries === HELD_FILE_TRIES) throw error;
       await pause(250);
