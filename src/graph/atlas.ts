@@ -187,6 +187,9 @@ export interface AtlasChange extends SavedAtlas {
   gone: NodeKey[];
 }
 
+const isAt = (a: Place, b: Place) =>
+  a[1] === b[1] && a[2] === b[2] && a[3] === b[3] && a[4] === b[4];
+
 /** What must be written to bring the saved atlas up to date. */
 export function* changeSince(
   saved: SavedAtlas,
@@ -198,7 +201,7 @@ export function* changeSince(
     for (const old of saved.places.slice(from, to)) {
       const node = atlas.graph.nodeOf.get(old[0]);
       if (node === undefined) gone.push(old[0]);
-      else if (placeOf(atlas, node).every((part, at) => part === old[at])) {
+      else if (isAt(placeOf(atlas, node), old)) {
         same[node] = 1;
       }
     }

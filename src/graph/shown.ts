@@ -1,29 +1,42 @@
-import type { Group } from './legend';
+import type { Legend } from './legend';
 import { maskOf, neighboursOf } from './network';
 import { isOrphan, isWritten, type NoteGraph } from './noteGraph';
 
+/** The legend of only the notes with these keys. Null means all. */
+export function narrowed(
+  graph: NoteGraph,
+  legend: Legend,
+  keys: readonly number[] | null,
+): Legend {
+  if (!keys) return legend;
+  const kept = new Set(keys);
+  const groups = legend.groups.map(group => ({
+    ...group,
+    nodes: group.nodes.filter(node => kept.has(graph.notes[node].key)),
+  }));
+  return { ...legend, groups: groups.filter(group => group.nodes.length > 0) };
+}
+
 interface Choice {
-  /** The keys of the notes that pass the filters, or null for all. */
-  matching: readonly number[] | null;
-  /** The legend's groups that are picked. None means all. */
-  picked: readonly Group[];
+  /** The ids of the legend's groups to show. If it has none of them, all are shown. */
+  picked: readonly string[];
   hideOrphans: boolean;
   showUnresolved: boolean;
 }
 
 /** The nodes to show, the most linked first. */
-export function shownNodes(graph: NoteGraph, choice: Choice): Int32Array {
-  const matching = choice.matching && new Set(choice.matching);
-  const picked =
-    choice.picked.length > 0 &&
-    maskOf(
-      graph.size,
-      choice.picked.flatMap(group => group.nodes),
-    );
+export function shownNodes(
+  graph: NoteGraph,
+  { groups }: Legend,
+  choice: Choice,
+): Int32Array {
+  const picked = groups.filter(group => choice.picked.includes(group.id));
+  const inLegend = maskOf(
+    graph.size,
+    (picked.length > 0 ? picked : groups).flatMap(group => group.nodes),
+  );
   const passes = (node: number) =>
-    (!matching || matching.has(graph.notes[node].key)) &&
-    (!picked || picked[node] === 1) &&
-    !(choice.hideOrphans && isOrphan(graph, node));
+    inLegend[node] === 1 && !(choice.hideOrphans && isOrphan(graph, node));
   return graph.ranked.filter(node =>
     isWritten(graph, node)
       ? passes(node)

@@ -13,6 +13,8 @@ import { meanLinkLength } from './sketch';
 const MOMENTUM = 0.6;
 const STEP = 0.9;
 const LONGEST_STRIDE = 0.5;
+/** Past this distance gravity grows steeply, so that a few stragglers do not shrink the rest of the picture. */
+const RIM = 2.2;
 /** The share of nodes that have room where the forces leave them. The rest are nudged aside. */
 const ROOMY = 0.7;
 
@@ -131,7 +133,8 @@ class Forces {
     const nodeX = x[node];
     const nodeY = y[node];
     const own = strengths[node];
-    let stiffness = masses[node] * pull;
+    const astray = Math.max(0, nodeX * nodeX + nodeY * nodeY - RIM * RIM);
+    let stiffness = masses[node] * pull * (1 + astray);
     let forceX = masses[node] * push * pushes.x[node] - stiffness * nodeX;
     let forceY = masses[node] * push * pushes.y[node] - stiffness * nodeY;
     let tension = 0;

@@ -5,6 +5,7 @@ import { inBatches, type Work } from '../../utils/work';
 const PIVOTS = 36;
 const POWER_STEPS = 30;
 const JITTER = 0.25;
+const FARTHEST = 3;
 /** A shape whose width is under this share of its length is a chain. */
 const THIN = 0.02;
 
@@ -72,7 +73,9 @@ function* partBranches(
   const { size, starts, neighbours } = network;
   const { hops, order } = hopsFrom(network, root);
   yield;
-  const reach = JITTER * meanLinkLength(network, points);
+  const reach =
+    JITTER *
+    Math.max(meanLinkLength(network, points), 2 / hops[order[size - 1]] ** 2);
   const nudges = blankPoints(size);
   yield* inBatches(size, (from, to) => {
     for (let rank = from; rank < to; rank++) {
@@ -95,6 +98,13 @@ function* partBranches(
       points.y[node] += nudges.y[node];
     }
   });
+}
+
+/** In a star the pivots alone stand out, and would land too far away for the forces to bring back. */
+function reinIn(spread: Float64Array) {
+  for (let at = 0; at < spread.length; at++) {
+    spread[at] = Math.max(-FARTHEST, Math.min(FARTHEST, spread[at]));
+  }
 }
 
 /** Curls a chain, such as daily notes make, into a horseshoe: the longer, the tighter. */
@@ -145,6 +155,7 @@ export function* sketch(network: Network, random: () => number): Work<Points> {
   for (const spread of spreads) setLength(spread, Math.sqrt(size));
   const points = { x, y };
   if (thin) bend(points);
+  else spreads.forEach(reinIn);
   const centre = remoteness.indexOf(
     remoteness.reduce((a, b) => Math.min(a, b)),
   );

@@ -13,6 +13,8 @@ export interface Extent {
 /** Close enough that two touching nodes each have room for a label. */
 const MOST_ZOOM = 14;
 const MOST_FITTED_ZOOM = 3.4;
+/** From here on links have arrows, and every note that has room has a label. */
+export const READING_ZOOM = 1.5;
 
 export function toMap(camera: Camera, view: Extent, { x, y }: Point): Point {
   'worklet';

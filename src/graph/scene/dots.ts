@@ -1,7 +1,7 @@
 import type { Work } from '../../utils/work';
 import type { Projection, Subject } from './projection';
 
-/** Dots of one colour and size, as strokes of no length with round ends: far less to parse and paint than arcs. */
+/** Dots of one colour and size, as strokes of almost no length with round ends: far less to parse and paint than arcs. */
 export interface DotPath {
   tint: number;
   radius: number;
@@ -75,7 +75,7 @@ export function traceDots(
     const key = radius * 512 + tints[node];
     let dots = paths.get(key);
     if (!dots) paths.set(key, (dots = { tint: tints[node], radius, path: '' }));
-    dots.path += `M${x} ${y}h0`;
+    dots.path += `M${x} ${y}h.1`;
   }
   const rings = ringed.map(node =>
     circle(

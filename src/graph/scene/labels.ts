@@ -1,5 +1,5 @@
 import { type Box, boxesMeet } from '../geometry';
-import type { Extent } from './camera';
+import { type Extent, READING_ZOOM } from './camera';
 import { RING_GAP } from './dots';
 import { titleWidth } from './labelText';
 import type { Projection, Subject } from './projection';
@@ -103,7 +103,7 @@ function spotsAround(
 export function placeLabels(
   { graph, named, ringed = [] }: Subject,
   drawn: readonly number[],
-  { xOf, yOf, radiusOf }: Projection,
+  { xOf, yOf, radiusOf, zoom }: Projection,
   view: Extent,
   { labels: limit, fontSize, covered }: LabelRules,
 ): Label[] {
@@ -137,7 +137,7 @@ export function placeLabels(
     FEWEST,
     (view.width * view.height) / (EMS_EACH * fontSize ** 2),
   );
-  const crowded = visible.length > Math.min(limit, 2 * room);
+  const crowded = visible.length > 2 * room && zoom < READING_ZOOM;
   const most = crowded ? Math.min(limit, room) : limit;
   const air = crowded ? fontSize * 0.75 : 1;
 
@@ -165,7 +165,10 @@ export function placeLabels(
     const spot =
       open.find(box => covers(box) === 0) ??
       (strong
-        ? (open.find(box => covers(box) < LARGE) ?? open[0])
+        ? (open.find(box => covers(box) < LARGE) ??
+          open.find(
+            box => covers(box) <= radiusOf(node) || ringed.includes(node),
+          ))
         : open.find(box => covers(box) < radiusOf(node) && isAlone(box)));
     if (!spot) continue;
     labels.push({ ...spot, node, title, strong });

@@ -36,11 +36,10 @@ function sidesOf({ graph, nodes }: Subject, { frame, xOf, yOf }: Projection) {
 export function* chooseLinks(
   subject: Subject,
   projection: Projection,
-  zoom: number,
   budget: LinkBudget,
 ): Work<number[]> {
   const { x, y } = subject.points;
-  const { frame } = projection;
+  const { frame, zoom } = projection;
   const sides = sidesOf(subject, projection);
   const longest =
     lengthOf(frame.right - frame.left, frame.bottom - frame.top) / 2;

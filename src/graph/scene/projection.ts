@@ -21,6 +21,7 @@ export interface Subject {
 export interface Projection {
   /** The view and its margin. */
   frame: Box;
+  zoom: number;
   xOf: (node: number) => number;
   yOf: (node: number) => number;
   radiusOf: (node: number) => number;
@@ -51,6 +52,7 @@ export function project(
       right: view.width + margin,
       bottom: view.height + margin,
     },
+    zoom,
     xOf: node => x[node] * zoom + left,
     yOf: node => y[node] * zoom + top,
     radiusOf(node) {

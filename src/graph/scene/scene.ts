@@ -1,7 +1,7 @@
 import type { Work } from '../../utils/work';
 import { type Box, lengthOf, type Point } from '../geometry';
 import type { NoteGraph } from '../noteGraph';
-import type { Camera, Extent } from './camera';
+import { type Camera, type Extent, READING_ZOOM } from './camera';
 import { chooseDots, traceDots } from './dots';
 import { type Label, type LabelRules, placeLabels } from './labels';
 import { chooseLinks, type LinkBudget, traceLinks } from './links';
@@ -13,7 +13,6 @@ export interface Detail extends LinkBudget, LabelRules {
   margin: number;
 }
 
-const ARROW_ZOOM = 1.4;
 /** On Android a drawing is a bitmap of its own size, so it stays near the screen's. */
 export const MARGIN = 140;
 
@@ -59,12 +58,12 @@ export function* drawScene(
   const nodes = yield* chooseDots(subject.nodes, projection, detail.dots);
   const dots = traceDots(subject, nodes, projection);
   yield;
-  const ends = yield* chooseLinks(subject, projection, camera.zoom, detail);
+  const ends = yield* chooseLinks(subject, projection, detail);
   const links = traceLinks(
     subject,
     ends,
     projection,
-    camera.zoom >= ARROW_ZOOM,
+    camera.zoom >= READING_ZOOM,
   );
   yield;
   const labels = placeLabels(subject, nodes, projection, view, detail);
@@ -91,7 +90,7 @@ export interface Hit {
   onLabel: boolean;
 }
 
-/** The node meant by a point of the scene's view: the dot under it, else the label under it, else the nearest dot within reach. */
+/** The node meant by a point of the scene's view: the label under it, else the nearest dot within reach. */
 export function hitTest(
   { nodes, labels, projection }: Scene,
   { x, y }: Point,
@@ -106,11 +105,9 @@ export function hitTest(
     nearest = node;
     miss = gap;
   }
-  const label =
-    miss > 0 &&
-    labels.find(
-      box => x >= box.left && x <= box.right && y >= box.top && y <= box.bottom,
-    );
+  const label = labels.find(
+    box => x >= box.left && x <= box.right && y >= box.top && y <= box.bottom,
+  );
   const node = label ? label.node : nearest;
   if (node === null) return null;
   return {

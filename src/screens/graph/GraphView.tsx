@@ -14,7 +14,7 @@ import Sheet from '../../components/Sheet';
 import ViewBar from '../../components/ViewBar';
 import type { Atlas } from '../../graph/atlas';
 import { legendOf } from '../../graph/legend';
-import { shownNodes } from '../../graph/shown';
+import { narrowed, shownNodes } from '../../graph/shown';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFolders } from '../../hooks/useLibrary';
 import { useLook } from '../../theme/look';
@@ -67,18 +67,17 @@ export default function GraphView({
   const folders = colorBy === 'folder' ? allFolders : undefined;
   const colorCount = useLook().colors.series.length;
   const legend = useMemo(
-    () => legendOf({ graph, clusters }, colorBy, colorCount, folders),
-    [graph, clusters, colorBy, colorCount, folders],
+    () =>
+      narrowed(
+        graph,
+        legendOf({ graph, clusters }, colorBy, colorCount, folders),
+        matching.keys,
+      ),
+    [graph, clusters, colorBy, colorCount, folders, matching],
   );
   const nodes = useMemo(
-    () =>
-      shownNodes(graph, {
-        matching: matching.keys,
-        picked: legend.groups.filter(group => picked.includes(group.id)),
-        hideOrphans,
-        showUnresolved,
-      }),
-    [graph, matching, legend, picked, hideOrphans, showUnresolved],
+    () => shownNodes(graph, legend, { picked, hideOrphans, showUnresolved }),
+    [graph, legend, picked, hideOrphans, showUnresolved],
   );
 
   const visit = useCallback(

@@ -11,7 +11,6 @@ import {
   tidied,
 } from '../../graph/atlas';
 import type { Points } from '../../graph/geometry';
-import { WIDE } from '../../graph/layout/layOut';
 import { readRows } from '../../graph/noteGraph';
 import { useAction } from '../../hooks/useAction';
 import { storeKey, useStoreQuery } from '../../hooks/useStoreQuery';
@@ -21,14 +20,9 @@ import { readPlaces, savePlaces } from '../../store/graphPlaces';
 import type { WorkspaceStore } from '../../store/types';
 import { observable } from '../../utils/observable';
 import { finishInSlices, type Work } from '../../utils/work';
+import { paneAspect } from './paneAspect';
 
 const KEY = ['graph', 'atlas'];
-const TALL = 0.66;
-
-function paneAspect() {
-  const { width, height } = Dimensions.get('window');
-  return height > width ? TALL : WIDE;
-}
 
 async function loadAtlas(
   ws: WorkspaceStore,

@@ -31,9 +31,9 @@ export interface Framed {
   onCamera?: (camera: SavedCamera) => void;
 }
 
-const READING_ZOOM = 1.6;
+const VISITING_ZOOM = 2.2;
 /** The height that a note's card takes at the foot of the view. */
-export const CARD_ROOM = 104;
+const CARD_ROOM = 136;
 
 /** The part of the view that nodes are kept in, which leaves room for their labels. */
 function windowOf({ width, height }: Extent, foot = 0): Box {
@@ -87,6 +87,7 @@ export function useFraming({
   const keepUp = useEffectEvent(() => {
     const before = seen.current;
     seen.current = { topic, view };
+    if (!savedCamera) onRest(lens.current());
     if (topic !== before.topic) fit();
     else if (framing.current === 'whole') {
       if (view !== before.view || !showsAll(lens.current())) fit();
@@ -99,7 +100,7 @@ export function useFraming({
   const steer = () => {
     framing.current = null;
   };
-  const aboveCard = windowOf(view, CARD_ROOM + 32);
+  const aboveCard = windowOf(view, CARD_ROOM);
   const flyTo = (node: number, zoom: number) => {
     steer();
     lens.fly(aimed(view, pointOf(points, node), middleOf(aboveCard), zoom));
@@ -118,7 +119,7 @@ export function useFraming({
       );
     },
     visit: (node: number) =>
-      flyTo(node, Math.max(READING_ZOOM, lens.current().zoom)),
+      flyTo(node, Math.max(VISITING_ZOOM, lens.current().zoom)),
     /** Moves only if the node is out of sight. */
     reveal: (node: number) => {
       const camera = lens.current();

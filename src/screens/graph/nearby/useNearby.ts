@@ -5,6 +5,7 @@ import { usePreference } from '../../../hooks/usePreference';
 import { useStoreQuery } from '../../../hooks/useStoreQuery';
 import { readNearby } from '../../../store/graph';
 import { finish, finishInSlices } from '../../../utils/work';
+import { paneAspect } from '../paneAspect';
 
 export const MOST_NEARBY = 120;
 
@@ -30,9 +31,12 @@ export function useNearby(noteId: string) {
       if (before?.read === read) return before.nearby;
 
       const saved = before ? toSaved(before.nearby.atlas) : undefined;
-      const atlas = await finishInSlices(chart(finish(readRows(rows)), saved), {
-        cancelled: () => signal.aborted,
-      });
+      const atlas = await finishInSlices(
+        chart(finish(readRows(rows)), saved, paneAspect()),
+        {
+          cancelled: () => signal.aborted,
+        },
+      );
       const centre = rows.notes.findIndex(note => note.id === noteId);
       if (!atlas || centre === -1) return null;
       last.current = { nearby: { atlas, centre, cut, topic }, read };
