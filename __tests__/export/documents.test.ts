@@ -267,7 +267,7 @@ describe('DOCX', () => {
           html.match(/word/g),
         );
       }),
-      { seed: 3, numRuns: Number(process.env.RUNS2 ?? 150) },
+      { seed: 3, numRuns: 150 },
     );
   });
 });

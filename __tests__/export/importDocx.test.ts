@@ -275,6 +275,11 @@ describe('a file that cannot be read is named with the cause, and the rest arriv
       () => docxOf(' '.repeat(33 * MEGABYTE)),
       /more than 32 MB/,
     ],
+    [
+      'of millions of tags',
+      () => docxOf('<w:p/>'.repeat(2_000_000)),
+      /too long/,
+    ],
     ['that unpacks to more than it says', understated, /damaged/],
   ])('%s', async (_name, make, cause) => {
     const report = await importFiles(
@@ -305,7 +310,7 @@ test('a document with changed bytes is refused or read rightly, never garbled', 
         expect(asMarkdown(await noteTitled(ws, `${n}`))).toBe(EVERYTHING);
       else expect(report.skipped).toMatchObject([{ kind: 'brokenDocument' }]);
     }),
-    { seed: 4, numRuns: Number(process.env.RUNS2 ?? 150) },
+    { seed: 4, numRuns: 150 },
   );
 });
 
@@ -341,6 +346,6 @@ test('a document with senseless values is still read, with all its words', async
         /Plan[^]*quoted[^]*inner[^]*open[^]*one[^]*שלום/,
       );
     }),
-    { seed: 5, numRuns: Number(process.env.RUNS2 ?? 100) },
+    { seed: 5, numRuns: 100 },
   );
 });

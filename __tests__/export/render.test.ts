@@ -168,7 +168,7 @@ describe('Markdown', () => {
           }
         }
       }),
-      { seed: 1, numRuns: Number(process.env.RUNS ?? 3000) },
+      { seed: 1, numRuns: 3000 },
     );
   });
 });

@@ -43,6 +43,8 @@ export default {
     oldFormat:
       'The document is in the format of Word 97–2003. Save it as .docx, then import it again.',
     tooLarge: 'The document is larger than {{limit}} MB.',
+    tooLong:
+      'The document is too long for one note. Split it, then import the parts.',
     unpacksTooLarge:
       'The document is too large: it unpacks to more than {{limit}} MB.',
   },

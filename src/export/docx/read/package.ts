@@ -1,5 +1,5 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
-import { MEGABYTE } from '../../../notes/limits';
+import { LIMITS, MEGABYTE } from '../../../notes/limits';
 import {
   decodePath,
   fileNameOf,
@@ -32,6 +32,7 @@ export interface PackagePart {
 
 // Parsed, XML takes about twenty times its size.
 const MOST_XML_BYTES = 32 * MEGABYTE;
+const MOST_TAGS = 1_500_000;
 const MOST_UNPACKED_BYTES = 500 * MEGABYTE;
 
 export const damaged = () => new Refusal('export.refused.damaged');
@@ -42,6 +43,20 @@ function checkSize(bytes: number, limit: number) {
       limit: limit / MEGABYTE,
     });
   }
+}
+
+/** Nothing but tags, or nothing but text, costs the parser far more than a real document of the same size. */
+function checkWeight(xml: string) {
+  let tags = 0;
+  let text = xml.length;
+  for (let at = xml.indexOf('<'); at >= 0; tags++) {
+    const end = xml.indexOf('>', at);
+    if (end < 0) break;
+    text -= end + 1 - at;
+    at = xml.indexOf('<', end);
+  }
+  if (tags > MOST_TAGS || text > LIMITS.noteBytes)
+    throw new Refusal('export.refused.tooLong');
 }
 
 export function openPackage<File extends PackedFile>(files: readonly File[]) {
@@ -60,9 +75,11 @@ export function openPackage<File extends PackedFile>(files: readonly File[]) {
     checkSize((xmlBytes += file.size), MOST_XML_BYTES);
     const bytes = await file.bytes();
     try {
-      return parseXml(utf8toString(bytes).trim());
-    } catch {
-      throw damaged();
+      const xml = utf8toString(bytes).trim();
+      checkWeight(xml);
+      return parseXml(xml);
+    } catch (error) {
+      throw error instanceof Refusal ? error : damaged();
     }
   }
 
