@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 import { LOCAL_STORE_KEYS } from '../../dev/localReceipt';
 import { withdrawPro } from '../../server/db/grants';
 import {
+  agreeToAiNotice,
   enterMailedCode,
   field,
   says,
@@ -17,6 +18,7 @@ import {
   button,
   eventually,
   fromSidebar,
+  menuItem,
   noteBody,
   phoneAndDesktop,
   tile,
@@ -69,6 +71,30 @@ for (const device of phoneAndDesktop) {
     await banner(page).waitFor({ state: 'hidden' });
   });
 }
+
+test('AI sends nothing for a signed-in free user, nor for a Pro user who declines the notice', async () => {
+  const page = await app.open('phone');
+  await signIn(page, app.server);
+  await writeNote(page, 'Markdown', 'Knots', 'About cords.');
+  const calls = watchCalls(page, app.url);
+  const askAi = async () => {
+    await button(page, 'AI').click();
+    await menuItem(page, 'Suggest tags and title').click();
+  };
+  await askAi();
+  await says(page, '$4.99 a month');
+  expect(calls).toEqual([]);
+
+  await button(page, 'Purchase').click();
+  await button(page, 'Done').click();
+  await askAi();
+  await says(page, 'up to 20,000 characters, is sent to 127.0.0.1');
+  await button(page, 'Cancel').click();
+  await askAi();
+  expect(calls).not.toContain('POST /ai/suggest');
+  await agreeToAiNotice(page);
+  await eventually(() => expect(calls).toContain('POST /ai/suggest'));
+});
 
 test('the Paywall tells of a silent store, and of a cancelled, failed or pending purchase', async () => {
   const page = await app.open('phone');
