@@ -45,7 +45,7 @@ export default function NoteHeading({ note, readOnly, layout }: Props) {
     if (readOnly || body.trim() || files.length) return;
     if (layout.mode === 'read') layout.setMode('write');
     if (untitled) title.current?.focus();
-    else session.focus('end');
+    else session.focus();
   });
   useEffect(() => begin(), []);
 

@@ -71,7 +71,7 @@ export default function TitleField({
           void finish();
         }}
         onSubmitEditing={() => {
-          if (text.trim()) session.focus('start');
+          if (text.trim()) session.focus(note.wordCount ? 'start' : undefined);
           void finish();
         }}
         style={[
