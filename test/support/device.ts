@@ -28,6 +28,6 @@ export async function signedInDevice(
   const keeper = await launch();
   await keeper.actions.mailCode(email);
   await keeper.actions.signIn(email, server.mailbox.codeFor(email));
-  const connection = keeper.read().connection!;
+  const connection = keeper.get().connection!;
   return { ...keeper, email, connection, keychain, secrets, storage, launch };
 }
