@@ -118,7 +118,7 @@ export class BlockWriter {
     switch (part.kind) {
       case 'code':
         return this.paragraph(this.text.code(part), {
-          ...setIn(frame, INSET),
+          ...setIn(frame, frame.style === 'Callout' ? 0 : INSET),
           style: 'SourceCode',
         });
       case 'callout':
