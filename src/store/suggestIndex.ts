@@ -1,5 +1,7 @@
 // Saves and imports only tell the index which notes changed. It reads them when it is next asked for something.
 import { parseNote } from '../notes/parse';
+import type { NoteText } from '../notes/types';
+import type { SqlValue } from '../platform/ports/database';
 import { entriesOf, MOST_ENTRIES } from '../suggest/library/entries';
 import { Library } from '../suggest/library/Library';
 import { READ_LENGTH } from '../suggest/text/terms';
@@ -7,7 +9,6 @@ import { givenTitle } from '../suggest/titles/style';
 import { observable, type Observable } from '../utils/observable';
 import { finishInSlices, inBatches } from '../utils/work';
 import { isDiskFull } from './connection';
-import { loadNotes } from './noteRows';
 import { LIST, list } from './sql';
 import type { NoteSummary, Store, WorkspaceStore } from './types';
 
@@ -22,10 +23,14 @@ interface Index {
   unsubscribe: () => void;
 }
 
-type Facts = Pick<
+type FactsRow = Pick<
   NoteSummary,
-  'id' | 'title' | 'tags' | 'folderId' | 'day' | 'createdAt'
->;
+  'id' | 'title' | 'folderId' | 'day' | 'createdAt'
+> & { tags: string };
+
+const FACTS =
+  'n.id, n.title, n.tags, n.folder_id AS folderId, n.day, n.created_at AS createdAt';
+const WANTED = `${LIST} wanted CROSS JOIN notes n ON n.id = wanted.value AND n.deleted_at IS NULL`;
 
 const ROWS_AT_ONCE = 400;
 const TEXTS_AT_ONCE = 40;
@@ -56,78 +61,95 @@ function indexOf({ store, id }: WorkspaceStore): Index {
   return index;
 }
 
-async function readBatch(
+function put(
+  library: Library,
+  { id, title, tags, folderId, day, createdAt }: FactsRow,
+  entries: Uint32Array,
+): void {
+  const order = day ? Date.parse(day) : createdAt;
+  library.put({
+    id,
+    title,
+    tags: JSON.parse(tags) as string[],
+    folderId,
+    order,
+    entries,
+  });
+}
+
+/** Gives the ids of those that were not in the cache. */
+async function takeCached(
   ws: WorkspaceStore,
   library: Library,
   ids: string[],
-  { most, cache }: { most: number; cache: boolean },
-) {
-  const put = (
-    { id, title, tags, folderId, day, createdAt }: Facts,
-    entries: Uint32Array,
-  ) =>
-    library.put({
-      id,
-      title,
-      tags,
-      folderId,
-      entries,
-      order: day ? Date.parse(day) : createdAt,
-    });
-
-  const cached = !cache
-    ? []
-    : await ws.store.all<
-        Omit<Facts, 'tags'> & { tags: string; entries: Uint8Array | null }
-      >(
-        `SELECT n.id, n.title, n.tags, n.folder_id AS folderId, n.day, n.created_at AS createdAt, substr(s.entries, 1, ?) AS entries
-     FROM ${LIST} wanted CROSS JOIN notes n ON n.id = wanted.value
-     CROSS JOIN suggest_entries s ON s.note = n.key AND s.revision = n.revision WHERE n.deleted_at IS NULL`,
-        [most * Uint32Array.BYTES_PER_ELEMENT, list(ids)],
-      );
-  const unread = new Set(ids);
-  for (const row of cached) {
+  most: number,
+): Promise<string[]> {
+  const rows = await ws.store.all<FactsRow & { entries: Uint8Array | null }>(
+    `SELECT ${FACTS}, substr(s.entries, 1, ?) AS entries FROM ${WANTED}
+     CROSS JOIN suggest_entries s ON s.note = n.key AND s.revision = n.revision`,
+    [most * Uint32Array.BYTES_PER_ELEMENT, list(ids)],
+  );
+  const missing = new Set(ids);
+  for (const row of rows) {
     put(
-      { ...row, tags: JSON.parse(row.tags) as string[] },
+      library,
+      row,
       new Uint32Array(new Uint8Array(row.entries ?? []).buffer),
     );
-    unread.delete(row.id);
+    missing.delete(row.id);
   }
+  return Array.from(missing);
+}
 
-  const made: [revision: number, entries: Uint8Array, key: number][] = [];
-  for (const rest = Array.from(unread); rest.length > 0;) {
-    const notes = await loadNotes(ws.store, ws, rest.splice(0, TEXTS_AT_ONCE));
-    await finishInSlices(
-      inBatches(
-        notes.length,
-        at => {
-          const note = notes[at];
-          if (note.deletedAt !== null) return;
-          const entries = entriesOf(
-            parseNote(note).plainText.slice(0, READ_LENGTH),
-            givenTitle(note.title) ?? '',
-          );
-          put(note, entries.slice(0, most));
-          unread.delete(note.id);
-          made.push([note.revision, new Uint8Array(entries.buffer), note.key]);
-        },
-        1,
-      ),
+/** Gives the rows for the cache. A note that is gone or in the Trash leaves the library. */
+async function takeTexts(
+  ws: WorkspaceStore,
+  library: Library,
+  ids: string[],
+  most: number,
+): Promise<SqlValue[][]> {
+  const gone = new Set(ids);
+  const made: SqlValue[][] = [];
+  for (let done = 0; done < ids.length; done += TEXTS_AT_ONCE) {
+    const rows = await ws.store.all<FactsRow & NoteText & { revision: number }>(
+      `SELECT ${FACTS}, n.revision, n.format, t.text FROM ${WANTED} CROSS JOIN note_texts t ON t.note = n.key`,
+      [list(ids.slice(done, done + TEXTS_AT_ONCE))],
     );
+    const take = (at: number) => {
+      const row = rows[at];
+      const entries = entriesOf(
+        parseNote(row).plainText.slice(0, READ_LENGTH),
+        givenTitle(row.title) ?? '',
+      );
+      put(
+        library,
+        row,
+        entries.length > most ? entries.slice(0, most) : entries,
+      );
+      gone.delete(row.id);
+      made.push([row.revision, new Uint8Array(entries.buffer), row.id]);
+    };
+    await finishInSlices(inBatches(rows.length, take, 1));
   }
-  unread.forEach(id => library.remove(id));
-  if (!cache || made.length === 0) return;
-  await ws.store
-    .transaction(tx => {
-      for (const row of made)
+  gone.forEach(id => library.remove(id));
+  return made;
+}
+
+async function writeCache(
+  ws: WorkspaceStore,
+  rows: SqlValue[][],
+): Promise<void> {
+  try {
+    await ws.store.transaction(tx => {
+      for (const row of rows)
         tx.run(
-          'REPLACE INTO suggest_entries SELECT key, ?, ? FROM notes WHERE key = ?',
+          'REPLACE INTO suggest_entries SELECT key, ?, ? FROM notes WHERE id = ?',
           row,
         );
-    })
-    .catch((error: unknown) => {
-      if (!isDiskFull(error)) throw error;
     });
+  } catch (error) {
+    if (!isDiskFull(error)) throw error;
+  }
 }
 
 async function catchUp(ws: WorkspaceStore, index: Index): Promise<Library> {
@@ -151,7 +173,9 @@ async function catchUp(ws: WorkspaceStore, index: Index): Promise<Library> {
       if (ids.length > ROWS_AT_ONCE) progress.set(done / ids.length);
       const batch = ids.slice(done, done + ROWS_AT_ONCE);
       batch.forEach(id => stale.delete(id));
-      await readBatch(ws, library, batch, { most, cache });
+      const unread = cache ? await takeCached(ws, library, batch, most) : batch;
+      const made = await takeTexts(ws, library, unread, most);
+      if (cache && made.length) await writeCache(ws, made);
     }
     index.loaded = true;
     await finishInSlices(library.rebuild());

@@ -7,6 +7,7 @@ import {
 } from '../../contract/suggest';
 import { bodyOf } from '../notes/parts';
 import { wholeCharacter } from '../notes/splice';
+import { seededRandom } from '../utils/random';
 import {
   chooseTags,
   offerTest,
@@ -19,6 +20,7 @@ import {
 import { logit, sigmoid } from './logistic';
 import { foldTag, tagKey } from './tags/fold';
 import { highest, sumOf } from './tally';
+import { termsOf } from './text/terms';
 import { promiseOf } from './titles/drafts';
 import { modelTitles } from './titles/fromModel';
 import { distinctTitles } from './titles/rank';
@@ -29,27 +31,33 @@ interface Agreement {
   possible: number;
 }
 
-/** Picking tags that the text names takes no understanding, so the others are also counted apart. */
-export type TrackRecord = Record<'all' | 'unnamed', Agreement>;
+/** It takes no understanding to pick a tag that the text names or that most notes have, so the others are also counted apart. */
+export type TrackRecord = Record<'all' | 'subtle', Agreement>;
 
 export const UNTRIED: TrackRecord = {
-  all: { earned: 1.6, possible: 2 },
-  unnamed: { earned: 0.24, possible: 0.3 },
+  all: { earned: 0, possible: 0 },
+  subtle: { earned: 0, possible: 0 },
 };
 
-const MEMORY = 0.97;
-const TRUSTED = 0.45;
+/** How much agreement is assumed to have been possible before the first answer: about four notes' worth. */
+const DOUBT = { all: 2, subtle: 0.1 };
+const MEMORY = 0.98;
+const COMMONEST = 3;
+const BY_LUCK = 0.2;
+const TRUSTED = 0.4;
 /** In log-odds: what the word of a fully trusted model adds to a tag, and what its silence takes away. */
-const FOR = 4;
+const FOR = 5;
 const AGAINST = 1;
 const UNFORESEEN = 0.004;
 
-export const trustIn = (record: TrackRecord) =>
-  Math.max(
-    0,
-    Math.min(
-      1,
-      ...Object.values(record).map(({ earned, possible }) => earned / possible),
+/** From 0, no better than chance, to 1, as good as the writer. With few answers it stays near `assumed`. */
+const trustIn = (record: TrackRecord, assumed: number) =>
+  Math.min(
+    1,
+    ...(['all', 'subtle'] as const).map(
+      part =>
+        (record[part].earned + assumed * DOUBT[part]) /
+        (record[part].possible + DOUBT[part]),
     ),
   );
 
@@ -68,12 +76,16 @@ function offeredTags({ tagChances, evidence, subject }: Appraisal): string[] {
     .slice(0, most);
 }
 
-/** The tags go in alphabetical order, so that the model's choice is its own. */
+/** The tags are shuffled, so that the model's choice is its own. */
 export function requestFor(appraisal: Appraisal): SuggestRequest {
   const body = bodyOf(appraisal.subject.asked);
+  const random = seededRandom(body.length);
   return {
     text: body.slice(0, wholeCharacter(body, AI_TEXT_LIMIT)),
-    tags: offeredTags(appraisal).sort(),
+    tags: highest(
+      offeredTags(appraisal).map(tag => [tag, random()]),
+      Infinity,
+    ),
     titles: appraisal.material.neighbours
       .slice(0, SUGGEST_LIMITS.titles)
       .map(({ note }) => note.title.slice(0, SUGGEST_LIMITS.name)),
@@ -104,12 +116,13 @@ function recordAfter(
     };
   }
   const offered = offeredTags(appraisal);
-  if (offered.length < 2) return record;
+  const { inText, used } = appraisal.evidence;
+  const commonest = highest(used, COMMONEST);
   return {
     all: after(record.all, offered),
-    unnamed: after(
-      record.unnamed,
-      offered.filter(tag => !appraisal.evidence.inText.has(tag)),
+    subtle: after(
+      record.subtle,
+      offered.filter(tag => !inText.has(tag) && !commonest.includes(tag)),
     ),
   };
 }
@@ -134,22 +147,22 @@ function pickedTags(
 function blendTags(
   appraisal: Appraisal,
   picked: readonly string[],
-  trust: number,
+  sway: number,
+  trusted: boolean,
 ): Suggestions['tags'] {
   const found = onDevice(appraisal).tags.map(({ tag }) => tag);
   const chances = new Map<string, number>();
   for (const tag of new Set([...appraisal.tagChances.keys(), ...picked])) {
     const rank = picked.indexOf(tag);
-    const word = rank < 0 ? -AGAINST : FOR * 0.9 ** rank;
-    chances.set(
-      tag,
-      sigmoid(
-        logit(Math.max(UNFORESEEN, appraisal.tagChances.get(tag) ?? 0)) +
-          word * trust ** 2,
-      ),
+    const chance = Math.max(
+      appraisal.tagChances.get(tag) ?? 0,
+      rank >= 0 && trusted ? UNFORESEEN : 0,
     );
+    if (chance === 0) continue;
+    const word = rank < 0 ? -AGAINST : FOR * 0.9 ** rank;
+    chances.set(tag, sigmoid(logit(chance) + word * sway));
   }
-  if (trust >= TRUSTED) {
+  if (trusted) {
     const raise = (tag: string, floor: number) =>
       chances.set(tag, Math.max(chances.get(tag)!, floor));
     for (const tag of picked) raise(tag, WORTH_SHOWING);
@@ -168,7 +181,7 @@ function blendTags(
 function blendTitles(
   appraisal: Appraisal,
   written: readonly string[],
-  trust: number,
+  trusted: boolean,
 ): Suggestions['titles'] {
   const { material, wordChances, titles: drafted } = appraisal;
   const proposed = modelTitles(material, written);
@@ -179,7 +192,7 @@ function blendTitles(
     Infinity,
   );
   const order =
-    trust >= TRUSTED || !best
+    trusted || !best
       ? [...proposed.slice(0, 2), ...drafted, ...proposed]
       : [...drafted.slice(0, 1), best, ...drafted, ...rest];
   return distinctTitles(material, order).map(title => {
@@ -188,16 +201,28 @@ function blendTitles(
   });
 }
 
+const bearsOnNote = ({ subject, tagChances }: Appraisal, tag: string) =>
+  (tagChances.get(tag) ?? 0) >= WORTH_SHOWING ||
+  termsOf(tag, subject.prose.language).some(term => subject.counts.has(term));
+
 export function blend(
   appraisal: Appraisal,
   reply: SuggestReply,
   record: TrackRecord,
 ): Suggestions & { record: TrackRecord } {
   const picked = pickedTags(appraisal, reply.tags);
-  const trust = trustIn(record);
+  const sway =
+    (Math.max(0, trustIn(record, 0) - BY_LUCK) / (1 - BY_LUCK)) ** 1.5;
+  // An untried model has the benefit of the doubt, unless most of this answer has nothing to do with the note.
+  const stray = picked.filter(tag => !bearsOnNote(appraisal, tag)).length;
+  const trusted =
+    trustIn(
+      record,
+      stray > Math.max(1, picked.length / 2) || picked.length === 0 ? 0 : 0.8,
+    ) >= TRUSTED;
   return {
-    tags: blendTags(appraisal, picked, trust),
-    titles: blendTitles(appraisal, reply.titles, trust),
+    tags: blendTags(appraisal, picked, sway, trusted),
+    titles: blendTitles(appraisal, reply.titles, trusted),
     record: recordAfter(record, appraisal, picked),
   };
 }

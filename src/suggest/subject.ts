@@ -28,6 +28,8 @@ export interface Subject {
   self: KnownNote | undefined;
   /** Whether a note counts as evidence. */
   sees: (note: KnownNote) => boolean;
+  /** The notes that don't. */
+  unseen: KnownNote[];
   prose: Prose;
   /** In order of first occurrence. */
   counts: Map<Term, number>;
@@ -49,11 +51,15 @@ export function subjectOf(
   const likenesses = library.likenesses(vector).fill(0, horizon);
   if (self) likenesses[self.place] = 0;
   const sees = (note: KnownNote) => note !== self && note.place < horizon;
+  const unseen = Array.from(
+    new Set([self, ...library.placed.slice(horizon)]),
+  ).filter(note => note != null);
   return {
     library,
     asked,
     self,
     sees,
+    unseen,
     prose,
     counts: countsOf(terms),
     vector,

@@ -35,12 +35,28 @@ export interface Neighbour {
   likeness: number;
 }
 
+type Groups = Map<string, Set<KnownNote>>;
+
+function regroup(
+  groups: Groups,
+  name: string,
+  note: KnownNote,
+  by: 1 | -1,
+): void {
+  const members = groups.get(name) ?? new Set();
+  if (by > 0) groups.set(name, members.add(note));
+  else if (members.delete(note) && members.size === 0) groups.delete(name);
+}
+
 const STALE_SHARE = 0.03;
 
 /** A workspace as suggestions see it, in memory. A changed note counts at once, and is compared singly until `rebuild`. */
 export class Library {
   readonly notes = new Map<string, KnownNote>();
-  readonly tagged = new Map<string, Set<KnownNote>>();
+  readonly tagged: Groups = new Map();
+  /** The tagged notes of each folder. */
+  readonly filed: Groups = new Map();
+  taggedCount = 0;
   /** For each term, the number of notes that have it in both their text and their title. */
   readonly titleTerms = new Map<Term, number>();
   /** Oldest first, with a gap where a note was removed. */
@@ -56,15 +72,20 @@ export class Library {
   put(facts: NoteFacts): void {
     const place = this.notes.get(facts.id)?.place ?? this.placed.length;
     this.remove(facts.id);
-    const note = { ...facts, place, length: 0 };
+    // Spelled out, since an object made by spreading is several times slower to read.
+    const { id, title, tags, folderId, order, entries } = facts;
+    const note = {
+      id,
+      title,
+      tags,
+      folderId,
+      order,
+      entries,
+      place,
+      length: 0,
+    };
     this.notes.set(note.id, note);
     this.placed[place] = note;
-    for (const tag of note.tags) {
-      this.tagged.set(
-        tag,
-        (this.tagged.get(tag) ?? new Set<KnownNote>()).add(note),
-      );
-    }
     this.count(note, 1);
   }
 
@@ -73,15 +94,16 @@ export class Library {
     if (!note) return;
     this.notes.delete(id);
     this.placed[note.place] = null;
-    for (const tag of note.tags) {
-      const members = this.tagged.get(tag);
-      if (members?.delete(note) && members.size === 0) this.tagged.delete(tag);
-    }
     this.count(note, -1);
   }
 
   private count(note: KnownNote, by: 1 | -1): void {
     this.changed.add(note.place);
+    for (const tag of note.tags) regroup(this.tagged, tag, note, by);
+    if (note.tags.length) {
+      this.taggedCount += by;
+      if (note.folderId) regroup(this.filed, note.folderId, note, by);
+    }
     tally(this.titles, nameKey(note.title), by);
     note.entries.forEach(entry => {
       if (isInTitle(entry) && countIn(entry))

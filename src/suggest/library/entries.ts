@@ -1,5 +1,4 @@
-// A note in the index is a list of 32-bit entries: a term in the high 20 bits, and how the note uses it in the low 10.
-import { countsOf } from '../tally';
+// A note in the index is a list of 32-bit entries: 20 bits for a term, then 10 for how the note uses it.
 import { languageOf } from '../text/languages';
 import { termsOf, type Term } from '../text/terms';
 
@@ -19,7 +18,7 @@ const WEIGHTS = Float32Array.from({ length: USE + 1 }, (_, use) => {
   return count && 1 + Math.log(count);
 });
 
-export const termIn = (entry: number): Term => entry >>> 12;
+export const termIn = (entry: number): Term => entry >>> USE_BITS;
 export const countIn = (entry: number) => entry & COUNT;
 export const isInTitle = (entry: number) => (entry & IN_TITLE) !== 0;
 export const weightOf = (entry: number) => WEIGHTS[entry & USE];
@@ -30,18 +29,18 @@ export function entriesFor(
   title: readonly Term[],
 ): Uint32Array {
   const uses = new Map<Term, number>();
-  countsOf(text).forEach((count, term) => {
-    uses.set(
-      term,
-      Math.min(count, COUNT) | (uses.size < OPENING_TERMS ? IN_OPENING : 0),
-    );
-  });
+  for (const term of text) {
+    const use = uses.get(term) ?? (uses.size < OPENING_TERMS ? IN_OPENING : 0);
+    if (countIn(use) < COUNT) uses.set(term, use + 1);
+  }
   for (const term of title) uses.set(term, (uses.get(term) ?? 0) | IN_TITLE);
-  const entries: number[] = [];
-  uses.forEach((use, term) => entries.push((term << 12) | use));
-  return new Uint32Array(
-    entries.sort((a, b) => weightOf(b) - weightOf(a)).slice(0, MOST_ENTRIES),
+  const weighty: number[] = [];
+  const usedOnce: number[] = [];
+  uses.forEach((use, term) =>
+    (use === 1 ? usedOnce : weighty).push((term << USE_BITS) | use),
   );
+  weighty.sort((a, b) => weightOf(b) - weightOf(a));
+  return new Uint32Array(weighty.concat(usedOnce).slice(0, MOST_ENTRIES));
 }
 
 export function entriesOf(plainText: string, title: string): Uint32Array {

@@ -1,4 +1,5 @@
 import { inBatches, type Work } from '../../utils/work';
+import { sumOf } from '../tally';
 import { TERM_COUNT, type Term } from '../text/terms';
 import { countIn, termIn, USE, USE_BITS, weightOf } from './entries';
 
@@ -139,4 +140,37 @@ export function productsWith(postings: Postings, vector: Vector): Float32Array {
     if (read > MOST_USES_READ) break;
   }
   return products;
+}
+
+const CHAINS = 1 << 15;
+
+/** The cosine of each note with each one before it, as the lower triangle of a matrix. */
+export function cosinesAmong(
+  postings: Postings,
+  notes: readonly { entries: Uint32Array; length: number }[],
+): Float64Array[] {
+  // The entries seen so far, numbered from 1 and chained by the low bits of their terms.
+  const size = 1 + sumOf(notes, ({ entries }) => entries.length);
+  const latest = new Uint32Array(CHAINS);
+  const [earlier, terms, owners] = [0, 1, 2].map(() => new Uint32Array(size));
+  const weights = new Float32Array(size);
+  let seen = 0;
+  return notes.map(({ entries, length }, rank) => {
+    const row = new Float64Array(rank + 1);
+    for (let at = 0; at < entries.length; at++) {
+      const term = termIn(entries[at]);
+      const weight = (weightOf(entries[at]) * rarity(postings, term)) / length;
+      const chain = term % CHAINS;
+      for (let other = latest[chain]; other; other = earlier[other]) {
+        if (terms[other] === term)
+          row[owners[other]] += weight * weights[other];
+      }
+      earlier[++seen] = latest[chain];
+      latest[chain] = seen;
+      terms[seen] = term;
+      owners[seen] = rank;
+      weights[seen] = weight;
+    }
+    return row;
+  });
 }

@@ -41,7 +41,7 @@ const NAMING_SAMPLE = 20;
 
 export function evidenceFor(subject: Subject): Evidence {
   const { library, asked, self, prose, vector } = subject;
-  const { postings, placed } = library;
+  const { postings } = library;
   const own = asked.tags ?? [];
   const nameTerms = (tag: string) => termsOf(leafOf(tag), prose.language);
   const taggedAmong = (ids: readonly string[] = []) =>
@@ -84,20 +84,16 @@ export function evidenceFor(subject: Subject): Evidence {
     note => note.tags.length > 0,
   );
   const near = neighbours.map(({ note }) => note);
-  const here = self?.place ?? placed.length;
-  const before = taggedBefore(subject, here, RECENT);
+  const before = taggedBefore(subject, RECENT);
   const linksTo = taggedAmong(asked.linksTo);
   const linkedFrom = taggedAmong(asked.linkedFrom);
-  const inFolder = asked.folderId
-    ? taggedBefore(
-        subject,
-        placed.length,
-        IN_FOLDER,
-        note => note.folderId === asked.folderId,
-      )
-    : [];
+  const inFolder = Array.from(library.filed.get(asked.folderId ?? '') ?? [])
+    .filter(subject.sees)
+    .slice(-IN_FOLDER);
   const used = usesOfTags(subject);
-  const taggedCount = taggedBefore(subject, placed.length, Infinity).length;
+  const taggedCount =
+    library.taggedCount -
+    subject.unseen.filter(({ tags }) => tags.length).length;
   const votes = {
     closest: sharesAmong(near, 0.002, rank => neighbours[rank].likeness ** 3),
     ridge: ridgeVotes(subject, neighbours),

@@ -23,11 +23,7 @@ export function newTagCandidates(
   { used, names }: Evidence,
 ): Map<string, Signals<NewTagSignal>> {
   const { subject, phrases, signals } = material;
-  const latest = taggedBefore(
-    subject,
-    subject.library.placed.length,
-    HABIT_SAMPLE,
-  );
+  const latest = taggedBefore(subject, HABIT_SAMPLE);
   const coined = sumOf(
     latest,
     ({ tags }) => tags.filter(tag => used.get(tag) === 1).length,

@@ -25,6 +25,7 @@ import {
   ukr,
   vie,
 } from 'stopword';
+import { highest, tally } from '../tally';
 
 /** `other` is any small word that has no place inside a noun phrase: pronouns, auxiliaries, adverbs. */
 export type SmallWord = 'article' | 'preposition' | 'and' | 'other';
@@ -132,22 +133,31 @@ const LANGUAGES = [
   language(tur, 've', 'ile için'),
 ];
 
-const SAMPLE_LENGTH = 1500;
+const SAMPLE_LENGTH = 800;
+// Longer words would favour the languages with the longest lists.
+const TELLING_LENGTH = 4;
 
-/** The language whose small words a text uses most. English if it uses none. */
-export function languageOf(text: string): Language {
-  const words = new Set(text.slice(0, SAMPLE_LENGTH).toLowerCase().split(/\s/));
-  const short = Array.from(words).filter(word => word.length <= 4);
-  let best = ENGLISH;
-  let most = 0;
-  for (const candidate of LANGUAGES) {
-    let found = 0;
-    for (const word of short) if (candidate.small.has(word)) found++;
-    if (found > most) [best, most] = [candidate, found];
+const speakers = new Map<string, Language[]>();
+for (const candidate of LANGUAGES) {
+  for (const word of candidate.small.keys()) {
+    if (word.length <= TELLING_LENGTH && !speakers.get(word)?.push(candidate))
+      speakers.set(word, [candidate]);
   }
-  return best;
+}
+
+/** The language of which a text uses the most small words. One word is not enough to tell it from English. */
+export function languageOf(text: string): Language {
+  const found = new Map([[ENGLISH, 1]]);
+  const words = text.slice(0, SAMPLE_LENGTH).toLowerCase().split(' ');
+  for (const word of new Set(
+    words.filter(({ length }) => length <= TELLING_LENGTH),
+  )) {
+    speakers.get(word)?.forEach(candidate => tally(found, candidate));
+  }
+  return highest(found, 1)[0];
 }
 
 /** English words turn up in notes of every language, in quotations and in code. */
-export const smallWord = (lowerCase: string, { small }: Language) =>
-  small.get(lowerCase) ?? ENGLISH.small.get(lowerCase);
+export const smallWord = (lowerCase: string, language: Language) =>
+  (language !== ENGLISH && language.small.get(lowerCase)) ||
+  ENGLISH.small.get(lowerCase);

@@ -18,11 +18,11 @@ export const LETTER = `(?:(?![${PAIRED}])[\\p{L}\\p{N}\\p{M}])`;
 export const ADDRESS = `https?://[^\\s${PAIRED}]{1,2000}`;
 export const HASHTAG = '(?<!\\S)#[\\p{L}_][\\p{L}\\p{M}\\p{N}_/-]{0,255}';
 
-// A #tag is the answer that the index is asked for, so it is no evidence.
 const PIECE = new RegExp(
-  `${ADDRESS}|${HASHTAG}|([${PAIRED}]{1,500})|((?:[a-zA-Z\\d]{1,100}|${LETTER}){1,100}(?:\\+\\+|#(?!\\w))?)`,
+  `${ADDRESS}|${HASHTAG}|[${PAIRED}]{1,500}|(?:[a-z\\d]{1,100}|${LETTER}){1,100}(?:\\+\\+|#(?!\\w))?`,
   'gu',
 );
+const NUMBER = /^\d+$/;
 const HIRAGANA_ONLY = /^[\u3041-\u3096]+$/;
 
 function hashed(text: string): Term {
@@ -37,70 +37,79 @@ function hashed(text: string): Term {
 const NOT_PLURAL =
   /^(?:news|windows|rails|https|canvas|atlas|lens|pandas|macos|ops|cors|sales|goods)$|(?:ss|[^np]us|sis|js|[^p]ics)$/;
 
+const SILENT_E = /(?:.ch|.sh|.ss|.x|...o)e$/;
+
 /** The same for a word and its regular plural. It need not be a word: "cookie" and "cookies" both give "cooky". */
-function singular(word: string): string {
-  if (word.length < 4 || NOT_PLURAL.test(word)) return word;
-  return word
-    .replace(/s$/, '')
-    .replace(/(?<=..)ie$/, 'y')
-    .replace(/(?<=.(?:ch|sh|ss|x)|...o)e$/, '');
+function singular(written: string): string {
+  if (written.length < 4) return written;
+  const word =
+    written.endsWith('s') && !NOT_PLURAL.test(written)
+      ? written.slice(0, -1)
+      : written;
+  if (word.length < 4 || !word.endsWith('e')) return word;
+  if (word.endsWith('ie')) return `${word.slice(0, -2)}y`;
+  return SILENT_E.test(word) ? word.slice(0, -1) : word;
 }
 
-const stem = (word: string) =>
-  word
-    .replace(/(?<=..)ied$/, 'y')
-    .replace(/(?<=...)(?:ing|ed|e)$/, '')
-    .replace(/(?<=..)([b-df-hj-np-tv-z])\1$/, '$1')
-    .slice(0, STEM_LENGTH);
-
-interface Word {
-  lowerCase: string;
-  key: string;
-  term: Term | null;
+function stem(word: string): string {
+  let end = word.length;
+  if (end > 4 && word.endsWith('ied')) return stem(`${word.slice(0, -3)}y`);
+  if (end > 5 && word.endsWith('ing')) end -= 3;
+  else if (end > 4 && word.endsWith('ed')) end -= 2;
+  else if (end > 3 && word.endsWith('e')) end -= 1;
+  if (end > 3 && word[end - 1] === word[end - 2] && word[end - 1] > '9')
+    end -= 1;
+  return word.slice(0, Math.min(end, STEM_LENGTH));
 }
 
+const PLAIN = /^[a-z\d]+$/;
 const REMEMBERED_WORDS = 20_000;
-const known = new Map<string, Word>();
+const folded = new Map<string, string>();
 
-function wordFor(written: string): Word {
-  let word = known.get(written);
-  if (!word) {
-    if (known.size >= REMEMBERED_WORDS) known.clear();
+function keyOf(lowerCase: string): string {
+  if (PLAIN.test(lowerCase)) return singular(lowerCase);
+  let key = folded.get(lowerCase);
+  if (key === undefined) {
+    if (folded.size >= REMEMBERED_WORDS) folded.clear();
+    key = singular(searchTokens(lowerCase).join(''));
     // A copy, since an engine may keep a whole note alive for a slice of it.
-    const own = Array.from(written).join('');
-    const key = singular(searchTokens(own).join(''));
-    const term = /^\d*$/.test(key) ? null : hashed(stem(key));
-    known.set(own, (word = { lowerCase: own.toLowerCase(), key, term }));
+    folded.set(Array.from(lowerCase).join(''), key);
   }
-  return word;
+  return key;
 }
+
+const piecesOf = (text: string) => text.toLowerCase().match(PIECE) ?? [];
+
+const isRun = (piece: string) =>
+  piece.charCodeAt(0) > 0xe00 && HAS_PAIRED.test(piece);
+
+// A #tag is the answer that the index is asked for, so it is no evidence.
+const isLeftOut = (piece: string) =>
+  piece[0] === '#' || (piece[0] === 'h' && piece.includes('://'));
 
 /** The terms of a text in order, without small words, numbers and addresses. */
 export function termsOf(text: string, language: Language): Term[] {
   const terms: Term[] = [];
-  PIECE.lastIndex = 0;
-  for (let match; (match = PIECE.exec(text));) {
-    if (match[2]) {
-      const { lowerCase, term } = wordFor(match[2]);
-      if (term !== null && !smallWord(lowerCase, language)) terms.push(term);
-    } else if (match[1]) {
-      const run = match[1].normalize('NFKC');
+  for (const piece of piecesOf(text)) {
+    if (isRun(piece)) {
+      const run = piece.normalize('NFKC');
       for (let at = 0; at < Math.max(1, run.length - 1); at++) {
         const pair = run.slice(at, at + 2);
         if (!HIRAGANA_ONLY.test(pair)) terms.push(hashed(pair));
       }
+    } else if (
+      !smallWord(piece, language) &&
+      !isLeftOut(piece) &&
+      !(piece[0] <= '9' && NUMBER.test(piece))
+    ) {
+      terms.push(hashed(stem(keyOf(piece))));
     }
   }
   return terms;
 }
 
 /** Every word of a text, without case, accents or plural ending. A run in a script without spaces stays whole. */
-export function wordKeys(text: string): string[] {
-  const keys: string[] = [];
-  PIECE.lastIndex = 0;
-  for (let match; (match = PIECE.exec(text));) {
-    if (match[2]) keys.push(wordFor(match[2]).key);
-    else if (match[1]) keys.push(match[1].normalize('NFKC'));
-  }
-  return keys;
-}
+export const wordKeys = (text: string) =>
+  piecesOf(text)
+    .filter(piece => !isLeftOut(piece))
+    .map(piece => (isRun(piece) ? piece.normalize('NFKC') : keyOf(piece)));
