@@ -17,8 +17,8 @@ export interface Adapters {
   /** Absent where there is only touch. */
   mapInput?: MapInput;
   paintFrame: PaintFrame;
-  /** In a browser: closing the page needs the user's consent, until the result is called. */
-  warnBeforeClosing?: () => () => void;
+  /** In a browser: asks the user before the page closes, if `atRisk` then says so. The result stops it. */
+  warnBeforeClosing?: (atRisk: () => boolean) => () => void;
   sharing: Sharing;
   DatePicker: DatePicker;
   DragArea: DragArea;
