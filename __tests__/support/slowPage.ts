@@ -20,7 +20,7 @@ export function slowPage(toHost: (envelope: Envelope) => void) {
   const notes = new Map<string, { body: Body; number: number }>();
   const waiting = { down: [] as Envelope[], up: [] as Envelope[] };
   const held = { down: false, up: false };
-  const heard: { call: string; value?: unknown }[] = [];
+  const commands: string[] = [];
   let openId = '';
 
   const copied = (envelope: Envelope) =>
@@ -32,7 +32,6 @@ export function slowPage(toHost: (envelope: Envelope) => void) {
     }
   }
   const post = (way: 'down' | 'up') => (envelope: Envelope) => {
-    if (way === 'down' && 'call' in envelope) heard.push(envelope);
     waiting[way].push(copied(envelope));
     if (!held[way]) pass(way);
   };
@@ -43,7 +42,7 @@ export function slowPage(toHost: (envelope: Envelope) => void) {
     refresh: nothing,
     focus: nothing,
     blur: nothing,
-    run: nothing,
+    run: command => void commands.push(command),
     open({ noteId, body, number }) {
       openId = noteId;
       notes.set(noteId, { body, number });
@@ -78,7 +77,7 @@ export function slowPage(toHost: (envelope: Envelope) => void) {
 
   return {
     host,
-    heard,
+    commands,
     change,
     pass,
     surface: { send: post('down'), focus: nothing },

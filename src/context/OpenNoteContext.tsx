@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { EditorSession, type PageRequests } from '../editing/session';
 import { useObserved } from '../hooks/useObserved';
+import { useAdapters } from './AdaptersContext';
 import { requiredContext } from './required';
 
 const [SessionContext, useEditorSession] =
@@ -32,5 +33,19 @@ export function OpenNoteProvider({ children }: { children: ReactNode }) {
     });
     return () => watch.remove();
   }, [session]);
+
+  // A closing page ends the database's worker. The browser's question gives it the time to store the draft.
+  const { warnBeforeClosing } = useAdapters();
+  useEffect(
+    () =>
+      warnBeforeClosing?.(() => {
+        void session.suspend();
+        return (
+          session.saveState.get() !== 'saved' || session.failure.get() !== null
+        );
+      }),
+    [session, warnBeforeClosing],
+  );
+
   return <SessionContext value={session}>{children}</SessionContext>;
 }

@@ -45,7 +45,7 @@ test('a tag or a property changes only its value: comments, order, quotes, line 
   await button(page, 'Tag one').click();
   await menuItem(page, 'Remove from this note').click();
 
-  await button(page, 'Properties').click();
+  await button(page, /^Properties/).click();
   await page.getByText('“03/04/2026” could be either of two days.').waitFor();
   await button(page, 'April 3, 2026').click();
   const date = page.getByLabel('Date', { exact: true });
@@ -85,14 +85,14 @@ test('a malformed header is neither replaced nor doubled: the user is told why, 
   await page.getByText('Mend it first').waitFor();
   await fileIs(page, 'Note', broken);
 
-  await button(page.getByRole('alert'), 'Edit header').click();
+  await button(page, 'Mend').click();
   const yaml = page.getByRole('textbox', { name: 'YAML header' });
   expect(await yaml.inputValue()).toBe('tags: [one\n');
   await yaml.fill('tags: [one]\n');
   await button(page, 'Save').click();
   await button(page, 'Tag one').waitFor();
   await fileIs(page, 'Note', '---\ntags: [one]\n---\nbody');
-  expect(await button(page, 'Edit header').count()).toBe(0);
+  expect(await button(page, 'Mend').count()).toBe(0);
 });
 
 test('a rich note from a newer version opens read-only and says why', async () => {

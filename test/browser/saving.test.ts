@@ -1,5 +1,6 @@
 import { expect } from 'expect';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from 'playwright-core';
 import { appUnderTest } from '../support/app';
 import {
@@ -93,6 +94,22 @@ test('the page is closed in unbroken typing: the note reopens short of two secon
   expect(await noteBody(next).innerText()).toContain(
     sentence.slice(0, -4).trim(),
   );
+});
+
+test('a reload straight after a key asks first, and keeps that key', async () => {
+  const page = await start('desktop');
+  await writeNote(page, 'Plain', 'Hasty', 'last');
+  await stopTime(page);
+  await page.keyboard.type('!');
+  await page.getByText('Saving…').waitFor();
+  // As long as a person takes to answer.
+  page.once(
+    'dialog',
+    question => void sleep(1500).then(() => question.accept()),
+  );
+  await page.reload();
+  await page.clock.resume();
+  await bodyIs(page, 'last!');
 });
 
 test('a killed editor comes back with all that was typed', async () => {

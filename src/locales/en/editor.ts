@@ -11,7 +11,7 @@ export default {
     failed: 'Not saved',
     now: 'Save now',
     failure:
-      '“{{title}}” isn’t saved yet. {{cause}} Your text is still here, and Quipu keeps trying.',
+      '“{{title}}” isn’t saved yet. {{cause}} Quipu holds your text and keeps trying.',
     unknownCause: 'The device’s storage didn’t answer.',
   },
   mode: {
@@ -53,6 +53,8 @@ export default {
     named: 'Tag {{tag}}',
     all: 'All tags of this note',
     more: '+{{count, number}}',
+    moreNamed_one: '+{{count, number}} tag',
+    moreNamed_other: '+{{count, number}} tags',
     show: 'Show notes with this tag',
     remove: 'Remove from this note',
     removed: 'Removed #{{tag}}',
@@ -76,6 +78,7 @@ export default {
   header: {
     title: 'Header',
     edit: 'Edit header',
+    mend: 'Mend',
     field: 'YAML header',
     hint: 'One “key: value” on each line. It is stored at the top of the file.',
     discardTitle: 'Discard your changes to the header?',

@@ -1,6 +1,7 @@
-const objectToClosing = (event: Event) => event.preventDefault();
-
-export function warnBeforeClosing() {
-  window.addEventListener('beforeunload', objectToClosing);
-  return () => window.removeEventListener('beforeunload', objectToClosing);
+export function warnBeforeClosing(atRisk: () => boolean) {
+  const object = (event: Event) => {
+    if (atRisk()) event.preventDefault();
+  };
+  window.addEventListener('beforeunload', object);
+  return () => window.removeEventListener('beforeunload', object);
 }

@@ -32,7 +32,7 @@ export default function NoteStatus({ note, layout }: Props) {
   const color = state === 'failed' ? 'danger' : 'muted';
   const facts = [
     t('editor.words', { count: note.wordCount }),
-    fileNameOf(folderOf(note.path)),
+    layout.compact && fileNameOf(folderOf(note.path)),
   ];
 
   return (

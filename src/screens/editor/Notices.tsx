@@ -10,11 +10,8 @@ import { explain } from '../../locales/explain';
 import { restoreNotes } from '../../store/trash';
 import type { Note } from '../../store/types';
 import { Refusal } from '../../utils/refusal';
-import HeaderSheet from './properties/HeaderSheet';
-import { useNoteSheet } from './useNoteSheet';
-import { parsedOf } from './parsed';
 
-/** What is wrong with the note, for as long as it is. */
+/** What must stay in view however far the note is scrolled. */
 export default function Notices({ note }: { note: Note | null }) {
   const { t } = useTranslation();
   const session = useEditorSession();
@@ -38,26 +35,12 @@ export default function Notices({ note }: { note: Note | null }) {
   }, [toast, unseen]);
 
   if (!note) return null;
-  const { warning, readOnly } = parsedOf(note);
-  const trashed = note.deletedAt !== null;
-  const mend = {
-    label: t('editor.header.edit'),
-    onPress: () => showSheet(HeaderSheet),
-  };
   return (
     <>
       {unsaved && (
-        <Banner
-          kind="error"
-          message={unsaved}
-          action={{
-            label: t('common.retry'),
-            onPress: () => void session.flush(),
-          }}
-          style={styles.banner}
-        />
+        <Banner kind="error" message={unsaved} style={styles.banner} />
       )}
-      {trashed && (
+      {note.deletedAt !== null && (
         <Banner
           icon="trash-2"
           message={t('editor.trashed')}
@@ -65,15 +48,6 @@ export default function Notices({ note }: { note: Note | null }) {
             label: t('library.trash.restore'),
             onPress: () => void act(ws => restoreNotes(ws, [note.id])),
           }}
-          style={styles.banner}
-        />
-      )}
-      {warning && !trashed && (
-        <Banner
-          kind={readOnly ? 'info' : 'warning'}
-          icon={readOnly ? 'lock' : undefined}
-          message={t(warning.reason, { replace: warning.values })}
-          action={readOnly ? undefined : mend}
           style={styles.banner}
         />
       )}

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
 import SectionTitle from '../../components/SectionTitle';
+import { useRunCommand } from '../../context/CommandContext';
 import type { Note } from '../../store/types';
 import { space } from '../../theme/tokens';
 import NearbyPanel from '../graph/nearby/NearbyPanel';
@@ -39,6 +41,7 @@ function Contents({ note }: { note: Note }) {
 
 export default function SidePane({ note }: { note: Note }) {
   const { t } = useTranslation();
+  const run = useRunCommand();
   return (
     <ScrollView
       role="complementary"
@@ -48,10 +51,18 @@ export default function SidePane({ note }: { note: Note }) {
       <NearbyPanel noteId={note.id} />
       <Contents note={note} />
       <NoteLinks noteId={note.id} ground="card" />
+      <IconButton
+        icon="panel-right-close"
+        color="muted"
+        label={t('editor.sidePane.hide')}
+        onPress={() => run('note.sidePane')}
+        style={styles.close}
+      />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  close: { position: 'absolute', top: 0, end: 0, width: 34, height: 34 },
   pane: { gap: space.sm, paddingStart: 12, paddingBottom: space.md },
 });

@@ -143,7 +143,6 @@ export function useNoteCommands(layout: PaneLayout): readonly Command[] {
       },
       fitsSidePane && {
         id: 'note.sidePane',
-        menu,
         label: t(`editor.sidePane.${sidePane ? 'hide' : 'show'}`),
         icon: sidePane ? 'panel-right-close' : 'panel-right-open',
         shortcut: 'Mod-.',

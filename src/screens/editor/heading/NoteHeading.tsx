@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
+import Text from '../../../components/Text';
 import {
   useOfferCommands,
   type Command,
@@ -13,9 +14,12 @@ import {
   useEditorSession,
   usePageRequests,
 } from '../../../context/OpenNoteContext';
+import { folderOf } from '../../../notes/paths';
 import type { Note } from '../../../store/types';
+import { pause } from '../../../utils/pause';
 import { parsedOf } from '../parsed';
 import type { PaneLayout } from '../usePaneLayout';
+import FileWarning from './FileWarning';
 import TagLine from './TagLine';
 import TitleField from './TitleField';
 import { useHeadingFolded } from './useHeadingFolded';
@@ -56,24 +60,35 @@ export default function NoteHeading({ note, readOnly, layout }: Props) {
         id: 'note.rename',
         label: t('editor.rename.command'),
         icon: 'pencil',
-        run: () => title.current?.focus(),
+        // The palette hands the focus back as it closes.
+        run: () => pause().then(() => title.current?.focus()),
       };
       return readOnly ? [] : [rename];
     }, [t, readOnly]),
   );
 
+  const folder = folderOf(note.path);
   const { width, side } = layout.column;
   return (
-    <View style={styles.clip}>
+    <ScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.clip}
+    >
       <Animated.View style={folding}>
         <View
           onLayout={event => setHeight(event.nativeEvent.layout.height)}
           style={[
             styles.column,
-            !layout.compact && !layout.cramped && styles.airy,
+            !layout.compact && !layout.cramped && !folder && styles.airy,
             { maxWidth: width, paddingHorizontal: side },
           ]}
         >
+          {!layout.compact && folder !== '' && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {folder.replaceAll('/', ' / ')}
+            </Text>
+          )}
           <TitleField
             ref={title}
             note={note}
@@ -83,14 +98,16 @@ export default function NoteHeading({ note, readOnly, layout }: Props) {
             onFocusChange={setNaming}
           />
           <TagLine note={note} readOnly={readOnly} />
+          <FileWarning note={note} readOnly={readOnly} />
         </View>
       </Animated.View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  clip: { overflow: 'hidden' },
+  // However long the title and large the text, some of the body shows.
+  clip: { flexGrow: 0, maxHeight: '55%' },
   column: { width: '100%', alignSelf: 'center', gap: 8, paddingBottom: 10 },
-  airy: { paddingTop: 18 },
+  airy: { paddingTop: 26 },
 });

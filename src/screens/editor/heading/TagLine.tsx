@@ -96,7 +96,9 @@ export default function TagLine({ note, readOnly }: Props) {
       {tags.length > MOST_TAGS && (
         <TagChip
           name={t('editor.tags.more', { count: tags.length - MOST_TAGS })}
-          aria-label={t('editor.tags.all')}
+          aria-label={t('editor.tags.moreNamed', {
+            count: tags.length - MOST_TAGS,
+          })}
           onPress={allTags}
         />
       )}
@@ -114,7 +116,7 @@ export default function TagLine({ note, readOnly }: Props) {
             </Text>
           </Tap>
           <Tap
-            aria-label={t('editor.properties.title')}
+            aria-label={`${t('editor.properties.title')} ${summary}`.trim()}
             hitSlop={8}
             onPress={() => showSheet(PropertiesSheet)}
             style={styles.quiet}
