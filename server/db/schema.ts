@@ -6,11 +6,16 @@ import {
   entitlementsMigration,
   type EntitlementTables,
 } from './migrations/002-entitlements';
+import {
+  connectionsMigration,
+  type ConnectionTables,
+} from './migrations/003-connections';
 
 /** Run in the order of their names. A released one never changes. */
 export const migrations: Record<string, string> = {
   '001-accounts': accountsMigration,
   '002-entitlements': entitlementsMigration,
+  '003-connections': connectionsMigration,
 };
 
-export type Tables = AccountTables & EntitlementTables;
+export type Tables = AccountTables & EntitlementTables & ConnectionTables;
