@@ -15,10 +15,9 @@ export const inWebView = window.parent === window;
 
 const calls = {} as Handlers<PageCalls>;
 
-export const host = openChannel<PageCalls, HostCalls>(envelope => {
-  if (inWebView)
-    window.ReactNativeWebView.postMessage(JSON.stringify(envelope));
-  else window.parent.postMessage(envelope, location.origin);
+export const host = openChannel<PageCalls, HostCalls>(data => {
+  if (inWebView) window.ReactNativeWebView.postMessage(JSON.stringify(data));
+  else frameElement?.dispatchEvent(new MessageEvent('message', { data }));
 }, calls);
 
 /** Answers the host's calls one after another, since opening a note may have to wait for its editor to load. */
@@ -33,14 +32,14 @@ export function serve(handlers: Handlers<PageCalls>) {
   }
   window.addEventListener(
     'message',
-    ({ source, origin, data }) => {
-      if (inWebView) {
-        if (!source) host.receive(JSON.parse(data as string) as Envelope);
-      } else if (source === window.parent && origin === location.origin) {
-        host.receive(data as Envelope);
-      }
+    ({ isTrusted, data }: MessageEvent<string | Envelope>) => {
+      // The host dispatches its events itself. One that the browser made was posted by another window.
+      if (isTrusted) return;
+      host.receive(
+        typeof data === 'string' ? (JSON.parse(data) as Envelope) : data,
+      );
     },
-    // Android's WebView sends the event to the document, and it does not bubble.
+    // iOS sends the event to the window, the others to the document, and it does not bubble.
     { capture: true },
   );
   host.tell('ready');

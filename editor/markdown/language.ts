@@ -10,6 +10,7 @@ import {
 } from '@lezer/markdown';
 import { MATH } from '../../src/notes/markdownTokens';
 import { wikiLinkAt } from '../../src/notes/syntax';
+import { SectionParser } from './sectionParser';
 
 /** A paragraph is parsed anew at each key, so past this length it goes without emphasis. */
 const LONGEST_STYLED = 30_000;
@@ -99,7 +100,9 @@ const noteSyntax: MarkdownConfig = {
 // Built from the bare parser, since `markdown()` brings the grammars of HTML, CSS and JavaScript along.
 export const noteLanguage = new Language(
   commonmarkLanguage.data,
-  (commonmarkLanguage.parser as MarkdownParser).configure([GFM, noteSyntax]),
+  new SectionParser(
+    (commonmarkLanguage.parser as MarkdownParser).configure([GFM, noteSyntax]),
+  ),
   [],
   'markdown',
 );

@@ -44,8 +44,8 @@ function readMark({ marks }: Schema, json: RichMark) {
 }
 
 function readInline(schema: Schema, json: RichNode): Node | [] {
-  const { marks: written = [], ...bare } = json;
-  const marks = Mark.setFrom(written.map(mark => readMark(schema, mark)));
+  const { marks: written, ...bare } = json;
+  const marks = Mark.setFrom(written?.map(mark => readMark(schema, mark)));
   const { hardBreak, unknownInline } = schema.nodes;
   if (json.type === 'hardBreak') {
     return hardBreak.create(readAttrs(hardBreak, bare), null, marks);
@@ -58,14 +58,14 @@ function readInline(schema: Schema, json: RichNode): Node | [] {
 }
 
 function readBlock(schema: Schema, json: RichNode, atTop = false): Node {
-  const { content = [], ...bare } = json;
+  const { content, ...bare } = json;
   const type = knownType(schema.nodes, json.type);
   const node =
     type?.isBlock &&
     (!atTop || type.isInGroup('block')) &&
     type.createAndFill(
       readAttrs(type, bare),
-      content.flatMap(child =>
+      content?.flatMap(child =>
         type.inlineContent
           ? readInline(schema, child)
           : readBlock(schema, child),

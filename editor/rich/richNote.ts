@@ -83,7 +83,7 @@ const editor = new Editor({
 const { view, schema, state: blank } = editor;
 
 const scrolled = afterPause(
-  () => 60,
+  () => 200,
   () => shown?.scrolled(),
 );
 scroller.onscroll = () => shown?.scrolled();

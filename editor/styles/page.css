@@ -55,6 +55,7 @@ body[data-mode='split'] {
 
 .scroller {
   overflow: hidden auto;
+  background: var(--background);
   outline: none;
 }
 

@@ -101,3 +101,8 @@ div.unknown::before {
   font-size: 0.8em;
   font-weight: 600;
 }
+
+/* Each block is laid out and painted by itself, so that a key in a long note redoes only its own. */
+.ProseMirror > :is(ul, ol, blockquote, pre, .tableWrapper) {
+  contain: content;
+}

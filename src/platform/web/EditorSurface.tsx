@@ -2,6 +2,7 @@ import { useEffect, useImperativeHandle, useRef } from 'react';
 import type { Envelope } from '../../editing/channel';
 import type { EditorSurfaceProps } from '../ports/editorSurface';
 
+/** Messages cross as events and not by `postMessage`, which a key can overtake and which copies the whole note. */
 export default function EditorSurface({
   ref,
   label,
@@ -12,24 +13,21 @@ export default function EditorSurface({
   useImperativeHandle(
     ref,
     () => ({
-      send: envelope =>
-        frame.current?.contentWindow?.postMessage(envelope, location.origin),
+      send: data =>
+        frame.current?.contentDocument?.dispatchEvent(
+          new MessageEvent('message', { data }),
+        ),
       focus: () => frame.current?.focus(),
     }),
     [],
   );
 
   useEffect(() => {
-    const listen = ({ source, origin, data }: MessageEvent<Envelope>) => {
-      if (
-        source === frame.current?.contentWindow &&
-        origin === location.origin
-      ) {
-        onMessage(data);
-      }
-    };
-    window.addEventListener('message', listen);
-    return () => window.removeEventListener('message', listen);
+    const element = frame.current!;
+    const listen = (event: Event) =>
+      onMessage((event as MessageEvent<Envelope>).data);
+    element.addEventListener('message', listen);
+    return () => element.removeEventListener('message', listen);
   }, [onMessage]);
 
   return (
