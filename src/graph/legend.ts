@@ -1,7 +1,7 @@
 import type { Clustered } from './atlas';
 import { NO_CLUSTER } from './clusters';
 import { maskOf, neighboursOf } from './network';
-import type { NoteGraph } from './noteGraph';
+import type { GraphNote, NoteGraph } from './noteGraph';
 import { groupNodes, tally } from './tally';
 
 export type ColorBy = 'cluster' | 'tag' | 'folder';
@@ -30,14 +30,16 @@ const LEADERS = 14;
 const rankedNotes = ({ ranked, notes }: NoteGraph) =>
   ranked.subarray(0, notes.length);
 
-const tagTotals = ({ notes }: NoteGraph) =>
-  new Map(tally(notes.flatMap(note => note.tags)));
+const tallyTags = (notes: GraphNote[]) =>
+  tally(notes.filter(note => note.tags.length > 0).flatMap(note => note.tags));
+
+const tagTotals = ({ notes }: NoteGraph) => new Map(tallyTags(notes));
 
 /** A cluster is named after a tag that most of its notes have and few others do, or else after the note at its heart. */
 export function clusterGroups({ graph, clusters }: Clustered): Group[] {
   const totals = tagTotals(graph);
   const nameOf = (cluster: number, nodes: number[]) => {
-    const shared = tally(nodes.flatMap(node => graph.notes[node].tags)).find(
+    const shared = tallyTags(nodes.map(node => graph.notes[node])).find(
       ([tag, count]) =>
         2 * count > Math.max(nodes.length, totals.get(tag) ?? 0),
     );

@@ -100,17 +100,24 @@ export function islandsOf(network: Network): Int32Array[] {
   return islands.sort((a, b) => b.length - a.length);
 }
 
-export const degreesOf = (network: Network) =>
-  new Float64Array(network.size).map((_, node) => degreeOf(network, node));
+export function degreesOf({ size, starts }: Network) {
+  const degrees = new Float64Array(size);
+  for (let node = 0; node < size; node++)
+    degrees[node] = starts[node + 1] - starts[node];
+  return degrees;
+}
 
-/** Every node, those with the most neighbours first. */
-export function busiestFirst(network: Network): Int32Array {
-  const { size } = network;
-  // Sorting numbers that hold both rank and node is far quicker than sorting with a comparison.
-  const ranked = degreesOf(network)
-    .map((degree, node) => (size - degree) * size + node)
-    .sort();
-  return new Int32Array(ranked.map(key => key % size));
+/** Every node, those with the most neighbours first. A counting sort, since it runs whenever the graph is read. */
+export function busiestFirst({ size, starts }: Network): Int32Array {
+  const ends = new Int32Array(size + 1);
+  for (let node = 0; node < size; node++)
+    ends[starts[node + 1] - starts[node]]++;
+  for (let degree = size - 1; degree >= 0; degree--)
+    ends[degree] += ends[degree + 1];
+  const order = new Int32Array(size);
+  for (let node = size - 1; node >= 0; node--)
+    order[--ends[starts[node + 1] - starts[node]]] = node;
+  return order;
 }
 
 /**

@@ -49,19 +49,17 @@ async function readPart(
 
 /** Every note and link of the workspace. */
 export async function readGraph(ws: WorkspaceStore): Promise<GraphRows> {
-  const parts: GraphRows[] = [];
-  for (let after = 0; ;) {
-    const next = await ws.store.first<{ key: number }>(
-      'SELECT key FROM notes WHERE key > ? AND +workspace = ? ORDER BY key LIMIT 1',
-      [after, ws.key],
-    );
-    if (!next) break;
-    after = next.key + ROWS_A_PAGE;
-    parts.push(
-      await readPart(ws, { sql: 'BETWEEN ? AND ?', params: [next.key, after] }),
-    );
-  }
-  return joined(parts);
+  const pages = await ws.store.all<{ page: number }>(
+    `SELECT DISTINCT key / ${ROWS_A_PAGE} AS page FROM notes WHERE workspace = ? AND deleted_at IS NULL ORDER BY page`,
+    [ws.key],
+  );
+  const parts = pages.map(({ page }) =>
+    readPart(ws, {
+      sql: 'BETWEEN ? AND ?',
+      params: [page * ROWS_A_PAGE, (page + 1) * ROWS_A_PAGE - 1],
+    }),
+  );
+  return joined(await Promise.all(parts));
 }
 
 const joined = (parts: GraphRows[]): GraphRows => ({

@@ -7,6 +7,7 @@ import {
 } from '../geometry';
 import { degreeOf, type Network } from '../network';
 import { inBatches, type Work } from '../../utils/work';
+import { gatherKin } from './kin';
 import { Repulsion } from './repulsion';
 import { meanLinkLength } from './sketch';
 
@@ -21,7 +22,7 @@ const ROOMY = 0.7;
 const MOST_SLACK = 0.55;
 
 /** A graph whose links are short beside its width, as a tree's are, would be small knots far apart unless it were pressed together harder. */
-const KNOTTY = { linkLength: 0.15, gravity: 2, near: 40 };
+const KNOTTY = { linkLength: 0.15, gravity: 1.7, near: 34 };
 const WOVEN = { linkLength: 0.42, gravity: 0.5, near: 8 };
 
 const between = (from: number, to: number, share: number) =>
@@ -196,6 +197,7 @@ export function* relax(
     yield pass / passes;
   }
   const scale = roomyScale(network, forces.repulsion);
+  yield* gatherKin(network, forces.repulsion.centres, random);
   const { x, y } = forces.repulsion.centres;
   return {
     x: x.subarray(0, size).map(value => value * scale),

@@ -11,13 +11,13 @@ export interface DotPath {
 /** The nodes within the frame. Where they are too many, the most important of each cell of a grid stands for the rest. */
 export function* chooseDots(
   nodes: ArrayLike<number>,
-  { frame, xOf, yOf }: Projection,
+  { frame, xs, ys }: Projection,
   most: number,
 ): Work<number[]> {
   let chosen: number[] = [];
   for (let at = 0; at < nodes.length; at++) {
-    const x = xOf(nodes[at]);
-    const y = yOf(nodes[at]);
+    const x = xs[nodes[at]];
+    const y = ys[nodes[at]];
     if (
       x >= frame.left &&
       x < frame.right &&
@@ -27,15 +27,19 @@ export function* chooseDots(
       chosen.push(nodes[at]);
     }
   }
-  for (let cell = 3; chosen.length > most; cell *= 1.25) {
+  for (
+    let cell = 3;
+    chosen.length > most;
+    cell *= 1.1 * Math.sqrt(chosen.length / most)
+  ) {
     yield;
     const columns = Math.ceil((frame.right - frame.left) / cell);
     const rows = Math.ceil((frame.bottom - frame.top) / cell);
     const taken = new Uint8Array(columns * rows);
     chosen = chosen.filter(node => {
       const at =
-        Math.floor((yOf(node) - frame.top) / cell) * columns +
-        Math.floor((xOf(node) - frame.left) / cell);
+        Math.floor((ys[node] - frame.top) / cell) * columns +
+        Math.floor((xs[node] - frame.left) / cell);
       const free = !taken[at];
       taken[at] = 1;
       return free;
@@ -53,16 +57,16 @@ const SMALLEST_MARKED = 3;
 export function traceDots(
   { graph, tints, pinned, ringed = [] }: Subject,
   nodes: readonly number[],
-  { xOf, yOf, radiusOf }: Projection,
+  { xs, ys, radii }: Projection,
 ) {
   const paths = new Map<number, DotPath>();
   let hollows = '';
   let loops = '';
   let pins = '';
   for (const node of nodes) {
-    const x = Math.round(xOf(node));
-    const y = Math.round(yOf(node));
-    const radius = radiusOf(node);
+    const x = Math.round(xs[node]);
+    const y = Math.round(ys[node]);
+    const radius = radii[node];
     if (radius >= SMALLEST_MARKED) {
       if (pinned?.[node]) pins += circle(x, y, Math.ceil(radius / 3));
       if (graph.selfLinked.has(node))
@@ -78,11 +82,7 @@ export function traceDots(
     dots.path += `M${x} ${y}h.1`;
   }
   const rings = ringed.map(node =>
-    circle(
-      Math.round(xOf(node)),
-      Math.round(yOf(node)),
-      radiusOf(node) + RING_GAP,
-    ),
+    circle(Math.round(xs[node]), Math.round(ys[node]), radii[node] + RING_GAP),
   );
   return {
     dots: [...paths.values()].sort((a, b) => a.radius - b.radius),

@@ -43,7 +43,7 @@ export function dragPainter(
   const points = copyPoints(home);
   const nodes = [...moving.keys()];
   const subject = { graph, points, tints, ...lightAround(graph, mask, node) };
-  const projection = project(subject, camera, view, 0);
+
   const trailing = nodes
     .slice(1)
     .flatMap(follower =>
@@ -53,9 +53,12 @@ export function dragPainter(
     )
     .slice(0, 2 * MOST_TRAILING_LINKS);
 
+  const touched = { ...subject, nodes: [...nodes, ...trailing] };
+
   return (lead: Point, lag: Point): Picture & { trail?: string } => {
     pullAlong(moving, home, lag, points);
     pullAlong(new Map([[node, 1]]), home, lead, points);
+    const projection = project(touched, camera, view, 0);
     return {
       frame: projection.frame,
       linkCount: subject.ends.length / 2,

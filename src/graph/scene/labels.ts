@@ -103,23 +103,23 @@ function spotsAround(
 export function placeLabels(
   { graph, named, ringed = [] }: Subject,
   drawn: readonly number[],
-  { xOf, yOf, radiusOf, zoom }: Projection,
+  { xs, ys, radii, zoom }: Projection,
   view: Extent,
   { labels: limit, fontSize, covered }: LabelRules,
 ): Label[] {
   const labels: Label[] = [];
   if (limit === 0) return labels;
   const inView = (node: number) =>
-    xOf(node) >= 0 &&
-    xOf(node) <= view.width &&
-    yOf(node) >= 0 &&
-    yOf(node) <= view.height;
+    xs[node] >= 0 &&
+    xs[node] <= view.width &&
+    ys[node] >= 0 &&
+    ys[node] <= view.height;
   const visible = drawn.filter(inView);
   const dots = new DotGrid(view);
   for (const node of visible) {
-    const x = xOf(node);
-    const y = yOf(node);
-    const r = radiusOf(node);
+    const x = xs[node];
+    const y = ys[node];
+    const r = radii[node];
     dots.stamp(x - r, y - r, x + r, y + r, r);
   }
 
@@ -144,7 +144,7 @@ export function placeLabels(
   const leading = new Set(named.filter(inView));
   const lesser = visible
     .slice(0, MOST_TRIED)
-    .filter(node => !crowded || radiusOf(node) >= SMALLEST_LABELLED);
+    .filter(node => !crowded || radii[node] >= SMALLEST_LABELLED);
   for (const node of new Set([...leading, ...lesser])) {
     if (labels.length >= most) break;
     const title = graph.titles[node];
@@ -156,8 +156,8 @@ export function placeLabels(
         2,
       height: Math.ceil(fontSize * LINE_HEIGHT),
     };
-    const reach = radiusOf(node) + 3 + (ringed.includes(node) ? RING_GAP : 0);
-    const open = spotsAround(xOf(node), yOf(node), reach, size, view).filter(
+    const reach = radii[node] + 3 + (ringed.includes(node) ? RING_GAP : 0);
+    const open = spotsAround(xs[node], ys[node], reach, size, view).filter(
       isOpen,
     );
     const isAlone = (box: Box) =>
@@ -166,10 +166,8 @@ export function placeLabels(
       open.find(box => covers(box) === 0) ??
       (strong
         ? (open.find(box => covers(box) < LARGE) ??
-          open.find(
-            box => covers(box) <= radiusOf(node) || ringed.includes(node),
-          ))
-        : open.find(box => covers(box) < radiusOf(node) && isAlone(box)));
+          open.find(box => covers(box) <= radii[node] || ringed.includes(node)))
+        : open.find(box => covers(box) < radii[node] && isAlone(box)));
     if (!spot) continue;
     labels.push({ ...spot, node, title, strong });
     taken.push(grown(spot, air));

@@ -16,11 +16,11 @@ const ARROW = 6;
 const MOST_ARROWS = 400;
 
 /** For each node, INSIDE plus a bit for each side of the frame that it lies beyond; 0 if it is not shown. */
-function sidesOf({ graph, nodes }: Subject, { frame, xOf, yOf }: Projection) {
+function sidesOf({ graph, nodes }: Subject, { frame, xs, ys }: Projection) {
   const sides = new Uint8Array(graph.size);
   for (let at = 0; at < nodes.length; at++) {
-    const x = xOf(nodes[at]);
-    const y = yOf(nodes[at]);
+    const x = xs[nodes[at]];
+    const y = ys[nodes[at]];
     sides[nodes[at]] =
       INSIDE |
       (x < frame.left ? 1 : x > frame.right ? 2 : 0) |
@@ -112,16 +112,16 @@ function clipped(x: number, y: number, dx: number, dy: number, frame: Box) {
 function arrowhead(
   source: number,
   target: number,
-  { xOf, yOf, radiusOf, frame }: Projection,
+  { xs, ys, radii, frame }: Projection,
 ) {
-  const dx = xOf(target) - xOf(source);
-  const dy = yOf(target) - yOf(source);
+  const dx = xs[target] - xs[source];
+  const dy = ys[target] - ys[source];
   const length = lengthOf(dx, dy);
-  const clear = length - radiusOf(source) - radiusOf(target);
+  const clear = length - radii[source] - radii[target];
   // Set back from the dot by a share of the line, so that the heads around a hub do not merge.
-  const back = (radiusOf(target) + Math.min(28, 2 + clear / 8)) / length;
-  const x = xOf(target) - dx * back;
-  const y = yOf(target) - dy * back;
+  const back = (radii[target] + Math.min(28, 2 + clear / 8)) / length;
+  const x = xs[target] - dx * back;
+  const y = ys[target] - dy * back;
   const inside =
     x > frame.left && x < frame.right && y > frame.top && y < frame.bottom;
   if (clear < 3 * ARROW || !inside) return '';
@@ -137,7 +137,7 @@ export function traceLinks(
   projection: Projection,
   withArrows: boolean,
 ) {
-  const { frame, xOf, yOf } = projection;
+  const { frame, xs, ys } = projection;
   const paths = new Map<
     number,
     { tint: number; path: string; arrows: string }
@@ -148,9 +148,9 @@ export function traceLinks(
     const tint = !lit && tints[a] === tints[b] ? tints[a] : NEUTRAL;
     let lines = paths.get(tint);
     if (!lines) paths.set(tint, (lines = { tint, path: '', arrows: '' }));
-    const x = xOf(a);
-    const y = yOf(a);
-    lines.path += clipped(x, y, xOf(b) - x, yOf(b) - y, frame);
+    const x = xs[a];
+    const y = ys[a];
+    lines.path += clipped(x, y, xs[b] - x, ys[b] - y, frame);
     if (!withArrows || ends.length > 2 * MOST_ARROWS) continue;
     if (linksTo(graph, a, b)) lines.arrows += arrowhead(a, b, projection);
     if (linksTo(graph, b, a)) lines.arrows += arrowhead(b, a, projection);

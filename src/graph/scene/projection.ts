@@ -22,9 +22,9 @@ export interface Projection {
   /** The view and its margin. */
   frame: Box;
   zoom: number;
-  xOf: (node: number) => number;
-  yOf: (node: number) => number;
-  radiusOf: (node: number) => number;
+  xs: Float32Array;
+  ys: Float32Array;
+  radii: Float32Array;
 }
 
 /** Dots come in few sizes, since each size of each colour is one path to draw. */
@@ -34,7 +34,7 @@ const RADIUS_BY_HALVES = Array.from({ length: 49 }, (_, halves) =>
 );
 
 export function project(
-  { graph: { radii }, points: { x, y } }: Subject,
+  { graph, nodes, points: { x, y } }: Subject,
   camera: Camera,
   view: Extent,
   margin: number,
@@ -45,6 +45,20 @@ export function project(
   // Up close dots grow slower than the gaps, which makes room for labels. From afar hubs shrink slower than the rest.
   const scale = 0.88 * zoom ** 0.3;
   const hubScale = 0.95 * Math.min(1, zoom) ** 0.45;
+  const xs = new Float32Array(graph.size);
+  const ys = new Float32Array(graph.size);
+  const radii = new Float32Array(graph.size);
+  for (let at = 0; at < nodes.length; at++) {
+    const node = nodes[at];
+    const onMap = graph.radii[node];
+    const radius = Math.min(
+      onMap * scale,
+      Math.max((onMap + 1.5) * zoom + 0.5, (onMap - 5) * hubScale),
+    );
+    xs[node] = x[node] * zoom + left;
+    ys[node] = y[node] * zoom + top;
+    radii[node] = RADIUS_BY_HALVES[Math.min(48, Math.round(2 * radius))];
+  }
   return {
     frame: {
       left: -margin,
@@ -53,17 +67,8 @@ export function project(
       bottom: view.height + margin,
     },
     zoom,
-    xOf: node => x[node] * zoom + left,
-    yOf: node => y[node] * zoom + top,
-    radiusOf(node) {
-      const radius = Math.min(
-        radii[node] * scale,
-        Math.max(
-          (radii[node] + 1.5) * zoom + 0.5,
-          (radii[node] - 5) * hubScale,
-        ),
-      );
-      return RADIUS_BY_HALVES[Math.min(48, Math.round(2 * radius))];
-    },
+    xs,
+    ys,
+    radii,
   };
 }

@@ -96,11 +96,11 @@ export function hitTest(
   { x, y }: Point,
   reach: number,
 ): Hit | null {
-  const { xOf, yOf, radiusOf } = projection;
+  const { xs, ys, radii } = projection;
   let nearest = null;
   let miss = reach;
   for (const node of nodes) {
-    const gap = lengthOf(xOf(node) - x, yOf(node) - y) - radiusOf(node);
+    const gap = lengthOf(xs[node] - x, ys[node] - y) - radii[node];
     if (gap >= miss) continue;
     nearest = node;
     miss = gap;
@@ -113,7 +113,7 @@ export function hitTest(
   return {
     node,
     miss: label ? 0 : Math.max(0, miss),
-    radius: radiusOf(node),
+    radius: radii[node],
     onLabel: Boolean(label),
   };
 }

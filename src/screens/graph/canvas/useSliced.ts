@@ -3,6 +3,8 @@ import { finishInSlices, type Work } from '../../../utils/work';
 
 /** Short enough to leave a frame most of its time. */
 const SLICE_MS = 5;
+/** Before there is a first result, nothing on the screen is moving. */
+const FIRST_SLICE_MS = 20;
 
 /**
  * Like `useMemo`, for work that is done between frames: it gives the last result until the next is ready.
@@ -10,7 +12,7 @@ const SLICE_MS = 5;
  */
 export function useSliced<Result>(job: (() => Work<Result>) | null) {
   const [result, setResult] = useState<Result | null>(null);
-  const state = useRef({ job, running: false });
+  const state = useRef({ job, running: false, sliceMs: FIRST_SLICE_MS });
 
   useLayoutEffect(() => {
     const { current } = state;
@@ -21,7 +23,10 @@ export function useSliced<Result>(job: (() => Work<Result>) | null) {
       current.running = true;
       for (let begun; current.job && current.job !== begun;) {
         begun = current.job;
-        const made = await finishInSlices(begun(), { sliceMs: SLICE_MS });
+        const made = await finishInSlices(begun(), {
+          sliceMs: current.sliceMs,
+        });
+        current.sliceMs = SLICE_MS;
         setResult(state.current.job && made);
       }
       current.running = false;

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Segmented from '../../../components/Segmented';
@@ -20,6 +20,8 @@ function Guide({ onLeave, ...props }: Props) {
   const open = useOpenNode();
   const [page, setPage] = useState<(typeof PAGES)[number]>('overview');
   const { graph, legend, nodes } = props;
+  // The map is drawn first.
+  const due = useDeferredValue(true, false);
   return (
     <View style={styles.guide}>
       <Segmented
@@ -32,7 +34,7 @@ function Guide({ onLeave, ...props }: Props) {
         onChange={setPage}
       />
       {page === 'overview' ? (
-        <Overview {...props} />
+        due && <Overview {...props} />
       ) : (
         <NodeList
           graph={graph}
