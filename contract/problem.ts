@@ -19,6 +19,19 @@ export const problemStatus = {
   mailUnavailable: 502,
   storeUnavailable: 502,
   unavailable: 503,
+  // Of drives and shares.
+  otherSite: 403,
+  shareForbidden: 403,
+  noSuchFolder: 404,
+  otherDriveAccount: 409,
+  reconnect: 409,
+  consentExpired: 422,
+  noSuchShare: 422,
+  remoteRefused: 422,
+  wrongShareLogin: 422,
+  driveUnreachable: 502,
+  shareUnreachable: 502,
+  remoteFull: 507,
 } as const;
 
 export type ProblemCode = keyof typeof problemStatus;

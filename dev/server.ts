@@ -2,9 +2,12 @@ import type { Mailer } from '../server/services/mail';
 import { realOutside } from '../server/services/services';
 import { readSettings } from '../server/settings/settings';
 import { startServer, type RunningServer } from '../server/start';
+import { standingIn, startStandInRemotes } from './remotes/standInRemotes';
 import { ensureDatabase } from './serverDatabase';
 import { startCannedModel } from './serverModel';
 import { localShops } from './serverShop';
+
+const FOLDER = '.cache/remotes';
 
 const printingMailbox: Mailer = {
   send({ to, subject, text }) {
@@ -23,6 +26,9 @@ export async function startDevServer(
 ): Promise<RunningServer | null> {
   const { env } = process;
   const model = env.AI_BASE_URL ? null : await startCannedModel();
+  const remotes = await startStandInRemotes(FOLDER, { lasting: true });
+  const standIns = standingIn(remotes, env);
+  const closeParts = () => Promise.all([model?.close(), remotes.close()]);
   try {
     const settings = readSettings({
       SECRET_KEY: 'a key for development, known to everyone',
@@ -30,6 +36,7 @@ export async function startDevServer(
       MAIL_FROM: 'quipu@example.com',
       SUPPORT_EMAIL: 'support@example.com',
       LOG_LEVEL: 'warn',
+      ...standIns.env,
       ...env,
       ...model?.env,
       DATABASE_URL: env.DATABASE_URL || (await ensureDatabase('quipu_dev')),
@@ -39,16 +46,22 @@ export async function startDevServer(
     });
     const server = await startServer(settings, {
       ...realOutside(settings),
+      ...standIns.outside,
       mailer: printingMailbox,
       shops: localShops,
     });
+    if (standIns.outside.shares) {
+      console.log(
+        `The stand-in share is ${remotes.sharesFolder}/Notes: any host and user, share Notes, password ${remotes.shares.password}`,
+      );
+    }
     const close = async () => {
-      await model?.close();
+      await closeParts();
       await server.close();
     };
     return { ...server, close };
   } catch (error) {
-    await model?.close();
+    await closeParts();
     console.warn(`On-device workspaces only. ${(error as Error).message}`);
     return null;
   }

@@ -97,3 +97,26 @@ export interface Connector {
   removeFolder(path: string): Promise<void>;
   close(): Promise<void>;
 }
+
+/** A connector as the folder chooser needs it. */
+export interface Remote extends Connector {
+  /** What is directly in the folder. */
+  browse(): Promise<{ name: string; isFolder: boolean }[]>;
+}
+
+export const isRemoteError = (
+  error: unknown,
+  ...kinds: RemoteErrorKind[]
+): error is RemoteError =>
+  error instanceof RemoteError && kinds.includes(error.code);
+
+/** For `catch`: gives null for these failures, and passes any other on. */
+export const nullOn =
+  (...kinds: RemoteErrorKind[]) =>
+  (error: unknown): null => {
+    if (isRemoteError(error, ...kinds)) return null;
+    throw error;
+  };
+
+/** Whether a listing leaves this path or name out. */
+export const isHidden = (path: string) => /(^|\/)\./.test(path);

@@ -2,10 +2,11 @@ import { now } from '../db/database';
 import type { Services } from '../services/services';
 
 const EVERY_MS = 10 * 60_000;
+const EXPIRING = ['sign_in_codes', 'sessions', 'counters', 'consents'] as const;
 
 async function sweep({ db, log }: Services): Promise<void> {
   try {
-    for (const table of ['sign_in_codes', 'sessions', 'counters'] as const) {
+    for (const table of EXPIRING) {
       await db.deleteFrom(table).where('expires_at', '<=', now).execute();
     }
   } catch (error) {

@@ -9,6 +9,7 @@ import {
   requestCode,
   type Tokens,
 } from '../../contract/account';
+import { dropConnections } from '../connections/connecting';
 import { removeAccount } from '../db/accounts';
 import { SESSION_SECONDS, removeOtherSessions } from '../db/sessions';
 import { Problem } from '../problem';
@@ -82,6 +83,7 @@ export const accountRoutes = [
   }),
 
   route(eraseAccount, async ({ services, caller, request, reply }) => {
+    await dropConnections(services, caller.id);
     await removeAccount(services.db, caller.id);
     reply.clearCookie(COOKIE, cookieOptions(services, request));
     return {};

@@ -1,5 +1,6 @@
 import { accountRoutes } from './account';
 import { billingRoutes } from './billing';
+import { connectionRoutes } from './connections';
 import { healthRoutes } from './health';
 import type { Route } from './route';
 import { suggestRoutes } from './suggest';
@@ -9,6 +10,7 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...accountRoutes,
   ...billingRoutes,
+  ...connectionRoutes,
   ...suggestRoutes,
   ...supportRoutes,
 ];

@@ -1,11 +1,6 @@
-import http, { type IncomingMessage } from 'node:http';
-import https from 'node:https';
+import type { IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
-
-// An idle connection is dropped before the five seconds after which many servers drop theirs unannounced.
-const pooling = { keepAlive: true, timeout: 4000 };
-const plain = { request: http.request, agent: new http.Agent(pooling) };
-const secure = { request: https.request, agent: new https.Agent(pooling) };
+import { transportFor } from './transport';
 
 /** Posts JSON and reads the whole reply, following no redirect. For calls that are made often: `fetch` costs far more CPU. */
 export async function postJson(
@@ -13,7 +8,7 @@ export async function postJson(
   body: unknown,
   { token, signal }: { token?: string; signal?: AbortSignal },
 ) {
-  const { request, agent } = /^https:/i.test(url) ? secure : plain;
+  const { request, agent } = transportFor(url);
   const headers = {
     'content-type': 'application/json',
     'user-agent': 'Quipu',

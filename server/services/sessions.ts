@@ -15,7 +15,7 @@ export interface Caller extends Account {
   sessionHash: Buffer;
 }
 
-const randomToken = () => randomBytes(32).toString('base64url');
+export const randomToken = () => randomBytes(32).toString('base64url');
 
 const hashOf = ({ settings }: Services, token: string) =>
   keyedHash(settings, 'token', token);

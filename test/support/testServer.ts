@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { ChatRequest } from '../../dev/cannedAnswers';
+import {
+  standingIn,
+  startStandInRemotes,
+} from '../../dev/remotes/standInRemotes';
 import { startCannedModel } from '../../dev/serverModel';
 import { localShops } from '../../dev/serverShop';
 import { findOrAddAccount } from '../../server/db/accounts';
@@ -49,15 +56,23 @@ export const httpClient =
     };
   };
 
-/** The real server on a database of its own, with a real SMTP mailbox, the canned model and faults on demand. */
+/** The real server on a database of its own, with a real SMTP mailbox, the canned model, stand-in remotes and faults on demand. */
 export async function startTestServer(options: Options = {}) {
   const database = await throwawayDatabase();
   const mailbox = await startMailbox();
   const prompts: ChatRequest[] = [];
   const model = await startCannedModel(asked => prompts.push(asked));
   const network = await startFaultyNetwork(() => server.url);
+  const folder = await mkdtemp(join(tmpdir(), 'quipu-remotes-'));
+  const remotes = await startStandInRemotes(folder);
+  const standIns = standingIn(remotes, options.env);
   const closeParts = () =>
-    Promise.all([network.close(), model.close(), mailbox.close()]);
+    Promise.all([network, model, mailbox, remotes].map(part => part.close()));
+  const discard = () =>
+    Promise.all([
+      database.drop(),
+      rm(folder, { recursive: true, force: true }),
+    ]);
 
   const env: Environment = {
     DATABASE_URL: database.url,
@@ -68,6 +83,7 @@ export async function startTestServer(options: Options = {}) {
     SUPPORT_EMAIL: 'support@example.com',
     PORT: '0',
     ...model.env,
+    ...standIns.env,
     ...options.env,
   };
   const log: string[] = [];
@@ -78,6 +94,7 @@ export async function startTestServer(options: Options = {}) {
       settings,
       {
         ...realOutside(settings),
+        ...standIns.outside,
         shops: localShops,
         ...options.outside?.(settings),
       },
@@ -85,7 +102,7 @@ export async function startTestServer(options: Options = {}) {
     );
   } catch (error) {
     await closeParts();
-    await database.drop();
+    await discard();
     throw error;
   }
   const { services } = server;
@@ -100,6 +117,7 @@ export async function startTestServer(options: Options = {}) {
     /** Every request that reached the model. */
     prompts,
     network,
+    remotes,
     log,
     send: httpClient(network.url),
     grantPro: (email: string) => grantPro(services.db, email, null),
@@ -114,7 +132,7 @@ export async function startTestServer(options: Options = {}) {
     async close() {
       await closeParts();
       await server.close();
-      await database.drop();
+      await discard();
     },
   };
 }

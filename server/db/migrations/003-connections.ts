@@ -6,11 +6,11 @@ export const connectionsMigration = `
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
     kind text NOT NULL,
-    subject_hash bytea NOT NULL,
+    subject text NOT NULL,
     label text,
     smb_host text,
     smb_share text,
-    secret bytea,
+    secret bytea NOT NULL,
     lapsed boolean NOT NULL DEFAULT false,
     paused_until timestamptz,
     added_at timestamptz NOT NULL DEFAULT now()
@@ -44,12 +44,12 @@ export interface ConnectionTables {
     account_id: string;
     kind: RemoteConnection['kind'];
     /** Equal for the same account on a drive, or the same user on the same share. */
-    subject_hash: Buffer;
+    subject: string;
     label: string | null;
     smb_host: string | null;
     smb_share: string | null;
-    /** The sealed tokens or password. Null once disconnected. */
-    secret: Buffer | null;
+    /** The sealed tokens or password. */
+    secret: Buffer;
     lapsed: Generated<boolean>;
     /** A drive has asked for no calls until then. */
     paused_until: Date | null;

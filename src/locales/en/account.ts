@@ -71,6 +71,22 @@ export default {
     notFound: 'The server doesn’t have that. It may have been deleted.',
     purchaseOfAnother:
       'This subscription belongs to another Quipu account. Sign in with that one.',
+    otherSite:
+      'This server doesn’t know the address at which you opened Quipu. Open it at the server’s own.',
+    shareForbidden:
+      'This server isn’t allowed to reach that host. Whoever runs it can add the host to its list.',
+    noSuchFolder: 'That folder is no longer there.',
+    otherDriveAccount:
+      'That is another account on the drive. Choose the one that holds your notes.',
+    reconnect: 'Quipu no longer has access there. Reconnect to go on.',
+    consentExpired: 'The drive didn’t confirm that. Connect it again.',
+    noSuchShare: 'That host has no share with this name.',
+    remoteRefused: 'You don’t have the rights for that there.',
+    wrongShareLogin: 'The share didn’t accept this user and password.',
+    driveUnreachable: 'The drive isn’t answering. Try again in a moment.',
+    shareUnreachable:
+      'Share not reachable. Check the host, and that it is switched on.',
+    remoteFull: 'There is no room left there. Free some, and try again.',
     tooLarge: 'That is too large to send.',
     purchaseInvalid:
       'The store didn’t confirm this purchase. If you were charged, write to support.',
