@@ -19,7 +19,7 @@ import {
   underFolders,
 } from './filter';
 import { SUMMARY, type SummaryRow, toSummary } from './noteRows';
-import { LIST, list } from './sql';
+import { pageOf } from './sql';
 import type {
   NoteFilter,
   NoteSummary,
@@ -37,8 +37,17 @@ export interface SearchRequest extends PageRequest {
   filter?: NoteFilter;
 }
 
+export const HITS_A_PAGE = 20;
+
 /** Beyond this many matches the words say little about a note, and the most recently changed come first. */
 const MOST_RANKED = 500;
+const NEWEST = 'n.updated_at DESC, n.key DESC';
+
+interface Ranking {
+  match: string;
+  where: Condition;
+  count: number;
+}
 
 const inFolderNamed = (ws: WorkspaceStore, name: string) =>
   underFolders({
@@ -72,62 +81,62 @@ function conditionsOf(
   return allOf(conditions);
 }
 
-/** The keys of the first `count` notes that pass `where` and that one of the two indexes finds. */
-async function keysFound(
-  ws: WorkspaceStore,
-  table: 'search_titles' | 'search_text',
-  match: string,
-  where: Condition,
-  count: number,
-): Promise<number[]> {
-  const { store } = ws;
-  const [{ keys, total }] = await store.all<{ keys: string; total: number }>(
-    `SELECT json_group_array(rowid) AS keys, count(*) AS total FROM ${table}(?)`,
-    [match],
-  );
-  if (total === 0) return [];
-  const rows = await (total <= MOST_RANKED
-    ? store.all<{ key: number }>(
-        `SELECT n.key FROM ${table}(?) s CROSS JOIN notes n ON n.key = s.rowid WHERE ${where.sql}
-         ORDER BY s.rank, n.updated_at DESC, n.key LIMIT ?`,
-        [match, ...where.params, count],
-      )
-    : store.all<{ key: number }>(
-        `SELECT n.key FROM notes n INDEXED BY notes_updated WHERE +n.key IN ${LIST} AND ${where.sql}
-         ORDER BY n.updated_at DESC, n.key DESC LIMIT ?`,
-        [keys, ...where.params, count],
-      ));
-  return rows.map(row => row.key);
+/**
+ * Selects the first `count` notes that one index finds. Of its two ways to order them, the one that is not needed has a
+ * limit of 0, and so costs nothing; both have where `needed` is false.
+ */
+function foundIn(
+  table: string,
+  tier: number,
+  needed: string,
+  { match, where, count }: Ranking,
+): Condition {
+  const limitWhen = (size: string) =>
+    `LIMIT CASE WHEN ${needed} THEN iif((SELECT count(*) FROM found) ${size}, ${count}, 0) ELSE 0 END`;
+  return {
+    sql: `WITH found AS MATERIALIZED (SELECT rowid FROM ${table}(?))
+      SELECT * FROM (
+        SELECT n.key, ${tier}, s.rank, n.updated_at FROM ${table}(?) s CROSS JOIN notes n ON n.key = s.rowid
+        WHERE ${where.sql} ORDER BY s.rank, ${NEWEST} ${limitWhen(`BETWEEN 1 AND ${MOST_RANKED}`)})
+      UNION ALL SELECT * FROM (
+        SELECT n.key, ${tier}, 0, n.updated_at FROM notes n INDEXED BY notes_updated
+        WHERE +n.key IN found AND ${where.sql} ORDER BY ${NEWEST} ${limitWhen(`> ${MOST_RANKED}`)})`,
+    params: [match, match, ...where.params, ...where.params],
+  };
 }
 
-/** The note with that very title, then those with the words in their title, then the rest. */
-async function rankedKeys(
-  ws: WorkspaceStore,
+/** The note with that very title, then those with the words in their title, then the rest: as key, tier, rank and time. */
+function ranked(
   typed: string,
   terms: SearchTerm[],
   where: Condition,
   count: number,
-) {
-  const select = async (rest: string, param: string | number) =>
-    (
-      await ws.store.all<{ key: number }>(
-        `SELECT n.key FROM notes n WHERE ${where.sql} ${rest}`,
-        [...where.params, param],
-      )
-    ).map(row => row.key);
+): Condition {
+  const passing = `SELECT n.key, 0, 0, n.updated_at FROM notes n WHERE ${where.sql}`;
   if (terms.length === 0)
-    return select('ORDER BY n.updated_at DESC, n.key DESC LIMIT ?', count);
+    return {
+      sql: `${passing} ORDER BY ${NEWEST} LIMIT ${count}`,
+      params: where.params,
+    };
 
-  const match = matchExpression(terms, 'AND');
-  const titled = await Promise.all([
-    select('AND n.title_key = ?', nameKey(typed.trim())),
-    keysFound(ws, 'search_titles', match, where, count),
-  ]);
-  const rest =
-    titled[1].length < count
-      ? await keysFound(ws, 'search_text', match, where, count)
-      : [];
-  return [...new Set([...titled, rest].flat())];
+  const ranking = { match: matchExpression(terms, 'AND'), where, count };
+  const titled = foundIn('search_titles', 1, 'true', ranking);
+  const rest = foundIn(
+    'search_text',
+    2,
+    `(SELECT count(*) FROM titled) < ${count}`,
+    ranking,
+  );
+  return {
+    sql: `WITH titled AS MATERIALIZED (${titled.sql})
+      ${passing} AND n.title_key = ? UNION ALL SELECT * FROM titled UNION ALL SELECT * FROM (${rest.sql})`,
+    params: [
+      ...titled.params,
+      ...where.params,
+      nameKey(typed.trim()),
+      ...rest.params,
+    ],
+  };
 }
 
 function hitOf(
@@ -146,7 +155,7 @@ function hitOf(
 export async function searchNotes(
   ws: WorkspaceStore,
   typed: string,
-  { filter, after, limit = 20 }: SearchRequest = {},
+  { filter, after, limit = HITS_A_PAGE }: SearchRequest = {},
 ): Promise<Page<SearchHit>> {
   const query = parseQuery(typed);
   // Signs alone, which the index does not hold, find nothing rather than everything.
@@ -158,20 +167,21 @@ export async function searchNotes(
   }
   const start = Number(after?.[0] ?? 0);
   const end = start + limit;
-  const keys = await rankedKeys(
-    ws,
+  const { sql, params } = ranked(
     typed,
     query.terms,
     conditionsOf(ws, query, filter),
     end + 1,
   );
   const rows = await ws.store.all<SummaryRow & { plain: string }>(
-    `SELECT ${SUMMARY}, t.plain FROM ${LIST} wanted
-     CROSS JOIN notes n ON n.key = wanted.value CROSS JOIN note_texts t ON t.note = n.key`,
-    [list(keys.slice(start, end))],
+    `WITH hits (key, tier, score, time) AS (${sql})
+     SELECT ${SUMMARY}, t.plain FROM (
+       SELECT key, min(tier) AS best, score, time FROM hits GROUP BY key
+       ORDER BY best, score, time DESC, key DESC LIMIT ? OFFSET ?
+     ) page CROSS JOIN notes n ON n.key = page.key CROSS JOIN note_texts t ON t.note = n.key
+     ORDER BY best, score, ${NEWEST}`,
+    [...params, limit + 1, start],
   );
-  return {
-    items: rows.map(row => hitOf(row, query.terms)),
-    next: keys.length > end ? [end] : null,
-  };
+  const { items, next } = pageOf(rows, limit, () => [end]);
+  return { items: items.map(row => hitOf(row, query.terms)), next };
 }

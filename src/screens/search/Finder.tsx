@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useRef, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -33,6 +40,15 @@ const MOST_RECENT = 6;
 const NONE: string[] = [];
 const STEPS: Record<string, number | undefined> = { ArrowDown: 1, ArrowUp: -1 };
 
+function spotOf({ excerpt: { text, marks } }: SearchHit) {
+  const first = marks.at(0);
+  return (
+    first && {
+      text: `"${text.slice(first.from, first.to).replace(/["“”]/g, ' ')}"`,
+    }
+  );
+}
+
 export default function Finder({ asked }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation<{
@@ -41,6 +57,7 @@ export default function Finder({ asked }: Props) {
   const paddingBottom = useBottomInset();
   const desktop = useSize() === 'desktop';
   const field = useRef<TextInput>(null);
+  const list = useRef<FlashListRef<SearchHit>>(null);
   const [typed, setTyped] = useState(asked ?? '');
   const [lastAsked, setLastAsked] = useState(asked);
   const [narrowing, setNarrowing] = useState<Narrowing>({});
@@ -72,7 +89,13 @@ export default function Finder({ asked }: Props) {
     setPicked(-1);
   }
 
-  function open({ id, excerpt }: SearchHit) {
+  const search = JSON.stringify([query, filter]);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [search],
+  );
+
+  function open(hit: SearchHit) {
     if (query)
       setRecent(
         [query, ...recent.filter(other => other !== query)].slice(
@@ -82,14 +105,22 @@ export default function Finder({ asked }: Props) {
       );
     navigation.setParams({ query: typed });
     Keyboard.dismiss();
-    showNote(id, excerpt.marks.length > 0 ? { text: query } : undefined);
+    showNote(hit.id, spotOf(hit));
   }
+
+  // The list's handlers never change, or each key would draw the old cards again before its query could start.
+  const latest = useRef({ open, results });
+  useEffect(() => void (latest.current = { open, results }));
+  const onOpen = useCallback((hit: SearchHit) => latest.current.open(hit), []);
+  const onMore = useCallback(() => latest.current.results.loadMore(), []);
 
   function moveWithArrows(event: TextInputKeyPressEvent) {
     const step = STEPS[event.nativeEvent.key];
     if (!step || !hits) return;
     event.preventDefault();
-    setPicked(Math.max(0, Math.min(hits.length - 1, picked + step)));
+    const index = Math.max(0, Math.min(hits.length - 1, picked + step));
+    setPicked(index);
+    void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }
 
   /** On a touch keyboard, Search only puts the keyboard away. */
@@ -104,10 +135,10 @@ export default function Finder({ asked }: Props) {
       return (
         <HitList
           hits={hits}
-          search={JSON.stringify([query, filter])}
+          ref={list}
           picked={picked}
-          onOpen={open}
-          onMore={results.hasMore ? results.loadMore : undefined}
+          onOpen={onOpen}
+          onMore={onMore}
         />
       );
     }
@@ -140,10 +171,7 @@ export default function Finder({ asked }: Props) {
           style={styles.field}
         />
       </View>
-      <SearchChips
-        narrowing={narrowing}
-        onChange={changes => setNarrowing(old => ({ ...old, ...changes }))}
-      />
+      <SearchChips narrowing={narrowing} onNarrow={setNarrowing} />
       {searching ? (
         found()
       ) : (

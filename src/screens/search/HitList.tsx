@@ -1,52 +1,31 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import Marked from '../../components/Marked';
 import NoteTile from '../../components/NoteTile';
 import SectionTitle from '../../components/SectionTitle';
 import { useNoteMenu } from '../../components/useNoteActions';
-import type { SearchHit } from '../../store/search';
+import { HITS_A_PAGE, type SearchHit } from '../../store/search';
 import { space } from '../../theme/tokens';
 
 interface Props {
   hits: readonly SearchHit[];
-  /** Differs for each search, which starts at the top. */
-  search: string;
+  ref: Ref<FlashListRef<SearchHit>>;
   /** The index that the arrow keys have reached. */
   picked: number;
   onOpen: (hit: SearchHit) => void;
-  /** Absent once all are loaded. */
-  onMore?: () => void;
+  onMore: () => void;
 }
 
 const UNANCHORED = { disabled: true };
 
-export default function HitList({
-  hits,
-  search,
-  picked,
-  onOpen,
-  onMore,
-}: Props) {
+function HitList({ hits, ref, picked, onOpen, onMore }: Props) {
   const { t } = useTranslation();
   const menu = useNoteMenu();
-  const list = useRef<FlashListRef<SearchHit>>(null);
-  const shown = useRef(search);
-
-  useEffect(() => {
-    if (shown.current !== search)
-      list.current?.scrollToOffset({ offset: 0, animated: false });
-    shown.current = search;
-  }, [search]);
-  useEffect(() => {
-    if (picked >= 0)
-      void list.current?.scrollToIndex({ index: picked, viewPosition: 0.5 });
-  }, [picked]);
-
   return (
     <FlashList
-      ref={list}
+      ref={ref}
       data={hits}
       extraData={picked}
       onEndReached={onMore}
@@ -59,7 +38,7 @@ export default function HitList({
       ListHeaderComponent={
         <SectionTitle
           title={
-            onMore
+            hits.length >= HITS_A_PAGE
               ? t('search.best')
               : t('common.notes', { count: hits.length })
           }
@@ -94,6 +73,8 @@ export default function HitList({
     />
   );
 }
+
+export default memo(HitList);
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.md, paddingBottom: space.xl },

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 import Chip from '../../components/Chip';
@@ -16,7 +17,7 @@ export type Narrowing = Pick<NoteFilter, 'format' | 'from' | 'to'>;
 
 interface Props {
   narrowing: Narrowing;
-  onChange: (changes: Narrowing) => void;
+  onNarrow: (narrowing: Narrowing) => void;
 }
 
 const daysAgo = (days: number) =>
@@ -33,12 +34,15 @@ const periods = () =>
     { name: 'year', from: daysAgo(364), to: daysAgo(0) },
   ] as const;
 
-export default function SearchChips({ narrowing, onChange }: Props) {
+function SearchChips({ narrowing, onNarrow }: Props) {
   const { t } = useTranslation();
   const overlay = useOverlay();
   const { filter, change } = useFilter();
   const { format = null, from = null, to = null } = narrowing;
   const period = periods().find(one => one.from === from && one.to === to);
+
+  const onChange = (changes: Narrowing) =>
+    onNarrow({ ...narrowing, ...changes });
 
   function dates() {
     if (period) return t(`search.dates.${period.name}`);
@@ -112,3 +116,5 @@ export default function SearchChips({ narrowing, onChange }: Props) {
     </ChipRow>
   );
 }
+
+export default memo(SearchChips);
