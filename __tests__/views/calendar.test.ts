@@ -1,6 +1,5 @@
 import { dayAfter, weeksAround } from '../../src/screens/calendar/months';
-import { busyDays } from '../../src/store/calendar';
-import { pageNotes } from '../../src/store/lists';
+import { busyDays, pageDay } from '../../src/store/calendar';
 import { addFiles } from '../../src/store/takeFiles';
 import { freshWorkspace } from '../support/store';
 
@@ -42,8 +41,7 @@ test('a note is on the day it is dated, and on the day it was last changed', asy
   };
   expect(Object.keys(days).sort()).toEqual(Object.keys(expected));
   for (const [day, titles] of Object.entries(expected)) {
-    const { items } = await pageNotes(ws, {
-      filter: { from: day, to: day },
+    const { items } = await pageDay(ws, day, {
       sort: 'title',
     });
     expect(items.map(note => note.title)).toEqual(titles);

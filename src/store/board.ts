@@ -21,19 +21,24 @@ export interface BoardColumn {
   count: number;
 }
 
-/** The rows of `note` and `value` by which the workspace's notes are grouped. */
-function valuesSql(ws: WorkspaceStore, by: Grouping): Condition {
+const ofWorkspace = (ws: WorkspaceStore) => ({
+  sql: 'workspace = ?',
+  params: [ws.key],
+});
+
+/** The rows of `note` and `value` by which notes are grouped, among the rows that meet `scope`. */
+function valuesSql(scope: Condition, by: Grouping): Condition {
   if (by.kind === 'property') {
     return {
-      sql: `SELECT note, value FROM properties WHERE workspace = ? AND name = ? AND trim(value) <> ''`,
-      params: [ws.key, by.name],
+      sql: `SELECT note, value FROM properties WHERE ${scope.sql} AND name = ? AND trim(value) <> ''`,
+      params: [...scope.params, by.name],
     };
   }
   const prefix = tagOfColumn(by, '');
   return {
     sql: `SELECT note, substr(tag, length(?) + 1) AS value FROM note_tags
-      WHERE workspace = ? AND tag > ? AND tag < ? || char(1114111) AND instr(value, '/') = 0`,
-    params: [prefix, ws.key, prefix, prefix],
+      WHERE ${scope.sql} AND tag > ? AND tag < ? || char(1114111) AND instr(value, '/') = 0`,
+    params: [prefix, ...scope.params, prefix, prefix],
   };
 }
 
@@ -43,11 +48,12 @@ export function inColumn(
   by: Grouping,
   { value, spellings }: Pick<BoardColumn, 'value' | 'spellings'>,
 ): Condition {
-  const { sql, params } = valuesSql(ws, by);
   if (value === null) {
-    return { sql: `NOT EXISTS (${sql} AND note = n.key)`, params };
+    const { sql, params } = valuesSql({ sql: 'note = n.key', params: [] }, by);
+    return { sql: `NOT EXISTS (${sql})`, params };
   }
   if (by.kind === 'tag') return taggedWith(ws, tagOfColumn(by, value));
+  const { sql, params } = valuesSql(ofWorkspace(ws), by);
   return {
     sql: `n.key IN (SELECT note FROM (${sql} AND value IN ${LIST}))`,
     params: [...params, list(spellings)],
@@ -60,7 +66,7 @@ export async function boardColumns(
   by: Grouping,
   filter: NoteFilter = {},
 ): Promise<BoardColumn[]> {
-  const values = valuesSql(ws, by);
+  const values = valuesSql(ofWorkspace(ws), by);
   const where = filterSql(ws, filter);
   const passes: Condition =
     where.sql === filterSql(ws).sql

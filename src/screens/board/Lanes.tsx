@@ -91,6 +91,7 @@ export default function Lanes({ board }: { board: Board }) {
         {drag?.box && (
           <Animated.View
             aria-hidden
+            testID="carried"
             style={[
               styles.carried,
               {

@@ -17,7 +17,7 @@ import ViewFrame from '../../components/ViewFrame';
 import { useFilter } from '../../context/FilterContext';
 import { useNewNote } from '../../hooks/useNewNote';
 import { useStorePages } from '../../hooks/useStoreQuery';
-import { pageNotes } from '../../store/lists';
+import { pageDay } from '../../store/calendar';
 import { useSize } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import MonthCard from './MonthCard';
@@ -35,11 +35,7 @@ export default function CalendarScreen() {
   const [picked, setPicked] = useState<string | null>(null);
   const day = picked ?? today;
   const list = useStorePages(['calendar.day', filter, day], (ws, after) =>
-    pageNotes(ws, {
-      filter: { ...filter, from: day, to: day },
-      after,
-      limit: after ? 300 : 30,
-    }),
+    pageDay(ws, day, { filter, after, limit: after ? 300 : 30 }),
   );
 
   const start = { properties: { date: day } };
@@ -62,7 +58,7 @@ export default function CalendarScreen() {
         {beside && (
           <ScrollView contentContainerStyle={styles.month}>{month}</ScrollView>
         )}
-        <View style={beside ? styles.side : styles.whole}>
+        <View testID="day-notes" style={beside ? styles.side : styles.whole}>
           <NoteList
             notes={list.items ?? []}
             onEndReached={list.loadMore}
