@@ -17,7 +17,6 @@ export default function Notices({ note }: { note: Note | null }) {
   const session = useEditorSession();
   const { toast } = useOverlay();
   const act = useAction();
-  const showSheet = useNoteSheet();
   const failure = useObserved(session.failure);
   const unsaved =
     failure &&
