@@ -34,6 +34,8 @@ export function s3Storage(settings: BucketSettings): MediaStorage {
     // Many compatible stores reject the checksum trailers that the SDK would add to a stream.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
+    // Failures are thrown, and the server's own log says what may be said of them.
+    logger: { debug() {}, info() {}, warn() {}, error() {} },
     requestHandler: { connectionTimeout: CONNECT_MS, socketTimeout: IDLE_MS },
   });
 

@@ -32,12 +32,12 @@ export async function startDaemon(
     cwd: folder,
     env: { PATH, HOME: folder },
     detached: true,
-    // smbd ends when its input does.
-    stdio: ['pipe', 'ignore', 'ignore'],
+    stdio: 'ignore',
   });
   const exited = once(child, 'exit');
   const kill = () =>
-    child.exitCode === null && process.kill(-child.pid!, 'SIGKILL');
+    (child.exitCode ?? child.signalCode) === null &&
+    process.kill(-child.pid!, 'SIGKILL');
   const interrupted = () => process.exit(1);
   process
     .once('exit', kill)
