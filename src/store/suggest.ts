@@ -12,6 +12,7 @@ import { relatedTo } from '../suggest/related';
 import type { Asked } from '../suggest/subject';
 import { sumOf } from '../suggest/tally';
 import { givenTitle } from '../suggest/titles/style';
+import { observable } from '../utils/observable';
 import { finishInSlices } from '../utils/work';
 import { loadNotes, requireNote } from './noteRows';
 import { readPreference, writePreference } from './preferences';
@@ -30,6 +31,9 @@ interface Learned {
 const LEARNED = 'suggest.learned';
 const TRACK_RECORD = 'suggest.trackRecord';
 const RELEARN_AFTER = 0.15;
+
+/** The share of the learning that is done, while it goes on. */
+export const learningProgress = observable<number | null>(null);
 
 async function askedAbout(ws: WorkspaceStore, note: Note): Promise<Asked> {
   const rows = await ws.store.batch<{ value: string }[][]>([
@@ -81,7 +85,8 @@ async function relearn(ws: WorkspaceStore, library: Library): Promise<void> {
   if (Math.abs(size - before) <= before * RELEARN_AFTER) return;
   const weights = await finishInSlices(
     learn(library, await workedExamples(ws, library)),
-  );
+    { onProgress: learningProgress.set },
+  ).finally(() => learningProgress.set(null));
   await writePreference(ws, LEARNED, {
     weights,
     size,

@@ -140,7 +140,9 @@ export const onDevice = (appraisal: Appraisal): Suggestions => ({
 export const plausible = ({ tags, titles }: Suggestions): Suggestions => ({
   titles,
   tags: tags.filter(
-    ({ chance, isNew, reason }) =>
-      isNew || chance >= WORTH_SHOWING / (reason.kind === 'used' ? 1 : 2),
+    ({ chance, isNew, reason, source }) =>
+      isNew ||
+      source !== 'device' ||
+      chance >= WORTH_SHOWING * (reason.kind === 'used' ? 2 : 0.5),
   ),
 });

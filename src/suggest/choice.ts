@@ -4,7 +4,7 @@ import { noteFileName } from '../notes/names';
 import { headerOf } from '../notes/parts';
 import { addTag } from '../notes/tags';
 import type { NoteText } from '../notes/types';
-import { MOST_NEW, type Suggestions } from './appraise';
+import { MOST_NEW, type SuggestedTag, type Suggestions } from './appraise';
 import { TITLE_COUNT } from './titles/rank';
 import { isUntitled } from './titles/style';
 
@@ -14,8 +14,13 @@ export interface Choice {
   tags: string[];
 }
 
-const LIKELY = 0.3;
-const LIKELY_FOR_FIRST = 0.15;
+function isLikely(
+  { chance, isNew, reason, source }: SuggestedTag,
+  rank: number,
+): boolean {
+  if (reason.kind === 'used' && source === 'device') return chance >= 0.6;
+  return chance >= (rank === 0 && !isNew ? 0.15 : 0.3);
+}
 
 /** What is ticked to begin with. A title that the writer gave is never replaced unasked. */
 export const firstChoice = (
@@ -23,12 +28,7 @@ export const firstChoice = (
   title: string,
 ): Choice => ({
   title: isUntitled(title) ? (titles.at(0)?.title ?? null) : null,
-  tags: tags
-    .filter(
-      ({ chance, isNew }, rank) =>
-        chance >= (rank || isNew ? LIKELY : LIKELY_FOR_FIRST),
-    )
-    .map(({ tag }) => tag),
+  tags: tags.filter(isLikely).map(({ tag }) => tag),
 });
 
 export const changesNothing = ({ title, tags }: Choice) =>

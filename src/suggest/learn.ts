@@ -1,7 +1,7 @@
 // Every tagged or titled note is a worked example: hide the answer, look only at earlier notes, and see what told.
 import type { Work } from '../utils/work';
 import type { KnownNote, Library } from './library/Library';
-import { fit, type Example } from './logistic';
+import { exampleFor, fit, type Example } from './logistic';
 import { PRIORS, type Weights } from './priors';
 import { subjectOf, withoutTitleLine, type Asked } from './subject';
 import { evidenceFor } from './tags/evidence';
@@ -9,20 +9,27 @@ import { newTagCandidates } from './tags/newTags';
 import { highest, sumOf } from './tally';
 import { readProse } from './text/prose';
 import { termsOf } from './text/terms';
-import { chancesOf, draftsOf, materialOf } from './titles/drafts';
+import {
+  chancesOf,
+  draftsOf,
+  materialOf,
+  type Chances,
+  type Material,
+} from './titles/drafts';
 import { saysSomething } from './titles/style';
 import { sizeOf, type Word } from './titles/words';
 
-export type Lessons = {
-  [Part in keyof Weights]: Example<keyof Weights[Part] & string>[];
-};
+export type Lessons = Record<keyof Weights, Example[]>;
 
-const SAMPLE = 120;
+const SAMPLE = 250;
+const TITLE_SAMPLE = 100;
 const WORDS_PER_NOTE = 60;
-// Notes are often organized in a batch, when those written just before have no tags either.
-const LONGEST_BACKLOG = 0.25;
+// Up to this share of the notes before an example is hidden too. Otherwise a run of notes on one subject teaches that
+// the next note always has the last one's tags.
+const LONGEST_BACKLOG = 0.4;
 const GOLDEN_RATIO = 0.618;
-const FIRMNESS = 25;
+/** For a full sample. A few notes repeat each other's accidents, so they are held closer to the priors. */
+const FIRMNESS = 20;
 
 /** The latest tagged notes, and the latest titled ones where those are few. */
 export function notesToLearnFrom({ placed }: Library): KnownNote[] {
@@ -33,13 +40,44 @@ export function notesToLearnFrom({ placed }: Library): KnownNote[] {
   return titled.concat(notes.filter(({ tags }) => tags.length)).slice(-SAMPLE);
 }
 
+function addTitleLessons(
+  { words, titles }: Lessons,
+  material: Material,
+  chances: Chances,
+  title: string,
+): void {
+  const terms = new Set(termsOf(title, material.subject.prose.language));
+  const keys = new Set(material.wordsIn(title).map(({ key }) => key));
+  const inTitle = (word: Word) =>
+    keys.has(word.key)
+      ? 1
+      : word.terms.filter(term => terms.has(term)).length /
+        (word.terms.length || 1);
+  for (const key of highest(chances, WORDS_PER_NOTE)) {
+    words.push(
+      exampleFor(
+        PRIORS.words,
+        material.signals.get(key)!,
+        inTitle(material.keywords.get(key)!.word),
+      ),
+    );
+  }
+  for (const { phrase, signals } of draftsOf(material, chances)) {
+    const shared = sumOf(phrase.words, word => word.size * inTitle(word));
+    const sizes = sumOf(phrase.words, ({ size }) => size) + sizeOf(title);
+    titles.push(
+      exampleFor(PRIORS.titles, signals, Math.min(1, (2 * shared) / sizes)),
+    );
+  }
+}
+
 export function* lessonsFrom(
   library: Library,
   notes: readonly Asked[],
-  weights: Weights,
 ): Work<Lessons> {
   const lessons: Lessons = { tags: [], newTags: [], words: [], titles: [] };
   for (const [turn, note] of notes.entries()) {
+    yield turn / notes.length;
     const known = library.notes.get(note.id ?? '');
     if (!known) continue;
     const { title, tags, place } = known;
@@ -58,60 +96,36 @@ export function* lessonsFrom(
       withoutTitleLine(readProse(note), title),
       horizon,
     );
-    const material = materialOf(subject);
-    const chances = chancesOf(material, weights.words);
+    const evidence = tags.length ? evidenceFor(subject) : null;
+    evidence?.candidates.forEach((signals, tag) =>
+      lessons.tags.push(
+        exampleFor(PRIORS.tags, signals, Number(tags.includes(tag))),
+      ),
+    );
+    if (turn < notes.length - TITLE_SAMPLE) continue;
 
-    if (tags.length) {
-      const evidence = evidenceFor(subject);
-      const outcomeOf = (tag: string) => Number(tags.includes(tag));
-      evidence.candidates.forEach((signals, tag) =>
-        lessons.tags.push({ signals, outcome: outcomeOf(tag) }),
-      );
-      newTagCandidates(material, chances, evidence).forEach((signals, tag) =>
-        lessons.newTags.push({ signals, outcome: outcomeOf(tag) }),
+    const material = materialOf(subject);
+    const chances = chancesOf(material, PRIORS.words);
+    for (const [tag, signals] of evidence
+      ? newTagCandidates(material, chances, evidence)
+      : []) {
+      lessons.newTags.push(
+        exampleFor(PRIORS.newTags, signals, Number(tags.includes(tag))),
       );
     }
-    if (saysSomething(title) && !asked.title) {
-      const terms = new Set(termsOf(title, subject.prose.language));
-      const keys = new Set(material.wordsIn(title).map(({ key }) => key));
-      const inTitle = (word: Word) =>
-        keys.has(word.key)
-          ? 1
-          : word.terms.filter(term => terms.has(term)).length /
-            (word.terms.length || 1);
-      for (const key of highest(chances, WORDS_PER_NOTE)) {
-        lessons.words.push({
-          signals: material.signals.get(key)!,
-          outcome: inTitle(material.keywords.get(key)!.word),
-        });
-      }
-      for (const { phrase, signals } of draftsOf(material, chances)) {
-        const shared = sumOf(phrase.words, word => word.size * inTitle(word));
-        lessons.titles.push({
-          signals,
-          outcome: Math.min(
-            1,
-            (2 * shared) /
-              (sumOf(phrase.words, ({ size }) => size) + sizeOf(title)),
-          ),
-        });
-      }
-    }
-    yield;
+    if (saysSomething(title) && !asked.title)
+      addTitleLessons(lessons, material, chances, title);
   }
   return lessons;
 }
 
-export function* fitted(
-  start: Weights,
-  lessons: Lessons,
-  firmness: number,
-): Work<Weights> {
+export function* fitted(lessons: Lessons, firmness: number): Work<Weights> {
   return {
-    tags: yield* fit(start.tags, lessons.tags, firmness),
-    newTags: yield* fit(start.newTags, lessons.newTags, firmness),
-    words: yield* fit(start.words, lessons.words, firmness),
-    titles: yield* fit(start.titles, lessons.titles, firmness),
+    tags: yield* fit(PRIORS.tags, lessons.tags, firmness),
+    newTags: yield* fit(PRIORS.newTags, lessons.newTags, firmness),
+    words: yield* fit(PRIORS.words, lessons.words, firmness),
+    // A note's drafts overlap, so they are fewer examples than they seem.
+    titles: yield* fit(PRIORS.titles, lessons.titles, firmness * 3),
   };
 }
 
@@ -121,8 +135,7 @@ export function* learn(
   notes: readonly Asked[],
 ): Work<Weights> {
   return yield* fitted(
-    PRIORS,
-    yield* lessonsFrom(library, notes, PRIORS),
-    FIRMNESS,
+    yield* lessonsFrom(library, notes),
+    FIRMNESS * Math.sqrt(SAMPLE / (notes.length || 1)),
   );
 }

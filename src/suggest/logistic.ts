@@ -3,11 +3,21 @@ import { inBatches, type Work } from '../utils/work';
 
 export type Signals<Name extends string> = Record<Name, number>;
 
-export interface Example<Name extends string> {
-  signals: Signals<Name>;
+export interface Example {
+  /** The signals, in the order of the weights. */
+  row: number[];
   /** From 0 to 1. */
   outcome: number;
 }
+
+export const exampleFor = <Name extends string>(
+  weights: Signals<Name>,
+  signals: Signals<Name>,
+  outcome: number,
+): Example => ({
+  row: (Object.keys(weights) as Name[]).map(name => signals[name]),
+  outcome,
+});
 
 export const sigmoid = (logOdds: number) => 1 / (1 + Math.exp(-logOdds));
 
@@ -53,12 +63,11 @@ const LONGEST_STEP = 1;
 /** `firmness` is the precision of a Gaussian prior around `start`. */
 export function* fit<Name extends string>(
   start: Signals<Name>,
-  examples: readonly Example<Name>[],
+  examples: readonly Example[],
   firmness: number,
 ): Work<Signals<Name>> {
   const names = Object.keys(start) as Name[];
   const weights = names.map(name => start[name]);
-  const rows: number[][] = [];
   for (let round = 0; round < MOST_ROUNDS; round++) {
     const slope = names.map((name, i) => firmness * (weights[i] - start[name]));
     const curve = names.map((_, i) =>
@@ -68,15 +77,13 @@ export function* fit<Name extends string>(
       examples.length,
       (from, to) => {
         for (let at = from; at < to; at++) {
-          const row = (rows[at] ??= names.map(
-            name => examples[at].signals[name],
-          ));
+          const { row, outcome } = examples[at];
           let sum = 0;
           for (let i = 0; i < row.length; i++) sum += weights[i] * row[i];
           const chance = sigmoid(sum);
           for (let i = 0; i < row.length; i++) {
             if (row[i] === 0) continue;
-            slope[i] += (chance - examples[at].outcome) * row[i];
+            slope[i] += (chance - outcome) * row[i];
             const bend = chance * (1 - chance) * row[i];
             for (let j = 0; j <= i; j++) curve[i][j] += bend * row[j];
           }

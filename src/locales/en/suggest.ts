@@ -5,6 +5,7 @@ export default {
   title: 'Suggestions',
   again: 'Ask again',
   reading: 'Reading your notes',
+  learning: 'Learning how you tag and title notes',
   status: {
     asking: 'Matches from this device. Asking the AI…',
     device: 'Matches from this device',

@@ -10,7 +10,7 @@ import { useOpenNote } from '../../context/OpenNoteContext';
 import { useOverlay } from '../../context/OverlayContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useAiGate } from '../../hooks/useAiGate';
-import { libraryOf } from '../../store/suggestIndex';
+import { learnFromLibrary } from '../../store/suggest';
 import { useNoteSheet } from '../editor/useNoteSheet';
 import SuggestSheet from './SuggestSheet';
 import { useOrganizeItem } from './useOrganizeItem';
@@ -21,7 +21,8 @@ const WARM_AFTER_MS = 3000;
 export default function AiButton() {
   const { t } = useTranslation();
   const ws = useWorkspace();
-  const { session, readOnly } = useOpenNote();
+  const { session, note, readOnly } = useOpenNote();
+  const noteId = note?.id;
   const { menu } = useOverlay();
   const { offline, pro, admit } = useAiGate();
   const showSheet = useNoteSheet();
@@ -45,14 +46,14 @@ export default function AiButton() {
   );
 
   useEffect(() => {
-    if (!pro) return;
+    if (!pro || !noteId) return;
     // So that the first suggestions come at once. A failure shows when they are asked for.
     const timer = setTimeout(
-      () => void libraryOf(ws).catch(() => {}),
+      () => void learnFromLibrary(ws).catch(() => {}),
       WARM_AFTER_MS,
     );
     return () => clearTimeout(timer);
-  }, [pro, ws]);
+  }, [noteId, pro, ws]);
 
   return (
     <IconButton

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { suggestForNote } from '../../../contract/suggest';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useAiGate } from '../../hooks/useAiGate';
-import { appraiseNote, learnFromLibrary, withModel } from '../../store/suggest';
+import { appraiseNote, withModel } from '../../store/suggest';
 import { onDevice, plausible, type Suggestions } from '../../suggest/appraise';
 
 interface Found {
@@ -30,8 +30,6 @@ export function useSuggestions(noteId: string) {
       if (signal.aborted) return;
       if (appraisal.subject.counts.size === 0) return show({ stage: 'empty' });
       show({ stage: 'asking', suggestions: plausible(onDevice(appraisal)) });
-      // It only improves later suggestions, and is tried again with each.
-      learnFromLibrary(ws).catch(() => {});
       const blended = await withModel(ws, appraisal, body =>
         call(suggestForNote, { body, signal }),
       );

@@ -33,6 +33,9 @@ export interface Evidence {
 }
 
 const NEIGHBOURS = 80;
+const NEAREST = 8;
+/** A cosine that says little, even where it is the best. */
+const FAINT = 0.13;
 const RECENT = 150;
 const IN_FOLDER = 200;
 const MOST_NAMED = 40;
@@ -78,6 +81,13 @@ export function evidenceFor(subject: Subject): Evidence {
     }),
   );
 
+  const prominence = (tag: string) =>
+    Math.sqrt(inText.get(tag)?.count ?? 0) * (named.get(tag) ?? 0);
+  const mostProminent = Math.max(
+    ...Array.from(named.keys(), prominence),
+    Number.EPSILON,
+  );
+
   const neighbours = library.nearest(
     subject.likenesses,
     NEIGHBOURS,
@@ -85,6 +95,9 @@ export function evidenceFor(subject: Subject): Evidence {
   );
   const near = neighbours.map(({ note }) => note);
   const before = taggedBefore(subject, RECENT);
+  const now = 1 + (before.at(0)?.place ?? 0);
+  const distanceInTime = ({ place }: KnownNote) =>
+    Math.abs(now - place) / Math.max(now, place);
   const linksTo = taggedAmong(asked.linksTo);
   const linkedFrom = taggedAmong(asked.linkedFrom);
   const inFolder = Array.from(library.filed.get(asked.folderId ?? '') ?? [])
@@ -95,7 +108,23 @@ export function evidenceFor(subject: Subject): Evidence {
     library.taggedCount -
     subject.unseen.filter(({ tags }) => tags.length).length;
   const votes = {
-    closest: sharesAmong(near, 0.002, rank => neighbours[rank].likeness ** 3),
+    closest: sharesAmong(
+      near,
+      FAINT ** 3,
+      rank => neighbours[rank].likeness ** 3,
+    ),
+    nearest: sharesAmong(
+      near.slice(0, NEAREST),
+      FAINT,
+      rank => neighbours[rank].likeness,
+    ),
+    closestLately: sharesAmong(
+      near,
+      FAINT ** 3 / 4,
+      rank =>
+        neighbours[rank].likeness ** 3 *
+        Math.exp(-4 * distanceInTime(near[rank])),
+    ),
     ridge: ridgeVotes(subject, neighbours),
     centre: centreVotes(subject, used),
     latest: sharesAmong(before, 1, rank => 0.85 ** rank),
@@ -104,7 +133,8 @@ export function evidenceFor(subject: Subject): Evidence {
     folder: sharesAmong(inFolder, 2),
     withOwn: companyVotes(subject, own),
   };
-  const bestCentre = votes.centre.get(highest(votes.centre, 1)[0]) ?? 1;
+  const bestCentre =
+    FAINT + (votes.centre.get(highest(votes.centre, 1)[0]) ?? 0);
 
   function signalsOf(tag: string): Signals<TagSignal> {
     const vote = (kind: keyof typeof votes) => votes[kind].get(tag) ?? 0;
@@ -130,7 +160,10 @@ export function evidenceFor(subject: Subject): Evidence {
       namedCentre: mention ? vote('centre') / bestCentre : 0,
       namedCommon: mention ? logit(share) : 0,
       namedLong: Number(!!mention && tag.includes('-')),
+      closestLately: Math.sqrt(vote('closestLately')),
+      nearest: vote('nearest'),
       centre: vote('centre') / bestCentre,
+      centreCosine: vote('centre') * 3,
       latest: Math.sqrt(vote('latest')),
       lately: logit(vote('lately') * 0.99 + 0.003),
       linked: linksTo.length + linkedFrom.length && vote('linked') - share,
@@ -139,6 +172,8 @@ export function evidenceFor(subject: Subject): Evidence {
       alreadyTagged: Number(own.length > 0),
       named: Number(!!mention),
       namedMost: (mention?.count ?? 0) / mostNamed,
+      namedProminently: prominence(tag) / mostProminent,
+      namedAmongMany: mention ? Math.log(inText.size) : 0,
       namedEarly: mention ? 1 / (1 + mention.at / 150) : 0,
       namedInHeading: Number(inHeadings.has(tag)),
       namedInTitle: Number(inTitle.has(tag)),

@@ -22,7 +22,7 @@ export function newTagCandidates(
   chances: Chances,
   { used, names }: Evidence,
 ): Map<string, Signals<NewTagSignal>> {
-  const { subject, phrases, signals } = material;
+  const { subject, phrases, signals, keywords } = material;
   const latest = taggedBefore(subject, HABIT_SAMPLE);
   const coined = sumOf(
     latest,
@@ -33,10 +33,18 @@ export function newTagCandidates(
   const importanceOf = (phrase: Phrase) =>
     meanOf(phrase, key => logit(0.001 + 0.99 * chances.get(key)!));
 
+  const standsOut = ({ words, uses, marked, kind }: Phrase) =>
+    uses > 1 ||
+    marked ||
+    kind === 'opening' ||
+    kind === 'heading' ||
+    (words.length === 1 && keywords.get(words[0].key)!.uses > 1);
+
   const candidates = new Map<string, Signals<NewTagSignal>>();
   const ranked = highest(
     phrases
       .filter(isName)
+      .filter(standsOut)
       .map(phrase => [
         phrase,
         importanceOf(phrase) + Math.log(1 + phrase.uses),

@@ -15,8 +15,8 @@ const VERBS = setOf(
 const ADJECTIVES = setOf(
   `able available bad best better big certain clear cold common current different difficult dry early easier easy entire
    extra fast faster final fine first free fresh full good great hard high hot important large last late later little
-   long low main new next nice old optional possible previous quick ready real remaining right second short similar simple slow small
-   smooth soft specific sure thick thin third true typical useful warm whole wrong two three four five`,
+   long low main new next nice old optional possible previous quick ready worth real remaining right second short similar simple slow small
+   smooth soft specific sure thick thin third true typical useful warm whole wrong two three four five six seven eight nine ten`,
 );
 
 export const looksLikeVerb = (lowerCase: string) =>

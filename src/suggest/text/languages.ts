@@ -34,6 +34,7 @@ export interface Language {
   small: ReadonlyMap<string, SmallWord>;
   /** Whether a noun changes its ending after a preposition. */
   hasCases: boolean;
+  capitalisesNouns: boolean;
   /** Whether Some Writers Capitalise Titles Like This. */
   hasTitleCase: boolean;
 }
@@ -54,6 +55,7 @@ function language(
   return {
     small: small.set(and, 'and'),
     hasCases: [rus, ukr, pol, ces].includes(others),
+    capitalisesNouns: others === deu,
     hasTitleCase: others === eng,
   };
 }
@@ -64,7 +66,7 @@ export const ENGLISH = language(
   'of in on at to for with from by into about between without through across vs via',
   'a an the my our your',
   `above actually again against almost along already although always among anything around away below cannot certainly
-   does doing done down during either else enough especially etc even ever every everything few gets getting going
+   does doing done down during either else enough especially etc e.g i.e even ever every everything few gets getting going
    having hers however instead its itself just least less let lot may maybe myself near need needs no nor not nothing
    off often once one ones onto others own per perhaps please pretty probably quite rather really she simply so
    something sometimes soon thing things though thus today tomorrow until upon us usually various several want wanted when whether
@@ -86,7 +88,7 @@ const LANGUAGES = [
     'et',
     'de du des d à au aux en dans avec pour sur par sans entre',
     'le la les l un une mon ma mes',
-    'plus très tout tous toute toutes comme si aussi bien donc alors dont peut fait ça car quand encore déjà',
+    'plus très tout tous toute toutes comme si aussi bien donc alors dont peut fait ça car quand encore déjà avant après faut',
   ),
   language(
     deu,

@@ -40,7 +40,7 @@ export interface Prose {
   language: Language;
   /** All its words, code too, without markup. */
   text: string;
-  /** Its headings, list items and paragraphs, each on one line. */
+  /** Its headings, list items and paragraphs, each on one line. Code and tables are left out. */
   passages: Passage[];
 }
 
@@ -71,10 +71,10 @@ function signsFor(body: string, scan: BodyScan): TextEdit[] {
   let from = 0;
   for (const text of body.slice(0, READ_LENGTH).split('\n')) {
     const line = { from, to: from + text.length };
-    if (inBlock(line)) signs.push(sign(from, CODE));
+    if (inBlock(line) || text[0] === '|') signs.push(sign(from, CODE));
     else if (inHeading(line))
       signs.push(sign(from, inTop(line) ? TOP : HEADING));
-    else if (BULLET.test(text) || text[0] === '|') signs.push(sign(from, ITEM));
+    else if (BULLET.test(text)) signs.push(sign(from, ITEM));
     from = line.to + 1;
   }
   const marked = [

@@ -44,11 +44,13 @@ function sureOfStart(
   return keyword.opens >= 2 ? (0.7 * keyword.opens) / keyword.uses : 0;
 }
 
-function sureOfEnd(
+export function sureOfEnd(
   word: Word,
   next: Word | undefined,
   keyword: Keyword,
+  language: Language,
 ): number {
+  if (language.capitalisesNouns && /^\p{Ll}+$/u.test(word.text)) return 0;
   const { closes, takesObject, uses } = keyword;
   if (
     LONE_KANJI.test(word.text) ||
@@ -113,7 +115,7 @@ export function nounPhrasesFrom(
     if (isSmall(word)) continue;
     const keyword = keywords.get(word.key)!;
     const end =
-      sureOfEnd(word, words.at(at + 1), keyword) *
+      sureOfEnd(word, words.at(at + 1), keyword, language) *
       (needsVerb && !KANJI.test(word.text) ? UNLIKELY : 1);
     if (end) found.push({ to: at + 1, whole: sure * end });
     if (isVerb(word, keyword)) sure *= at === from ? 0.4 : UNLIKELY;

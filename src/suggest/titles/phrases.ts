@@ -3,8 +3,13 @@ import { sumOf } from '../tally';
 import type { Language } from '../text/languages';
 import { isHeading, unmarked } from '../text/prose';
 import type { Keyword } from './keywords';
-import { LONGEST_TITLE, MOST_WORDS, nounPhrasesFrom } from './nounPhrases';
-import { isApart, type Line, type Word } from './words';
+import {
+  LONGEST_TITLE,
+  MOST_WORDS,
+  nounPhrasesFrom,
+  sureOfEnd,
+} from './nounPhrases';
+import { isApart, isSmall, type Line, type Word } from './words';
 
 export interface Phrase {
   /** `opening` is a first line that was written as a title. `framed` is a phrase with the words of a `Frame`. */
@@ -72,6 +77,26 @@ function kindOfLine(
     /[\p{L}\p{N}]$/u.test(passage.text) &&
     !words.slice(1).some(({ edge }) => edge === 'stop');
   return isFirst && isBare && words.length <= MOST_WORDS ? 'opening' : null;
+}
+
+const SHORTEST_CLAUSE = 4;
+
+/** A sentence up to the first noun after which it takes a turn. Empty if it takes none. */
+function firstClause(
+  words: Word[],
+  keywords: Map<string, Keyword>,
+  language: Language,
+): Word[] {
+  const end = words.findIndex((next, at) => {
+    const last = words[at - 1];
+    if (at < SHORTEST_CLAUSE || isSmall(last) || !next.gap) return false;
+    return (
+      next.role !== 'other' &&
+      next.role !== 'preposition' &&
+      sureOfEnd(last, next, keywords.get(last.key)!, language) >= 0.6
+    );
+  });
+  return words.slice(0, Math.max(0, end));
 }
 
 export function phrasesOf(
@@ -144,8 +169,15 @@ export function phrasesOf(
         const length = rest.findIndex(
           (next, at) => at > 0 && next.edge === 'stop',
         );
+        const whole = length < 0 ? rest : rest.slice(0, length);
         if (passage.kind === 'paragraph' || sentence === 1)
-          addWhole('sentence', length < 0 ? rest : rest.slice(0, length));
+          addWhole('sentence', whole);
+        if (
+          sentence === 1 &&
+          word.role !== 'other' &&
+          word.role !== 'preposition'
+        )
+          addWhole('sentence', firstClause(whole, keywords, language));
       }
       for (const { to, whole } of nounPhrasesFrom(
         words,

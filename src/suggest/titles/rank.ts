@@ -18,11 +18,11 @@ function readability(
   if (kind === 'heading') return 1.15;
   if (kind !== 'sentence')
     return (
-      (0.4 + 0.6 * whole) * (words.length === 1 && style.size > 2 ? 0.8 : 1)
+      (0.4 + 0.6 * whole) * (words.length === 1 && style.size > 2 ? 0.85 : 1)
     );
   const isChatty = words.some(({ role }) => role === 'other');
   return (
-    (isChatty ? 0.6 : 0.9) *
+    (isChatty ? 0.6 : 0.85) *
     Math.min(1, (style.size * 1.5) / sumOf(words, ({ size }) => size))
   );
 }

@@ -47,12 +47,14 @@ const WORD = new RegExp(
     `([${HAN}]{1,500})`,
     '[\\u30a1-\\u30fc]{1,100}',
     `[${PAIRED}]{1,200}`,
+    '\\b(?:Dr|Mrs?|Ms|Prof|St|vs|e\\.g|i\\.e)\\.',
     // An article or preposition that lost its vowel, as in l'eau.
     "[ldLD]['’](?=\\p{L})",
     `(?:(?<!\\S)\\.)?${SPACED}(?:['’./_&@-]${SPACED}){0,8}(?:\\+\\+|[#%](?!\\w))?`,
   ].join('|'),
   'gu',
 );
+const ADVERB = /^[a-z]{3,}(?<![pibf]|week|month|year|quarter)ly$/;
 const STOP = /[.!?]['"’”)]?\s|[。！？।|\t]/;
 const SIZED = new RegExp(
   `[${HAN}\\u3041-\\u30fc\\uac00-\\ud7a3]|[${PAIRED}]{1,5}|${SPACED}`,
@@ -94,12 +96,12 @@ export function wordSplitter({
     let form = forms.get(text);
     if (!form) {
       const terms = termsOf(text, language);
-      const lowerCase = text.toLowerCase().replace(/['’]$/, '');
-      const small =
+      const lowerCase = text.toLowerCase().replace(/['’.]$/, '');
+      const termless = /^\d/.test(text) ? 'number' : 'other';
+      const isAdverb = language === ENGLISH && ADVERB.test(text);
+      const role =
         smallWord(lowerCase, language) ??
-        (/^\d/.test(text) ? 'number' : 'other');
-      const isAdverb = language === ENGLISH && /[a-z]{3}[^pi]ly$/.test(text);
-      const role = terms.length && !isAdverb ? 'content' : small;
+        (terms.length && !isAdverb ? 'content' : termless);
       form = {
         role,
         key: terms.join() || lowerCase,

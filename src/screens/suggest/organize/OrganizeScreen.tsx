@@ -10,8 +10,12 @@ import Pending from '../../../components/Pending';
 import Progress from '../../../components/Progress';
 import Screen from '../../../components/Screen';
 import SectionTitle from '../../../components/SectionTitle';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { useObserved } from '../../../hooks/useObserved';
 import { useStorePages, useStoreQuery } from '../../../hooks/useStoreQuery';
 import type { RouteProps, Routes } from '../../../navigation/routes';
+import { learningProgress } from '../../../store/suggest';
+import { indexProgress } from '../../../store/suggestIndex';
 import {
   pageProposals,
   queueCounts,
@@ -20,7 +24,6 @@ import {
 } from '../../../store/suggestQueue';
 import type { StoreChange } from '../../../store/types';
 import { space } from '../../../theme/tokens';
-import IndexProgress from '../IndexProgress';
 import ProposalCard from './ProposalCard';
 import RunCard from './RunCard';
 import TagMerges from './TagMerges';
@@ -80,18 +83,22 @@ function UnderWay({
   counts: QueueCounts;
 }) {
   const { t } = useTranslation();
+  const reading = useObserved(indexProgress(useWorkspace()));
+  const learning = useObserved(learningProgress);
   const { total, waiting } = counts;
   const done = total - waiting;
   if (organizing.running) {
+    const preparing = reading ?? learning;
+    const label =
+      preparing === null
+        ? t('suggest.organize.progress', { done, total })
+        : t(reading === null ? 'suggest.learning' : 'suggest.reading');
     return (
-      <>
-        <IndexProgress />
-        <Progress
-          label={t('suggest.organize.progress', { done, total })}
-          value={done / (total || 1)}
-          onCancel={organizing.cancel}
-        />
-      </>
+      <Progress
+        label={label}
+        value={preparing ?? done / (total || 1)}
+        onCancel={organizing.cancel}
+      />
     );
   }
   if (waiting === 0) return null;
