@@ -1,10 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 import {
+  focusManager,
   onlineManager,
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 
 function makeQueryClient(): QueryClient {
   // Left on, NetInfo would test the connection by calling a third party's address.
@@ -12,6 +14,12 @@ function makeQueryClient(): QueryClient {
   onlineManager.setEventListener(setOnline =>
     NetInfo.addEventListener(state => setOnline(state.isConnected !== false)),
   );
+  focusManager.setEventListener(setFocused => {
+    const watch = AppState.addEventListener('change', state =>
+      setFocused(state === 'active'),
+    );
+    return () => watch.remove();
+  });
   // A change is tried when it is asked for, and fails then if it must: none waits unseen for the network.
   return new QueryClient({
     defaultOptions: { mutations: { networkMode: 'always' } },

@@ -23,6 +23,10 @@ export interface DeviceSettings {
   focusMode: boolean;
   spellCheck: boolean;
   sidePane: boolean;
+  /** Null follows the device. */
+  dictationLanguage: string | null;
+  /** The user agreed that speech may be recognised off the device. */
+  dictationMayLeave: boolean;
   workspaceId: string | null;
 }
 
@@ -39,6 +43,8 @@ const defaults: DeviceSettings = {
   focusMode: false,
   spellCheck: true,
   sidePane: true,
+  dictationLanguage: null,
+  dictationMayLeave: false,
   workspaceId: null,
 };
 

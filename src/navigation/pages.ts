@@ -41,6 +41,11 @@ export const pages = [
     'organize',
     () => import('../screens/suggest/organize/OrganizeScreen'),
   ),
+  page(
+    'Dictation',
+    'settings/dictation',
+    () => import('../screens/media/DictationScreen'),
+  ),
   page('Trash', 'trash', () => import('../screens/trash/TrashScreen')),
   page(
     'Settings',

@@ -27,6 +27,7 @@ export type Routes = {
   Trash: undefined;
   Workspaces: undefined;
   Settings: undefined;
+  Dictation: undefined;
   SignIn: undefined;
   Account: undefined;
   Paywall: undefined;

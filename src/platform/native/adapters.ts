@@ -1,5 +1,6 @@
 import type { Adapters } from '../ports/adapters';
 import { nativeAccount } from './account';
+import { nativeCapture } from './capture';
 import { nativeDatabase } from './database';
 import DatePicker from './DatePicker';
 import DragArea from './DragArea';
@@ -8,16 +9,21 @@ import { nativeFiles } from './files';
 import { Gradient } from './Gradient';
 import { keys } from './keys';
 import { paintFrame } from './paintFrame';
+import { nativePermissions } from './permissions';
 import { nativeSharing } from './sharing';
+import { nativeSpeech } from './speech';
 import './textDecoder';
 
 export const phoneAdapters: Adapters = {
   account: nativeAccount,
+  capture: nativeCapture,
   database: nativeDatabase,
   files: nativeFiles,
   keys,
   paintFrame,
+  permissions: nativePermissions,
   sharing: nativeSharing,
+  speech: nativeSpeech,
   DatePicker,
   DragArea,
   EditorSurface,

@@ -1,4 +1,5 @@
 import type { AccountAdapters } from './account';
+import type { Capture, Permissions } from './capture';
 import type { Database } from './database';
 import type { DatePicker } from './datePicker';
 import type { DragArea } from './dragArea';
@@ -7,10 +8,12 @@ import type { Files } from './files';
 import type { Sharing } from './sharing';
 import type { MapInput } from './mapInput';
 import type { Gradient, HardwareKeys, PaintFrame } from './shell';
+import type { Speech } from './speech';
 
 /** Everything that differs between a phone and a browser. Each entry point builds one and hands it to the app. */
 export interface Adapters {
   account: AccountAdapters;
+  capture: Capture;
   database: Database;
   files: Files;
   keys: HardwareKeys;
@@ -19,7 +22,9 @@ export interface Adapters {
   paintFrame: PaintFrame;
   /** In a browser: asks the user before the page closes, if `atRisk` then says so. The result stops it. */
   warnBeforeClosing?: (atRisk: () => boolean) => () => void;
+  permissions: Permissions;
   sharing: Sharing;
+  speech: Speech;
   DatePicker: DatePicker;
   DragArea: DragArea;
   EditorSurface: EditorSurface;

@@ -1,5 +1,6 @@
 import type { Adapters } from '../ports/adapters';
 import { webAccount } from './account';
+import { webCapture } from './capture';
 import { webDatabase } from './database';
 import DatePicker from './DatePicker';
 import DragArea from './DragArea';
@@ -10,17 +11,22 @@ import { keys } from './keys';
 import { mapInput } from './mapInput';
 import { paintFrame } from './paintFrame';
 import { warnBeforeClosing } from './warnBeforeClosing';
+import { webPermissions } from './permissions';
 import { webSharing } from './sharing';
+import { webSpeech } from './speech';
 
 export const browserAdapters: Adapters = {
   account: webAccount,
+  capture: webCapture,
   database: webDatabase,
   files: webFiles,
   keys,
   mapInput,
   paintFrame,
   warnBeforeClosing,
+  permissions: webPermissions,
   sharing: webSharing,
+  speech: webSpeech,
   DatePicker,
   DragArea,
   EditorSurface,

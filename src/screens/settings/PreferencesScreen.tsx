@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { version } from '../../../app.json';
 import { formatsOnOffer } from '../../components/formatIcons';
+import Icon from '../../components/Icon';
 import Mark from '../../components/Mark';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -10,6 +11,7 @@ import SwitchRow from '../../components/SwitchRow';
 import Text from '../../components/Text';
 import { useCommands, useRunCommand } from '../../context/CommandContext';
 import { useSettings } from '../../context/SettingsContext';
+import { goTo } from '../../navigation/go';
 import { space } from '../../theme/tokens';
 import AccountSettings from '../account/AccountSettings';
 import Choice from './Choice';
@@ -67,6 +69,11 @@ export default function PreferencesScreen() {
             onChange={value => change({ [setting]: value })}
           />
         ))}
+        <Row
+          title={t('media.dictation.title')}
+          trailing={<Icon name="chevron-right" size={18} color="muted" />}
+          onPress={() => goTo('Dictation')}
+        />
       </Section>
       <Section title={t('settings.notes')}>
         {commands.map(({ id, icon, label }) => (

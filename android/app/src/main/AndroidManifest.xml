@@ -3,9 +3,22 @@
 
     <!-- Sign-in, sync and AI. On-device workspaces never use it. -->
     <uses-permission android:name="android.permission.INTERNET" />
+    <!-- Photos and videos taken into a note. -->
+    <uses-permission android:name="android.permission.CAMERA" />
+    <!-- Dictation, and recordings in a note. -->
+    <uses-permission android:name="android.permission.RECORD_AUDIO" />
     <!-- Libraries declare these. Quipu reaches other folders only through the system's pickers. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+
+    <uses-feature android:name="android.hardware.camera" android:required="false" />
+    <uses-feature android:name="android.hardware.microphone" android:required="false" />
+
+    <queries>
+        <intent>
+            <action android:name="android.speech.RecognitionService" />
+        </intent>
+    </queries>
 
     <application
         android:name=".MainApplication"
