@@ -8,6 +8,7 @@ const TAIL = 64;
 
 const SIZE_AND_TIME =
   / (\d{1,20}) {2}[A-Z][a-z]{2} ([A-Z][a-z]{2}) ([ \d]\d) (\d\d:\d\d:\d\d) (-?\d{1,11})$/;
+const STATUS = /^NT_STATUS_(\w{1,60})|NT_STATUS_(\w{1,60})$/;
 const LAST_LINE = /^\t+\d+ blocks of size \d+\. \d+ blocks available$/;
 
 const meanings: [RegExp, RemoteErrorKind][] = [
@@ -27,9 +28,10 @@ const meanings: [RegExp, RemoteErrorKind][] = [
   ],
 ];
 
-/** What smbclient's complaint means. It quotes a name only after the status, so the first status is the true one. */
+/** What smbclient's complaint means. The status begins its line or else ends it; between them, a quoted name can look like one. */
 export function failureIn(lines: string[]): RemoteError {
-  const code = /NT_STATUS_(\w{1,60})/.exec(lines.join('\n'))?.[1] ?? '';
+  const found = lines.map(line => STATUS.exec(line)).find(Boolean);
+  const code = found?.[1] ?? found?.[2] ?? '';
   const kind = meanings.find(([pattern]) => pattern.test(code))?.[1];
   const cause = Object.assign(new Error(), { code });
   return new RemoteError(kind ?? 'unreachable', { cause });
