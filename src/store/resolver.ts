@@ -4,6 +4,7 @@ import {
   type LinkCandidate,
   linkKey,
   resolveLink,
+  spellable,
 } from '../notes/links/resolve';
 import { nameKey } from '../notes/names';
 import { folderOf, resolvePath } from '../notes/paths';
@@ -63,6 +64,13 @@ function resolverAmongMany<Candidate extends LinkCandidate>(
   const order = new Map(namesakes.map((one, n) => [one, n]));
   const byPath = grouped(namesakes, spellingsOf);
   const byFolder = grouped(namesakes, one => [nameKey(folderOf(one.path))]);
+  // A target with a slash means a path, unless a name has one too or a path has a sign that links spell otherwise.
+  const oddlyNamed = namesakes.filter(
+    ({ path, title = '', aliases = [] }) =>
+      spellable(path) !== path || [title, ...aliases].join().includes('/'),
+  );
+  const inOrder = (some: readonly Candidate[]) =>
+    [...some].sort((a, b) => order.get(a)! - order.get(b)!);
   const fromAfar = new Map<string, Candidate | null>();
 
   return (link, fromPath) => {
@@ -70,20 +78,17 @@ function resolverAmongMany<Candidate extends LinkCandidate>(
     const wanted = nameKey(link.target);
     const asked = link.kind + wanted;
     if (!fromAfar.has(asked) && !/^\.\.?\//.test(wanted)) {
-      const endingSo =
-        wanted.includes('/') && byPath.get(resolvePath('', wanted) ?? '');
-      fromAfar.set(asked, resolveLink(link, NOWHERE, endingSo || namesakes));
+      const pool = wanted.includes('/')
+        ? (byPath.get(resolvePath('', wanted) ?? '') ?? []).concat(oddlyNamed)
+        : namesakes;
+      fromAfar.set(asked, resolveLink(link, NOWHERE, inOrder(pool)));
     }
     const few = [
       byPath.get(`/${resolvePath(here, wanted)}`) ?? [],
       byFolder.get(here) ?? [],
       fromAfar.get(asked) ?? [],
     ].flat() as Candidate[];
-    return resolveLink(
-      link,
-      fromPath,
-      few.sort((a, b) => order.get(a)! - order.get(b)!),
-    );
+    return resolveLink(link, fromPath, inOrder(few));
   };
 }
 

@@ -1,5 +1,6 @@
 import { LIMITS } from '../../notes/limits';
 import { retargetLinks } from '../../notes/links/edit';
+import { linkKey } from '../../notes/links/resolve';
 import { nameKey, safeFileName } from '../../notes/names';
 import { fileNameOf, folderOf, joinPath } from '../../notes/paths';
 import type { NoteText, ParsedNote } from '../../notes/types';
@@ -46,11 +47,24 @@ export function mediaImporter(
   const createdAt = Date.now();
   const resolveInSource = resolverOver(others);
   const brought = new Map<Entry, Attachment | undefined>();
-  let hadOthers = false;
+  const added = new Map<string, Attachment>();
+  const earlier = new Map<string, Attachment>();
+  const leavesSeen = new Set<string>();
   let totalBytes = 0;
 
   /** Counts a file towards the limit of one import. */
   const weigh = (file: Incoming) => checkTotalSize((totalBytes += file.size));
+
+  /** The attachment that the workspace had at this path, in any letter case, before the import. */
+  async function earlierAt(path: string): Promise<Attachment | undefined> {
+    if (!leavesSeen.has(linkKey(path))) {
+      leavesSeen.add(linkKey(path));
+      const namesakes = await attachmentsFor(ws.store, ws, [{ target: path }]);
+      for (const one of namesakes) earlier.set(nameKey(one.path), one);
+      for (const one of namesakes) earlier.set(one.path, one);
+    }
+    return earlier.get(path) ?? earlier.get(nameKey(path));
+  }
 
   /** A different file that was at that path before keeps it, and this one gets a number. */
   async function store({ path, file }: Entry): Promise<Attachment> {
@@ -61,19 +75,13 @@ export function mediaImporter(
         n === 1
           ? path
           : joinPath(folderOf(path), safeFileName(fileNameOf(path), n));
-      const namesakes = await attachmentsFor(ws.store, ws, [
-        { target: wanted },
-      ]);
-      const earlier = namesakes.filter(other => other.createdAt !== createdAt);
-      const holder =
-        namesakes.find(other => other.path === wanted) ??
-        earlier.find(other => nameKey(other.path) === nameKey(wanted));
-      hadOthers ||= earlier.length > 0;
+      const holder = added.get(wanted) ?? (await earlierAt(wanted));
       if (holder && (await hasSameBytes(ws, holder, file))) return holder;
       if (holder) continue;
       const attachment = await keepAttachment(ws, file, () => wanted, {
         createdAt,
       });
+      added.set(wanted, attachment);
       report.attachments++;
       return attachment;
     }
@@ -93,7 +101,7 @@ export function mediaImporter(
         );
       }
     }
-    if (!hadOthers || parsed.files.length === 0 || parsed.readOnly)
+    if (earlier.size === 0 || parsed.files.length === 0 || parsed.readOnly)
       return note.text;
 
     const namesakes = await attachmentsFor(ws.store, ws, parsed.files);
