@@ -109,7 +109,7 @@ export const settleVanished = endpoint({
   access: 'account',
   params,
   body: z.object({
-    id: z.string().max(64),
+    id: z.hex().max(64),
     answer: z.enum(['delete', 'keep']),
   }),
   reply: done,

@@ -1,10 +1,13 @@
 import { accountRoutes } from './account';
+import { attachmentRoutes } from './attachments';
 import { billingRoutes } from './billing';
 import { connectionRoutes } from './connections';
 import { healthRoutes } from './health';
+import { itemRoutes } from './items';
 import type { Route } from './route';
 import { suggestRoutes } from './suggest';
 import { supportRoutes } from './support';
+import { workspaceRoutes } from './workspaces';
 
 export const routes: Route[] = [
   ...healthRoutes,
@@ -13,4 +16,7 @@ export const routes: Route[] = [
   ...connectionRoutes,
   ...suggestRoutes,
   ...supportRoutes,
+  ...workspaceRoutes,
+  ...itemRoutes,
+  attachmentRoutes,
 ];

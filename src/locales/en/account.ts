@@ -87,6 +87,12 @@ export default {
     shareUnreachable:
       'Share not reachable. Check the host, and that it is switched on.',
     remoteFull: 'There is no room left there. Free some, and try again.',
+    folderInUse:
+      'Another workspace syncs with that folder. Choose a different one.',
+    cursorVoid: 'The server was restored from a backup. Sync again.',
+    stale: 'That was changed elsewhere in the meantime. Sync again.',
+    preconditionRequired:
+      'The server needs to know which version that changes. Update Quipu and try again.',
     tooLarge: 'That is too large to send.',
     purchaseInvalid:
       'The store didn’t confirm this purchase. If you were charged, write to support.',

@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import type { Db } from './database';
+import { HEAD, itemsOf, type ItemHead } from './items';
+
+/** What the server knows of an item's file. Only the pass that holds the workspace's lock writes it. */
+export type Mirror = Pick<
+  ItemHead,
+  'id' | 'remote' | 'mirrored_path' | 'sending' | 'recheck'
+>;
+
+export const NO_FILE = {
+  remote: null,
+  mirrored_path: null,
+  sending: null,
+  recheck: false,
+};
+
+/** The items that have a file, or may have one. */
+export const mirroredItems = (
+  db: Db,
+  workspaceId: string,
+): Promise<ItemHead[]> =>
+  itemsOf(db, workspaceId)
+    .select(HEAD)
+    .where(sql<boolean>`(remote IS NOT NULL OR sending IS NOT NULL)`)
+    .orderBy('seq')
+    .execute();
+
+export async function saveMirrors(
+  db: Db,
+  workspaceId: string,
+  mirrors: readonly Mirror[],
+): Promise<void> {
+  if (mirrors.length === 0) return;
+  const rows = mirrors.map(
+    ({ id, remote, mirrored_path, sending, recheck }) => ({
+      ...{ id, remote, mirrored_path, sending, recheck },
+    }),
+  );
+  await sql`
+    UPDATE items SET remote = m.remote, mirrored_path = m.mirrored_path, sending = m.sending, recheck = m.recheck
+    FROM jsonb_to_recordset(${JSON.stringify(rows)})
+      AS m (id uuid, remote jsonb, mirrored_path text, sending jsonb, recheck boolean)
+    WHERE items.id = m.id AND items.id = ANY(${rows.map(row => row.id)}) AND workspace_id = ${workspaceId}
+  `.execute(db);
+}

@@ -1,0 +1,160 @@
+import { isUtf8 } from 'node:buffer';
+import { BATCH_BYTES, BATCH_ITEMS } from '../../contract/items';
+import type { SkippedFile } from '../../contract/workspaces';
+import {
+  formatOf,
+  isKnownFile,
+  withoutNoteExtension,
+} from '../../src/notes/formats';
+import { LIMITS } from '../../src/notes/limits';
+import { nameKey, numberedTitle } from '../../src/notes/names';
+import { fileNameOf } from '../../src/notes/paths';
+import {
+  isRemoteError,
+  type Listing,
+  type RemoteFile,
+} from '../connectors/connector';
+import type { ItemHead } from '../db/items';
+import { mirroredItems } from '../db/mirrors';
+import { amendWorkspace } from '../db/workspaces';
+import { Problem } from '../problem';
+import { absorb, type ReadFile, type Sighting } from './absorb';
+import { hashOfBytes, keepBlob } from './blobs';
+import type { Pass } from './context';
+import { checkMarker } from './marker';
+import { matchFiles } from './matching';
+import { isPlainPath } from './paths';
+import { bytesOfNote } from './remoteFiles';
+import { takeInFolders } from './remoteFolders';
+import { takeInLosses } from './vanished';
+
+type Kind = ItemHead['kind'];
+
+/** However slow the remote, devices get what has been read this often. */
+const ABSORB_EVERY_MS = 3000;
+
+const kindOf = (path: string): Kind | null =>
+  formatOf(path) ? 'note' : isKnownFile(path) ? 'attachment' : null;
+
+/** Null if it changed under the reading, which leaves it to the next look. */
+async function readFile(
+  { connector, services, workspace }: Pass,
+  file: RemoteFile,
+  kind: Kind,
+): Promise<ReadFile | SkippedFile['why'] | null> {
+  if (!isPlainPath(file.path)) return 'refused';
+  const limit = kind === 'note' ? LIMITS.noteBytes : LIMITS.attachmentBytes;
+  if (file.size > limit) return 'tooLarge';
+  try {
+    if (kind === 'attachment') {
+      const open = () => connector.read(file);
+      const sha256 = await keepBlob(services, workspace.id, open, file);
+      return sha256 ? { kind, file: { ...file, sha256 }, text: null } : null;
+    }
+    const text = await bytesOfNote(await connector.read(file));
+    if (!text) return 'tooLarge';
+    if (!isUtf8(text)) return 'notUtf8';
+    return { kind, file: { ...file, sha256: hashOfBytes(text) }, text };
+  } catch (error) {
+    if (isRemoteError(error, 'notFound', 'changed')) return null;
+    if (isRemoteError(error, 'refused')) return 'refused';
+    if (error instanceof Problem) return 'noStorage';
+    throw error;
+  }
+}
+
+/** Numbers the notes of one name in the order that they come, as an import does. */
+function namesakeNumbering(rows: ItemHead[]) {
+  const counts = new Map<string, number>();
+  function titleFor(path: string) {
+    const stem = withoutNoteExtension(fileNameOf(path));
+    const n = (counts.get(nameKey(stem)) ?? 0) + 1;
+    counts.set(nameKey(stem), n);
+    return numberedTitle(stem, n);
+  }
+  for (const row of rows) if (row.kind === 'note') titleFor(row.path);
+  return titleFor;
+}
+
+/** Notes before attachments. Among those, the likely moves first, and then by depth and path. */
+function inReadingOrder(files: RemoteFile[], lost: Set<ItemHead>) {
+  const lostNames = new Set(Array.from(lost, row => fileNameOf(row.path)));
+  const rankOf = ({ path }: RemoteFile) =>
+    [
+      Number(!formatOf(path)),
+      Number(!lostNames.has(fileNameOf(path))),
+      String(path.split('/').length).padStart(4),
+      path,
+    ].join();
+  return files
+    .map(file => ({ file, rank: rankOf(file) }))
+    .sort((a, b) => (a.rank < b.rank ? -1 : Number(a.rank > b.rank)))
+    .map(({ file }) => file);
+}
+
+const isAsKnown = ({ remote, sending, recheck }: ItemHead, file: RemoteFile) =>
+  !sending &&
+  !recheck &&
+  (['id', 'path', 'version'] as const).every(
+    key => remote?.[key] === file[key],
+  );
+
+/** True if nothing in the listing is left to a later look. */
+async function takeInListing(pass: Pass, listing: Listing): Promise<boolean> {
+  const rows = await mirroredItems(pass.db, pass.workspace.id);
+  const match = matchFiles(rows, listing.files);
+  const unread = listing.files.filter(file => {
+    const row = match.rowOf.get(file);
+    return row ? !isAsKnown(row, file) : kindOf(file.path);
+  });
+  if (unread.length > 0) await checkMarker(pass.connector, pass.workspace);
+  const titleFor = namesakeNumbering(unread.length > 0 ? rows : []);
+
+  pass.skipped.clear();
+  let complete = true;
+  let batch = { sightings: [] as Sighting[], bytes: 0, since: Date.now() };
+  async function takeBatch() {
+    if (batch.sightings.length > 0) await absorb(pass, batch.sightings);
+    batch = { sightings: [], bytes: 0, since: Date.now() };
+  }
+
+  for (const file of inReadingOrder(unread, match.lost)) {
+    pass.signal?.throwIfAborted();
+    const known = match.rowOf.get(file);
+    const read = await readFile(pass, file, known?.kind ?? kindOf(file.path)!);
+    if (read === null || typeof read === 'string') {
+      if (read) pass.skipped.set(file.path, read);
+      complete &&= read === 'notUtf8' || read === 'tooLarge';
+      continue;
+    }
+    const row = known ?? match.movedHere(read.kind, read.file);
+    if (!row && read.text) read.title = titleFor(file.path);
+    batch.sightings.push(row ? { id: row.id, read } : { id: null, read });
+    batch.bytes += read.text?.length ?? 0;
+    if (
+      batch.sightings.length >= BATCH_ITEMS ||
+      batch.bytes >= BATCH_BYTES ||
+      Date.now() - batch.since > ABSORB_EVERY_MS
+    ) {
+      await takeBatch();
+    }
+  }
+  await takeBatch();
+
+  const settled = await takeInLosses(pass, rows, [...match.lost], listing);
+  await takeInFolders(pass, listing);
+  return complete && settled;
+}
+
+/** Takes in what other programs did on the remote. Without `whole`, a quiet change feed spares the listing. */
+export async function look(pass: Pass, { whole = false } = {}): Promise<void> {
+  const { db, connector, workspace } = pass;
+  const { listing, cursor } = await connector.list(
+    whole ? null : workspace.remote_cursor,
+  );
+  const complete = !listing || (await takeInListing(pass, listing));
+  const remote_cursor = complete ? cursor : null;
+  if (remote_cursor === workspace.remote_cursor) return;
+  workspace.remote_cursor = remote_cursor;
+  await amendWorkspace(db, workspace.id, { remote_cursor });
+}

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import { now } from '../db/database';
+import type { Services } from '../services/services';
+
+/** Drops the content of what has been in the Trash for 30 days, and the stored bytes that no item has any more. */
+export async function tidyWorkspaces({ db, media }: Services): Promise<void> {
+  await sql`
+    UPDATE items SET text = NULL, sha256 = NULL
+    WHERE trashed AND sha256 IS NOT NULL AND written_at < now() - interval '30 days'
+  `.execute(db);
+  await sql`
+    DELETE FROM blobs b WHERE wanted_at < now() - interval '1 day' AND NOT EXISTS
+      (SELECT FROM items WHERE kind = 'attachment' AND sha256 = b.sha256 AND workspace_id = b.workspace_id)
+  `.execute(db);
+
+  const loose = await db
+    .selectFrom('loose_media')
+    .select('key')
+    .where('expires_at', '<=', now)
+    .limit(10_000)
+    .execute();
+  for (const { key } of loose) {
+    await media.remove(key);
+    await db.deleteFrom('loose_media').where('key', '=', key).execute();
+  }
+}

@@ -1,0 +1,110 @@
+import type { ItemWrite, Outcome } from '../../contract/items';
+import { LIMITS } from '../../src/notes/limits';
+import { nameKey } from '../../src/notes/names';
+import type { Db } from '../db/database';
+import {
+  changeOf,
+  headsBy,
+  saveItems,
+  takesNewPath,
+  type ItemChange,
+  type ItemHead,
+  anyOf,
+} from '../db/items';
+import type { WorkspaceRow } from '../db/workspaces';
+import { claimBlobs, hashOfBytes } from './blobs';
+import { cursorAt, positionOf } from './cursor';
+import { suitsKind } from './paths';
+import { askForPass } from './queue';
+
+const isTitle = (title: string | null) =>
+  title !== null && /^\P{Cc}{1,400}$/u.test(title);
+
+function changeFor(
+  { id, mutationId, ifMatch, state }: ItemWrite,
+  before: ItemHead | undefined,
+  blobSizes: Map<string, number>,
+): ItemChange | Outcome {
+  if ((before?.etag ?? null) !== ifMatch) return 'stale';
+  if (!state) {
+    if (!before) return 'refused';
+    // An attachment's bytes stay as long as the Trash lasts, for a note that an offline device has put it in.
+    const sha256 = before.kind === 'note' ? null : before.sha256;
+    return changeOf(before, { mutationId, trashed: true, sha256 });
+  }
+
+  const { kind, path, content, trashed } = state;
+  const text = kind === 'note' ? Buffer.from(content) : null;
+  if (!suitsKind(kind, path) || (before && before.kind !== kind)) {
+    return 'refused';
+  }
+  if (text && text.length > LIMITS.noteBytes) return 'refused';
+  const bytes = text?.length ?? blobSizes.get(content);
+  if (bytes === undefined) return 'missingBytes';
+  return {
+    ...{ before, id, mutationId, kind, path, trashed, text, bytes },
+    sha256: text ? hashOfBytes(text) : content,
+    title: isTitle(state.title) ? state.title : null,
+    created_at: state.createdAt,
+    updated_at: state.updatedAt,
+  };
+}
+
+/** Applies a device's writes, each on its own precondition. Call it while `holding` the workspace. */
+export async function applyItemWrites(
+  tx: Db,
+  workspace: WorkspaceRow,
+  writes: ItemWrite[],
+  since: string | undefined,
+): Promise<{ outcomes: Outcome[]; cursor: string }> {
+  const position = await positionOf(tx, workspace, since);
+  const earlier = await tx
+    .selectFrom('writes')
+    .select(['etag', 'item_id'])
+    .where('workspace_id', '=', workspace.id)
+    .where('etag', '=', anyOf(writes.map(write => write.mutationId)))
+    .execute();
+  const applied = new Map(earlier.map(row => [row.etag, row.item_id]));
+  const ids = writes.map(write => write.id);
+  const heads = new Map(
+    (await headsBy(tx, workspace.id, 'id', ids)).map(row => [row.id, row]),
+  );
+  const states = writes.flatMap(write => write.state ?? []);
+  const blobSizes = await claimBlobs(
+    tx,
+    workspace.id,
+    states.flatMap(({ kind, content }) => (kind === 'note' ? [] : content)),
+  );
+  // What the sender has not seen at a path may be the very file that it brings, so it is told to look first.
+  const upToDate = position === workspace.counter;
+  const keys = upToDate ? [] : states.map(({ path }) => nameKey(path));
+  const unseen = new Set(
+    (await headsBy(tx, workspace.id, 'path_key', keys))
+      .filter(row => !row.trashed && row.seq > position)
+      .map(row => row.path_key),
+  );
+
+  const changes = new Map<string, ItemChange>();
+  const outcomes = writes.map((write): Outcome => {
+    const { id, mutationId } = write;
+    if (applied.has(mutationId)) {
+      return applied.get(mutationId) === id ? 'saved' : 'refused';
+    }
+    const change = changeFor(write, heads.get(id), blobSizes);
+    if (typeof change === 'string') return change;
+    const isBlind = takesNewPath(change) && unseen.has(nameKey(change.path));
+    if (isBlind || changes.has(id)) return 'stale';
+    changes.set(id, change);
+    applied.set(mutationId, id);
+    return 'saved';
+  });
+
+  await saveItems(tx, workspace, [...changes.values()]);
+  if (changes.size > 0) await askForPass(tx, workspace.id);
+  // A sender that has missed nothing need not read its own writes back.
+  const alone = upToDate && workspace.counter === position + changes.size;
+  return {
+    outcomes,
+    cursor: cursorAt(alone ? workspace.counter : position, workspace),
+  };
+}
