@@ -31,6 +31,8 @@ export interface SyncStatus {
   waiting: number;
   /** Those of them that exist only on this device. */
   unsent: number;
+  /** The last pass ended with some of them still waiting. */
+  stalled: boolean;
   /** Of a long transfer. */
   progress: { done: number; total: number } | null;
   lastSyncAt: number | null;

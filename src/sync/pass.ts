@@ -1,0 +1,76 @@
+import { changeFolders } from '../../contract/items';
+import {
+  renameRemoteWorkspace,
+  type RemoteWorkspace,
+} from '../../contract/workspaces';
+import { isProblem } from '../api/http';
+import { reviveAttachments } from '../store/sync/attachmentRows';
+import { heldDeletions } from '../store/sync/deletions';
+import { folderChanges, takeFolders } from '../store/sync/folderList';
+import { agreeOnName, forgetAgreement, readLink } from '../store/sync/links';
+import { unansweredWrites } from '../store/sync/queue';
+import type { Line } from './line';
+import { pull } from './pull';
+import { push, sendWrites } from './push';
+
+/** Against a device that writes the same note without a pause. What is left waits for the next pass. */
+const MOST_ROUNDS = 4;
+
+async function exchangeItems(line: Line) {
+  await sendWrites(line, await unansweredWrites(line.ws));
+  for (let round = 1, saved = 0; ; round++) {
+    let state = await pull(line);
+    if (await reviveAttachments(line.ws)) state = await pull(line);
+    const { stale, skipped, ...pushed } = await push(line);
+    saved += pushed.saved;
+    if (!stale || round === MOST_ROUNDS) return { ...state, saved, skipped };
+  }
+}
+
+/** Brings this device and the server together once. Gives the workspace's state there afterwards. */
+export async function syncOnce(line: Line): Promise<RemoteWorkspace> {
+  const { ws, connection, signal } = line;
+  const { workspace, foldersVersion, saved, skipped } = await exchangeItems(
+    line,
+  ).catch(async (error: unknown) => {
+    if (!isProblem(error, 'cursorVoid')) throw error;
+    await ws.store.transaction(tx => forgetAgreement(tx, ws));
+    return exchangeItems(line);
+  });
+  let busy = workspace.busy || saved > 0;
+
+  const params = { id: line.remoteId };
+  const link = await readLink(ws.store, ws);
+  const foldersDiffer =
+    link.foldersChanged || link.foldersVersion !== foldersVersion;
+  // While deletions wait, the server would not let their folders go.
+  if (foldersDiffer && !(await heldDeletions(ws.store, ws))) {
+    const { here, ...body } = await folderChanges(ws);
+    const reply = await connection.call(changeFolders, {
+      params,
+      body,
+      signal,
+    });
+    await takeFolders(ws, here, reply);
+    busy ||= reply.version !== foldersVersion;
+  }
+
+  const { name, agreedName } = link;
+  if (name !== agreedName) {
+    await connection.call(renameRemoteWorkspace, {
+      params,
+      body: { name },
+      signal,
+    });
+    await agreeOnName(ws, name, name);
+  } else if (workspace.name !== name) {
+    await agreeOnName(ws, workspace.name, name);
+  }
+
+  return {
+    ...workspace,
+    busy,
+    waiting: Math.max(workspace.waiting, saved),
+    skipped: [...skipped, ...workspace.skipped],
+  };
+}
