@@ -6,7 +6,14 @@ import {
   type DriveCall,
   type Face,
 } from './face';
-import { headOf, ROOT, token, type Item, type Tree } from './tree';
+import {
+  headOf,
+  ROOT,
+  token,
+  type Item,
+  type Revision,
+  type Tree,
+} from './tree';
 
 const FOLDER = 'application/vnd.google-apps.folder';
 const ONE_REQUEST = 5_000_000;
@@ -59,6 +66,16 @@ function fileWith(tree: Tree, id: string): Item {
   const item = tree.find(id === 'root' ? ROOT : id);
   if (!item) throw failure(404, 'notFound');
   return item;
+}
+
+const keptForever = new WeakSet<Revision>();
+
+function revisionIn({ tree, parts }: DriveCall): Revision {
+  const revision = fileWith(tree, parts[0]).revisions.find(
+    ({ id }) => id === parts[1],
+  );
+  if (!revision) throw failure(404, 'notFound');
+  return revision;
 }
 
 function pageOf<Entry>({ query, pageSize }: DriveCall, all: Entry[]) {
@@ -194,9 +211,17 @@ export const googleDriveFace: Face = {
       };
     },
 
-    'GET /drive/v3/files/(\\w+)/revisions/(\\w+)': ({ tree, parts }) =>
-      fileWith(tree, parts[0]).revisions.find(({ id }) => id === parts[1])
-        ?.bytes ?? failure(404, 'notFound'),
+    'PATCH /drive/v3/files/(\\w+)/revisions/(\\w+)'(call) {
+      const revision = revisionIn(call);
+      if (jsonIn<{ keepForever?: boolean }>(call).keepForever)
+        keptForever.add(revision);
+      return { id: revision.id };
+    },
+
+    'GET /drive/v3/files/(\\w+)/revisions/(\\w+)': call =>
+      keptForever.has(revisionIn(call))
+        ? revisionIn(call).bytes
+        : failure(403, 'cannotDownloadRevision'),
 
     'GET /drive/v3/changes/startPageToken': ({ tree }) => ({
       startPageToken: String(tree.log.length),

@@ -175,6 +175,19 @@ test("Google Drive: with the narrow scope a folder stays, as it may hold others'
   expect(tree.at('Notes/Sub')).toBeDefined();
 });
 
+test('Google Drive: the narrow scope works without reading the top of the drive', async () => {
+  const { place } = await connectStandIn(
+    server,
+    await server.signedIn(),
+    'drive_a',
+  );
+  server.remotes.drives.drive_a.fail(new Answer(404), /files\/root$/);
+  const remote = await openRemote(server.services, { ...place, folder: '' });
+  const file = await written(remote, 'A.md', 'a');
+  expect(await follower(remote)()).toEqual(['A.md']);
+  expect(await remote.find(file)).toMatchObject({ path: 'A.md' });
+});
+
 test('Dropbox: a change of case that is cut short is finished by the next pass', async () => {
   const { drive, files, remote, open, file } = await connected('drive_b');
   const { cursor } = await remote.list(null);

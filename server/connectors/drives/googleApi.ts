@@ -193,11 +193,19 @@ export function googleApi(access: DriveAccess, settings: RemoteSettings) {
       return pages.flatMap(page => page.revisions.map(revision => revision.id));
     },
 
-    download: (id: string, revision?: string) =>
-      send({
-        url: `${files}/${id}${revision ? `/revisions/${revision}` : ''}`,
-        query: { alt: 'media' },
-      }),
+    download: (id: string) =>
+      send({ url: `${files}/${id}`, query: { alt: 'media' } }),
+
+    /** Google serves an earlier revision only once it is marked to be kept. */
+    async downloadRevision(id: string, revision: string) {
+      const url = `${files}/${id}/revisions/${revision}`;
+      await ask(z.unknown(), {
+        method: 'PATCH',
+        url,
+        json: { keepForever: true },
+      });
+      return send({ url, query: { alt: 'media' } });
+    },
 
     async newId() {
       if (spareIds.length === 0) {

@@ -97,6 +97,14 @@ export function googleDriveConnector(
     return file;
   }
 
+  /** The narrow scope can't read the top of the drive, but can write there, and what is there tells its id. */
+  async function topOfDrive(): Promise<DriveNode> {
+    const key =
+      (await api.get('root').catch(nullOn('notFound')))?.id ??
+      (await api.search('root'))[0]?.parents?.[0];
+    return { key: key ?? 'root', parent: '', name: '' };
+  }
+
   const named = async (parent: string, name: string) =>
     (await api.search(parent, name)).filter(file => file.name === name);
 
@@ -117,7 +125,7 @@ export function googleDriveConnector(
 
   return connectorById(
     {
-      get: async id => nodeOf(await live(id)),
+      get: async id => (id === 'root' ? topOfDrive() : nodeOf(await live(id))),
       children: parent => childrenOf(api, parent),
       feed: top => feedOf(api, top),
 
@@ -167,7 +175,8 @@ export function googleDriveConnector(
           displaced:
             former === base
               ? undefined
-              : async () => checkedDownload(await api.download(id, former)),
+              : async () =>
+                  checkedDownload(await api.downloadRevision(id, former)),
         };
       },
 
