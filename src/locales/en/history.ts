@@ -16,7 +16,7 @@ export default {
   empty: {
     title: 'No snapshots yet',
     message:
-      'Quipu takes one every 10 minutes while you write, and before anything rewrites the note. It keeps the last 30.',
+      'Quipu takes one every 10 minutes while you write, and before a restore, a conversion or a replace-all. It keeps the last 30.',
   },
   diff: {
     more: 'Show more',
