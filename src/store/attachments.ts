@@ -54,6 +54,18 @@ export async function attachmentsFor(
   );
 }
 
+/** A WebView tells a file's type by its extension. */
+export const storageKeyFor = (name: string, path: string) =>
+  name + (/^\.[a-z\d]{1,8}$/.exec(extensionOf(path).toLowerCase())?.[0] ?? '');
+
+/** The values of the columns `path, leaf, kind, mime`. */
+export const namedBy = (path: string) => [
+  path,
+  linkKey(path),
+  mediaKindOf(path) ?? 'other',
+  mediaTypeOf(path) ?? 'application/octet-stream',
+];
+
 /** Copies a file's bytes in, then records it at the path that `place` finds for it in that transaction. */
 export async function keepAttachment(
   ws: WorkspaceStore,
@@ -71,10 +83,7 @@ export async function keepAttachment(
     });
   }
   const [id] = await newIds(ws.store, 1);
-  // A WebView tells a file's type by its extension.
-  const storageKey =
-    id +
-    (/^\.[a-z\d]{1,8}$/.exec(extensionOf(file.path).toLowerCase())?.[0] ?? '');
+  const storageKey = storageKeyFor(id, file.path);
   const { media } = ws.store;
   if ('read' in file) await media.copyIn(storageKey, file);
   else await writeAll(await media.create(storageKey), file.chunks);
@@ -84,17 +93,14 @@ export async function keepAttachment(
       const path = await place(tx);
       tx.announce({ workspaceId: ws.id, subject: 'attachments', noteIds: [] });
       const [attachment] = await tx.all<Attachment>(
-        `INSERT INTO attachments (id, workspace, note_id, path, leaf, storage_key, kind, mime, bytes, created_at)
+        `INSERT INTO attachments (id, workspace, note_id, path, leaf, kind, mime, storage_key, bytes, created_at)
          VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?) RETURNING ${ATTACHMENT}`,
         [
           id,
           ws.key,
           noteId ?? null,
-          path,
-          linkKey(path),
+          ...namedBy(path),
           storageKey,
-          mediaKindOf(path) ?? 'other',
-          mediaTypeOf(path) ?? 'application/octet-stream',
           file.size,
           createdAt,
         ],
@@ -149,13 +155,21 @@ export async function resolveAttachments(
   return links.map(link => resolve(link, from.path));
 }
 
-/** Both give null when its bytes are not on this device. */
-export const attachmentUrl = (
-  ws: WorkspaceStore,
-  { storageKey, mime }: Attachment,
-) => ws.store.media.url(storageKey, mime);
+async function storedUnder(ws: WorkspaceStore, { id }: Attachment) {
+  const row = await ws.store.first<{ key: string; unfetched: number }>(
+    'SELECT storage_key AS key, unfetched FROM attachments WHERE id = ?',
+    [id],
+  );
+  return row?.unfetched ? ws.store.fetchMedia?.(ws, id) : row?.key;
+}
 
-export const openAttachment = (
-  ws: WorkspaceStore,
-  { storageKey }: Attachment,
-) => ws.store.media.open(storageKey);
+/** Both fetch the bytes of a synced attachment first, and give null when they cannot be had. */
+export async function attachmentUrl(ws: WorkspaceStore, file: Attachment) {
+  const key = await storedUnder(ws, file);
+  return key ? ws.store.media.url(key, file.mime) : null;
+}
+
+export async function openAttachment(ws: WorkspaceStore, file: Attachment) {
+  const key = await storedUnder(ws, file);
+  return key ? ws.store.media.open(key) : null;
+}

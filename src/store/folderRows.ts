@@ -1,3 +1,4 @@
+import { withParents } from '../notes/folderSets';
 import { LIMITS } from '../notes/limits';
 import { nameKey } from '../notes/names';
 import { fileNameOf, folderOf } from '../notes/paths';
@@ -34,13 +35,8 @@ export async function ensureFolders(
   ws: WorkspaceStore,
   paths: Iterable<string>,
 ): Promise<(path: string) => string | null> {
-  const wanted = new Map<string, string>();
-  for (let path of paths) {
-    checkFolderDepth(path);
-    for (; path && !wanted.has(nameKey(path)); path = folderOf(path)) {
-      wanted.set(nameKey(path), path);
-    }
-  }
+  const wanted = withParents(paths);
+  wanted.forEach(checkFolderDepth);
   const ids = new Map<string, string>();
   const idAt = (path: string) => ids.get(nameKey(path)) ?? null;
   if (wanted.size === 0) return idAt;

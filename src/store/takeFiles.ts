@@ -19,7 +19,12 @@ export interface NoteFile {
   parsed?: ParsedNote;
 }
 
-function writeFor({ path, text, modifiedAt, ...file }: NoteFile): NoteWrite {
+export function writeForFile({
+  path,
+  text,
+  modifiedAt,
+  ...file
+}: NoteFile): NoteWrite {
   const format = formatOf(path)!;
   const parsed = file.parsed ?? parseNote({ format, text });
   const updatedAt = modifiedAt ?? Date.now();
@@ -53,7 +58,7 @@ export function fileTaker(ws: WorkspaceStore) {
     tx: Transaction,
     files: readonly NoteFile[],
   ): Promise<Note[]> => {
-    const writes = files.map(writeFor);
+    const writes = files.map(writeForFile);
     const places = placesIn(tx, ws, titleNumbers);
     await places.expect(writes);
     for (const write of writes) {

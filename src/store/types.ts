@@ -40,6 +40,8 @@ export interface StoreChange {
 /** Reads wait for a running transaction. Inside one, use only its `tx`: a call to the store would wait forever. */
 export interface Store extends Reader {
   media: MediaFiles;
+  /** Set by sync: downloads an attachment's bytes, and gives their storage key. Null if they cannot be had now. */
+  fetchMedia?: (ws: WorkspaceStore, id: string) => Promise<string | null>;
   transaction<Result>(
     work: (tx: Transaction) => Promise<Result> | Result,
   ): Promise<Result>;

@@ -17,14 +17,14 @@ import { chunksOf, writeAll } from '../ports/fileStreams';
 import { pickFiles, pickFolder, placeOf, sourceAt } from './fileSources';
 import { WEB_FOLDER } from './webFolder';
 
-const MEDIA = `${WEB_FOLDER}/media`;
+export const MEDIA = `${WEB_FOLDER}/media`;
 const OUTGOING = `${CachesDirectoryPath}/outgoing`;
 const OUTGOING_KEPT_MS = 60 * 60 * 1000;
 
 const urlOf = (path: string) =>
   `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
-function refuseWhenFull(error: unknown): never {
+export function refuseWhenFull(error: unknown): never {
   const { code, message } = error as { code?: string; message?: string };
   // 640 is Cocoa's NSFileWriteOutOfSpaceError.
   const full = /ENOSPC|No space left|COCOAERRORDOMAIN640|enough space/i.test(

@@ -26,7 +26,7 @@ function nullWhenMissing(error: unknown): null {
   throw error;
 }
 
-const fileOn = (shelf: Shelf, name: string) =>
+export const fileOn = (shelf: Shelf, name: string) =>
   shelfOf(shelf)
     .then(folder => folder.getFileHandle(name))
     .then(handle => handle.getFile());

@@ -70,7 +70,6 @@ export default [
     header_warning INTEGER NOT NULL,
     revision INTEGER NOT NULL DEFAULT 1,
     dirty INTEGER NOT NULL DEFAULT 1,
-    remote_etag TEXT,
     letters INTEGER NOT NULL,
     path TEXT NOT NULL,
     path_key TEXT NOT NULL,
@@ -202,7 +201,6 @@ export default [
     bytes INTEGER NOT NULL,
     created_at INTEGER NOT NULL,
     dirty INTEGER NOT NULL DEFAULT 1,
-    remote_etag TEXT,
     UNIQUE (workspace, path)
   )`,
   `CREATE INDEX attachments_leaf ON attachments (workspace, leaf)`,
