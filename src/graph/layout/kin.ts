@@ -6,7 +6,8 @@ import type { Network } from '../network';
 const LARGEST = 2500;
 const PASSES = 12;
 const SAMPLE = 160;
-const STEP = 0.6;
+const STEP = 0.65;
+
 /** Kin are wanted this share of the radius inside the circle, and strangers as far outside. */
 const BORDER = 0.2;
 
@@ -54,10 +55,13 @@ export function* gatherKin(
   const reaches = new Float64Array(size);
   const moves = blankPoints(size);
   const weights = new Float64Array(size);
+  const widest = Math.max(1.15, 10 / Math.sqrt(size));
   const stride = Math.ceil(size / SAMPLE);
 
   function weigh(node: number) {
     const reach = reaches[node];
+    // A circle that holds much of the map would only draw the hubs into a heap and fling the rest out.
+    const say = reach / (1 + (reach / widest) ** 4);
     let relatives = 0;
     let distances = 0;
     let inside = 0;
@@ -81,7 +85,7 @@ export function* gatherKin(
       const wrong = related
         ? Math.max(0, beyond + BORDER) * 1.5
         : Math.min(0, beyond - BORDER);
-      const pull = (weight * wrong * reach) / distance;
+      const pull = (weight * wrong * say) / distance;
       moves.x[node] += pull * dx;
       moves.y[node] += pull * dy;
       moves.x[other] -= pull * dx;

@@ -14,7 +14,7 @@ export interface Extent {
 const MOST_ZOOM = 14;
 const MOST_FITTED_ZOOM = 3.4;
 /** From here on links have arrows, and every note that has room has a label. */
-export const READING_ZOOM = 1.5;
+export const READING_ZOOM = 1.8;
 
 export function toMap(camera: Camera, view: Extent, { x, y }: Point): Point {
   'worklet';

@@ -8,13 +8,20 @@ export interface DotPath {
   path: string;
 }
 
-/** The nodes within the frame. Where they are too many, the most important of each cell of a grid stands for the rest. */
+/** A number in [0, 1) that is always the same for a key, so that a thinned picture holds still from one redraw to the next. */
+export const lotOf = (key: number) =>
+  (Math.imul(key, 0x9e3779b1) >>> 22) / 1024;
+
+/**
+ * The nodes within the frame. Where they are too many, it keeps the most important, overall and in each cell of a
+ * grid, so that no part of the map goes missing, and an even share of the rest, so that dense parts look dense.
+ */
 export function* chooseDots(
   nodes: ArrayLike<number>,
   { frame, xs, ys }: Projection,
   most: number,
 ): Work<number[]> {
-  let chosen: number[] = [];
+  const chosen: number[] = [];
   for (let at = 0; at < nodes.length; at++) {
     const x = xs[nodes[at]];
     const y = ys[nodes[at]];
@@ -27,25 +34,26 @@ export function* chooseDots(
       chosen.push(nodes[at]);
     }
   }
-  for (
-    let cell = 3;
-    chosen.length > most;
-    cell *= 1.1 * Math.sqrt(chosen.length / most)
-  ) {
-    yield;
-    const columns = Math.ceil((frame.right - frame.left) / cell);
-    const rows = Math.ceil((frame.bottom - frame.top) / cell);
-    const taken = new Uint8Array(columns * rows);
-    chosen = chosen.filter(node => {
-      const at =
-        Math.floor((ys[node] - frame.top) / cell) * columns +
-        Math.floor((xs[node] - frame.left) / cell);
-      const free = !taken[at];
-      taken[at] = 1;
-      return free;
-    });
-  }
-  return chosen;
+  if (chosen.length <= most) return chosen;
+  yield;
+
+  const { left, top, right, bottom } = frame;
+  const cell = Math.sqrt(((right - left) * (bottom - top)) / (0.7 * most));
+  const columns = Math.ceil((right - left) / cell);
+  const taken = new Uint8Array(columns * Math.ceil((bottom - top) / cell));
+  const firsts = Uint8Array.from(chosen, (node, rank) => {
+    const at =
+      Math.floor((ys[node] - top) / cell) * columns +
+      Math.floor((xs[node] - left) / cell);
+    const first = !taken[at] || rank < most / 8;
+    taken[at] = 1;
+    return Number(first);
+  });
+  const kept = firsts.reduce((sum, first) => sum + first, 0);
+  const share = (most - kept) / (chosen.length - kept);
+  return chosen
+    .filter((node, rank) => firsts[rank] || lotOf(node) < share)
+    .slice(0, most);
 }
 
 const circle = (x: number, y: number, r: number) =>

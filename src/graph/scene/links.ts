@@ -2,6 +2,7 @@ import { inBatches, type Work } from '../../utils/work';
 import { type Box, lengthOf } from '../geometry';
 import { NEUTRAL } from '../legend';
 import { linksTo } from '../noteGraph';
+import { lotOf } from './dots';
 import type { Projection, Subject } from './projection';
 
 export interface LinkBudget {
@@ -29,10 +30,7 @@ function sidesOf({ graph, nodes }: Subject, { frame, xs, ys }: Projection) {
   return sides;
 }
 
-/**
- * The two nodes of each link to draw, in turn. Over budget, a link's chance falls with its length, by a lot
- * that is always the same for that link, so that the picture holds still from one redraw to the next.
- */
+/** The two nodes of each link to draw, in turn. Over budget, a link's chance falls with its length. */
 export function* chooseLinks(
   subject: Subject,
   projection: Projection,
@@ -49,8 +47,7 @@ export function* chooseLinks(
   const grade = (a: number, b: number) => {
     if ((sides[a] & sides[b]) !== INSIDE) return;
     const length = zoom * lengthOf(x[a] - x[b], y[a] - y[b]);
-    const lot =
-      (Math.imul(a + Math.imul(b, 0x85ebca6b), 0x9e3779b1) >>> 24) / 256;
+    const lot = lotOf(a + Math.imul(b, 0x85ebca6b));
     const passing = sides[a] !== INSIDE && sides[b] !== INSIDE;
     const cost = (length + 20) * (passing ? 2 + lot : 0.004 + lot);
     const rank = Math.min(

@@ -100,6 +100,8 @@ export default {
   },
   nearby: {
     title: 'Nearby',
+    within_one: 'Nearby',
+    within_other: 'Nearby · {{count}} steps',
     map: 'Map of nearby notes',
     depth: 'Steps from this note',
     show: 'Show in the graph',

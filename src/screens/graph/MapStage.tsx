@@ -7,7 +7,6 @@ import Text from '../../components/Text';
 import { type Atlas, withPins } from '../../graph/atlas';
 import { type Legend, leadersOf } from '../../graph/legend';
 import { neighboursOf } from '../../graph/network';
-import type { Extent } from '../../graph/scene/camera';
 import { countShown } from '../../graph/shown';
 import { usePreference } from '../../hooks/usePreference';
 import { useLook } from '../../theme/look';
@@ -15,7 +14,7 @@ import { useSize } from '../../theme/size';
 import { radius, space } from '../../theme/tokens';
 import MapCanvas, { type MapHandle } from './canvas/MapCanvas';
 import Measured from './canvas/Measured';
-import type { SavedCamera } from './canvas/useFraming';
+import type { Framed, SavedCamera } from './canvas/useFraming';
 import LayoutProgress from './LayoutProgress';
 import MapButtons, { BUTTONS_ROOM } from './MapButtons';
 import NodeCard from './NodeCard';
@@ -40,11 +39,16 @@ interface Props {
 
 const TALLY_ROOM = { left: 0, top: 0, right: 190, bottom: 42 };
 
+type SizedProps = Props &
+  Pick<Framed, 'view' | 'savedCamera' | 'onCamera'> & { ground: string };
+
 function SizedStage({
   view,
   ground,
+  savedCamera,
+  onCamera,
   ...props
-}: Props & { view: Extent; ground: string }) {
+}: SizedProps) {
   const {
     atlas,
     keeper,
@@ -61,10 +65,6 @@ function SizedStage({
   const size = useSize();
   const open = useOpenNode();
   const [hovered, hover] = useNodeChoice(graph);
-  const [savedCamera, saveCamera, ready] = usePreference<SavedCamera | null>(
-    'graph.camera',
-    null,
-  );
   const named = useMemo(() => leadersOf(legend, nodes), [legend, nodes]);
   const counts = useMemo(() => countShown(graph, nodes), [graph, nodes]);
   const covered = useMemo(
@@ -93,7 +93,7 @@ function SizedStage({
 
   return (
     <>
-      {ready && nodes.length > 0 && (
+      {nodes.length > 0 && (
         <MapCanvas
           {...{
             atlas,
@@ -115,7 +115,7 @@ function SizedStage({
           centre={path.light ? null : path.from}
           onOpen={node => (path.active ? path.pick(node) : open(graph, node))}
           onHover={hover}
-          onCamera={saveCamera}
+          onCamera={onCamera}
           onMove={keeper.tidying ? undefined : keeper.change}
         />
       )}
@@ -186,16 +186,34 @@ function NoMatch() {
 /** The map, with its buttons and the card of the note in focus. */
 export default function MapStage(props: Props) {
   const { colors } = useLook();
-  const ground = useSize() === 'phone' ? colors.page : colors.card;
+  const phone = useSize() === 'phone';
+  const ground = phone ? colors.page : colors.card;
+  const [savedCamera, onCamera, ready] = usePreference<SavedCamera | null>(
+    'graph.camera',
+    null,
+  );
   return (
-    <Measured style={[styles.stage, { backgroundColor: ground }]}>
-      {view => <SizedStage {...props} view={view} ground={ground} />}
-    </Measured>
+    <View
+      style={[styles.fill, !phone && styles.card, { backgroundColor: ground }]}
+    >
+      <Measured style={styles.fill}>
+        {view =>
+          ready && (
+            <SizedStage
+              {...props}
+              {...{ view, ground, savedCamera, onCamera }}
+            />
+          )
+        }
+      </Measured>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, borderRadius: radius.card },
+  fill: { flex: 1 },
+  // The padding keeps the map inside the corners, since clipping it to them would cost time in every frame.
+  card: { padding: 6, borderRadius: radius.card },
   tally: {
     position: 'absolute',
     left: space.sm,

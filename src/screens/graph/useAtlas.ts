@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dimensions } from 'react-native';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import {
   type Atlas,
@@ -23,6 +22,7 @@ import { finishInSlices, type Work } from '../../utils/work';
 import { paneAspect } from './paneAspect';
 
 const KEY = ['graph', 'atlas'];
+const SLICE_MS = 16;
 
 async function loadAtlas(
   ws: WorkspaceStore,
@@ -30,16 +30,23 @@ async function loadAtlas(
   onProgress: (share: number) => void,
 ) {
   const run = <Result>(work: Work<Result>) =>
-    finishInSlices(work, { onProgress, cancelled: () => signal.aborted });
-  const rows = await readGraph(ws);
-  const [saved, graph] = await Promise.all([
+    finishInSlices(work, {
+      onProgress,
+      cancelled: () => signal.aborted,
+      sliceMs: SLICE_MS,
+    });
+  const [graph, saved] = await Promise.all([
+    readGraph(ws).then(rows => run(readRows(rows))),
     readPlaces(ws),
-    run(readRows(rows)),
   ]);
 
   const atlas = graph && (await run(chart(graph, saved, paneAspect())));
   const change = atlas && (await run(changeSince(saved, atlas)));
-  if (change) await savePlaces(ws, change);
+  if (
+    change &&
+    (change.places.length > 0 || change.clusteredAt !== saved.clusteredAt)
+  )
+    await savePlaces(ws, change);
   return atlas;
 }
 

@@ -8,7 +8,7 @@ import type { Box, Points } from '../../../graph/geometry';
 import { maskOf } from '../../../graph/network';
 import { detailFor } from '../../../graph/scene/scene';
 import { lightAround, type Spotlight } from '../../../graph/scene/spotlight';
-import { radius, typography } from '../../../theme/tokens';
+import { typography } from '../../../theme/tokens';
 import DragLayer from './DragLayer';
 import Drawing from './Drawing';
 import { answerKey } from './keyMoves';
@@ -176,8 +176,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     overflow: 'hidden',
-    borderRadius: radius.card,
-    outlineOffset: -2,
+    userSelect: 'none',
   },
   world: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

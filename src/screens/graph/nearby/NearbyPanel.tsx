@@ -30,7 +30,9 @@ function NearbyPanel({ noteId, onLeave }: Props) {
 
   return (
     <View style={onLeave && styles.fill}>
-      {!onLeave && <SectionTitle title={t('graph.nearby.title')} />}
+      {!onLeave && (
+        <SectionTitle title={t('graph.nearby.within', { count: depth })} />
+      )}
       {alone ? (
         <Text variant="small" color="muted" style={styles.note}>
           {t('graph.nearby.none')}
@@ -61,7 +63,7 @@ function NearbyPanel({ noteId, onLeave }: Props) {
               options={DEPTHS.map(count => ({
                 value: count,
                 label:
-                  count === depth
+                  onLeave && count === depth
                     ? t('graph.path.steps', { count })
                     : `${count}`,
               }))}
