@@ -1,15 +1,14 @@
 import type { Span } from '../src/notes/types';
-import { onDemand } from './links/lookups';
+import { onDemand, remembering } from './links/lookups';
 
 /** Colours are worked out again at each key, so longer code has them only in the preview. */
 const LONGEST_COLOURED = 6000;
-const MOST_KEPT = 200;
 
-export const highlighter = onDemand(() => import('../src/export/highlight'));
+export const highlighter = onDemand(async () =>
+  remembering((await import('../src/export/highlight')).colourCode),
+);
 
 type Token = Span & { name: string };
-
-const kept = new Map<string, Token[]>();
 
 function tokensOf(html: string) {
   const tokens: Token[] = [];
@@ -32,12 +31,5 @@ function tokensOf(html: string) {
 /** The ranges that the preview would colour, with their classes. None until the highlighter has loaded. */
 export function codeColours(code: string, language: string): Token[] {
   if (!language || code.length > LONGEST_COLOURED) return [];
-  const colourCode = highlighter()?.colourCode;
-  if (!colourCode) return [];
-  const key = `${language}\n${code}`;
-  if (!kept.has(key)) {
-    if (kept.size >= MOST_KEPT) kept.delete(kept.keys().next().value!);
-    kept.set(key, tokensOf(colourCode(code, language) ?? ''));
-  }
-  return kept.get(key)!;
+  return tokensOf(highlighter()?.(code, language) ?? '');
 }

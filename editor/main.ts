@@ -43,6 +43,16 @@ function catchDrop(event: DragEvent) {
   event.preventDefault();
 }
 
+let lastSize = { width: innerWidth, height: innerHeight };
+
+/** After a rotation or the keyboard's arrival, but not when the title above comes back as the user scrolls up. */
+function keepCursorInView() {
+  const { width, height } = lastSize;
+  lastSize = { width: innerWidth, height: innerHeight };
+  if (width !== innerWidth || height - innerHeight > 180)
+    openNote()?.revealCursor();
+}
+
 document.head.prepend(make('style', {}, NOTE_STYLES));
 watchCompletion();
 watchLinks(openNote);
@@ -52,10 +62,5 @@ addEventListener('focusout', reportFocus);
 addEventListener('keydown', reportLeavingTop, { capture: true });
 addEventListener('dragover', event => event.preventDefault());
 addEventListener('drop', catchDrop);
-let lastHeight = innerHeight;
-addEventListener('resize', () => {
-  // A keyboard or a rotation, and not the title above coming back as the user scrolls up.
-  if (lastHeight - innerHeight > 180) openNote()?.revealCursor();
-  lastHeight = innerHeight;
-});
+addEventListener('resize', keepCursorInView);
 serve(calls);

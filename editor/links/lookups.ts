@@ -3,6 +3,7 @@ import type { LinkTarget } from '../../src/notes/types';
 import { host } from '../host';
 
 const MOST_KEPT = 20_000;
+const MOST_RESULTS = 500;
 
 const listeners = new Set<() => void>();
 /** An answer from an earlier round is still shown while it is asked for again, so that nothing flickers. */
@@ -36,8 +37,10 @@ function lookup<Question, Answer>(
     [...batch.keys()].forEach((key, at) => {
       const entry = known.get(key);
       const answer = answers[at] ?? null;
-      changed ||= JSON.stringify(entry?.answer) !== JSON.stringify(answer);
-      if (entry) entry.answer = answer;
+      if (entry && JSON.stringify(entry.answer) === JSON.stringify(answer))
+        return;
+      known.set(key, { round, ...entry, answer });
+      changed = true;
     });
     if (changed) announceAnswers();
   }
@@ -98,5 +101,21 @@ export function onDemand<Module>(load: () => Promise<Module>) {
         });
     }
     return module;
+  };
+}
+
+/** Keeps the latest results of work that each key would otherwise repeat. */
+export function remembering<How extends string | boolean>(
+  work: (source: string, how: How) => string | null,
+) {
+  const results = new Map<string, string | null>();
+  return (source: string, how: How) => {
+    const key = `${how}\n${source}`;
+    if (!results.has(key)) {
+      if (results.size >= MOST_RESULTS)
+        results.delete(results.keys().next().value!);
+      results.set(key, work(source, how));
+    }
+    return results.get(key);
   };
 }

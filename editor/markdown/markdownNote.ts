@@ -2,6 +2,7 @@ import { syntaxTree } from '@codemirror/language';
 import type { Extension } from '@codemirror/state';
 import { EditorView, type ViewUpdate } from '@codemirror/view';
 import type { Command, ViewMode } from '../../src/editing/protocol';
+import { LIMITS } from '../../src/notes/limits';
 import { scanText } from '../../src/notes/scan/blocks';
 import type { Span } from '../../src/notes/types';
 import { afterPause, lastPassing } from '../dom';
@@ -25,13 +26,18 @@ const painters = { ...blockPainters, ...inlinePainters };
 function paintMarkdown(painter: Painter, visible: readonly Span[]) {
   const { state } = painter;
   let painted = -1;
+  let depth = 0;
   for (const range of visible) {
     syntaxTree(state).iterate({
       ...range,
       enter(node) {
+        // Each level of a list is two nodes.
+        if (depth > 2 * LIMITS.nesting) return false;
+        depth++;
         // A node that reaches back into the last range was painted with it.
         if (node.from > painted) painters[node.name]?.(painter, node.node);
       },
+      leave: () => depth--,
     });
     painted = range.to;
   }

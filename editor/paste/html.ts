@@ -1,5 +1,7 @@
 const FORMATTING =
-  'a[href],b,strong,i,em,s,del,mark,code,pre,img,h1,h2,h3,h4,h5,h6,li,blockquote,table,hr,[style*="font-weight"],[style*="italic"]';
+  'a[href],b,strong,i,em,s,del,mark,code,pre,img,h1,h2,h3,h4,h5,h6,li,blockquote,table,hr';
+const FORMATTING_STYLE =
+  /font-weight: ?(?:bold|[6-9]00)|font-style: ?italic|mso-list/;
 const BLOCKS = 'p,div,ul,ol,table,h1,h2,h3,h4,h5,h6';
 
 export const parseHtml = (html: string) =>
@@ -112,7 +114,7 @@ export function clipboardKind(
   if (only instanceof HTMLDivElement && only.style.whiteSpace === 'pre') {
     return 'code';
   }
-  return body.querySelector(FORMATTING) || html.includes('mso-list')
+  return body.querySelector(FORMATTING) || FORMATTING_STYLE.test(html)
     ? 'formatted'
     : 'text';
 }

@@ -1,8 +1,10 @@
 import { indentLess, insertTab } from '@codemirror/commands';
 import { indentUnit } from '@codemirror/language';
-import type { Extension } from '@codemirror/state';
+import type { EditorState, Extension } from '@codemirror/state';
 import { EditorView, keymap } from '@codemirror/view';
+import { scanText } from '../../src/notes/scan/blocks';
 import type { Span } from '../../src/notes/types';
+import { REACH } from '../noteEditor';
 import { addressAttributes } from '../links/attributes';
 import { appearance } from '../settings';
 import { painting, type Painter } from '../text/painter';
@@ -41,9 +43,22 @@ function paintParagraph(painter: Painter, visible: Span) {
   painter.styleLines({ from: first.from, to: last.to }, { class: 'current' });
 }
 
+/** As in Markdown, brackets between backticks or in a comment are not a link. */
+function isLiteralAt({ doc }: EditorState, at: number) {
+  const { text, from: start } = doc.lineAt(at);
+  if (text.length > REACH || !/`|%%/.test(text)) return false;
+  const { code, comments } = scanText(text, 'plain');
+  return [...code, ...comments].some(
+    ({ from, to }) => start + from <= at && at < start + to,
+  );
+}
+
 function paintPlain(painter: Painter, visible: readonly Span[]) {
   for (const range of widened(painter, visible)) {
-    paintLinks(painter, range, { isLiteral: () => false, hidesMarks: false });
+    paintLinks(painter, range, {
+      isLiteral: at => isLiteralAt(painter.state, at),
+      hidesMarks: false,
+    });
     paintAddresses(painter, range);
     if (appearance().focusMode) paintParagraph(painter, range);
   }

@@ -8,11 +8,14 @@ import {
   noteBehind,
   onAnswers,
   onDemand,
+  remembering,
 } from '../links/lookups';
 import { say } from '../settings';
 import { remoteImage } from './remoteImages';
 
-const typesetter = onDemand(() => import('../../src/export/math'));
+const typesetter = onDemand(async () =>
+  remembering((await import('../../src/export/math')).typesetMath),
+);
 
 function elementOf(html: string) {
   const template = make('template');
@@ -26,6 +29,8 @@ export class Rendered extends HTMLElement {
   blocks: RenderedBlock[] = [];
   private note?: { id: string; format: 'markdown'; body: string };
   private stopListening?: () => void;
+  /** One for each answer that the last drawing used. All are run, since a check also asks again. */
+  private checks: (() => boolean)[] = [];
 
   constructor(look = '') {
     super();
@@ -34,7 +39,9 @@ export class Rendered extends HTMLElement {
   }
 
   connectedCallback() {
-    this.stopListening = onAnswers(() => this.draw());
+    this.stopListening = onAnswers(() => {
+      if (this.checks.filter(hasChanged => hasChanged()).length) this.draw();
+    });
   }
 
   disconnectedCallback() {
@@ -47,18 +54,30 @@ export class Rendered extends HTMLElement {
     this.draw();
   }
 
+  private watched<Question extends unknown[], Answer>(
+    ask: (...question: Question) => Answer,
+  ) {
+    return (...question: Question) => {
+      const answer = ask(...question);
+      this.checks.push(() => ask(...question) !== answer);
+      return answer;
+    };
+  }
+
   /** Blocks that are the same stay, so that a video plays on while the text around it is edited. */
   private draw() {
     if (!this.note) return;
     const before = this.blocks.map(({ html }) => html);
+    this.checks = [];
     this.blocks = renderNote(this.note, {
       medium: 'preview',
-      noteBehind,
-      fileBehind,
-      embeddedNote,
-      remoteImage,
-      typesetMath: (tex, display) => typesetter()?.typesetMath(tex, display),
-      colourCode: (code, language) => highlighter()?.colourCode(code, language),
+      noteBehind: this.watched(noteBehind),
+      fileBehind: this.watched(fileBehind),
+      embeddedNote: this.watched(embeddedNote),
+      remoteImage: this.watched(remoteImage),
+      typesetMath: (tex, display) => this.watched(typesetter)()?.(tex, display),
+      colourCode: (code, language) =>
+        this.watched(highlighter)()?.(code, language),
       labels: {
         loadImage: say('loadImage'),
         missingFile: say('missingFile'),

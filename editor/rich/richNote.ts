@@ -223,6 +223,14 @@ export class RichNote extends NoteEditor {
     const start =
       from + Number(!view.state.doc.resolve(from).parent.isTextblock);
     const end = start + text.length;
+    const inCode = edit.doc.resolve(start).parent.type.spec.code;
+    for (const { index } of inCode ? [] : text.matchAll(/\n/g)) {
+      edit.replaceWith(
+        start + index,
+        start + index + 1,
+        schema.node('hardBreak'),
+      );
+    }
     edit.setSelection(
       how.moveCursor
         ? TextSelection.create(edit.doc, end)

@@ -39,6 +39,13 @@ body .cm-editor .cm-line {
     var(--inner, 0);
 }
 
+/* CodeMirror puts an image beside each hidden mark, at which a line could break. The cursor needs only these. */
+body
+  .cm-editor
+  .cm-widgetBuffer:not(.cm-line > :first-child, .marker + *, .piece + *) {
+  display: none;
+}
+
 .heading {
   --below: 0.15em;
   font-weight: 650;
