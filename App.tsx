@@ -9,6 +9,7 @@ import { OpenNoteProvider } from './src/context/OpenNoteContext';
 import { OverlayProvider } from './src/context/OverlayContext';
 import { QueryProvider } from './src/context/QueryProvider';
 import { SettingsProvider } from './src/context/SettingsContext';
+import { SyncProvider } from './src/context/SyncContext';
 import Navigator from './src/navigation/Navigator';
 import type { Adapters } from './src/platform/ports/adapters';
 import StoreGate from './src/screens/startup/StoreGate';
@@ -21,6 +22,7 @@ const providers = [
   Frame,
   StoreGate,
   AccountProvider,
+  SyncProvider,
   CommandProvider,
   FilterProvider,
   OpenNoteProvider,

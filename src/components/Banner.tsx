@@ -21,6 +21,8 @@ const kinds = {
 
 interface Props {
   message: string;
+  /** A few words above the message. */
+  title?: string;
   kind?: keyof typeof kinds;
   icon?: Glyph;
   action?: { label: string; onPress: () => void };
@@ -31,6 +33,7 @@ interface Props {
 /** A notice that stays in the page for as long as it is true. */
 export default function Banner({
   message,
+  title,
   kind = 'info',
   icon = kinds[kind].icon,
   action,
@@ -46,9 +49,16 @@ export default function Banner({
       style={[styles.banner, { backgroundColor: colors[fill] }, style]}
     >
       <Icon name={icon} size={18} color={ink} />
-      <Text variant="small" color={ink} style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.message}>
+        {title && (
+          <Text variant="small" color={ink} style={styles.title}>
+            {title}
+          </Text>
+        )}
+        <Text variant="small" color={ink}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <Tap onPress={action.onPress} style={styles.action}>
           <Text variant="section" color={ink}>
@@ -78,6 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: 14,
   },
   message: { flex: 1, padding: 10 },
+  title: { fontWeight: '600' },
   action: {
     justifyContent: 'center',
     maxWidth: '40%',

@@ -25,7 +25,7 @@ export type Routes = {
   Organize: { noteIds?: string[] } | undefined;
   Import: undefined;
   Trash: undefined;
-  Workspaces: undefined;
+  Workspaces: { mend?: string } | undefined;
   Settings: undefined;
   Dictation: undefined;
   SignIn: undefined;

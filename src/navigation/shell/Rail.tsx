@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import ComposeButton from '../../components/ComposeButton';
 import IconButton from '../../components/IconButton';
 import { useOpenDrawer } from '../../context/DrawerContext';
+import SyncButton from '../../screens/sync/SyncButton';
 import { space } from '../../theme/tokens';
 import ViewTabs from './ViewTabs';
 
@@ -23,6 +24,7 @@ export default function Rail({ here }: { here: string }) {
       />
       <ComposeButton on="tablet" />
       <ViewTabs here={here} style={styles.tabs} />
+      <SyncButton />
     </ScrollView>
   );
 }

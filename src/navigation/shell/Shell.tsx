@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DrawerContext } from '../../context/DrawerContext';
 import { useWorkspaceIfAny } from '../../context/WorkspaceContext';
+import SyncCommand from '../../screens/sync/SyncCommand';
 import { useSize } from '../../theme/size';
 import type { Routes, ViewName } from '../routes';
 import AppCommands from './AppCommands';
@@ -56,6 +57,7 @@ export default function Shell({ state, children }: Props) {
         </View>
       </View>
       {ws && <AppCommands />}
+      {ws && <SyncCommand />}
       {ws && drawerOpen && size !== 'desktop' && (
         <Drawer onClose={closeDrawer}>
           <Sidebar here={here} onLeave={closeDrawer} />

@@ -6,6 +6,7 @@ import IconButton from '../../components/IconButton';
 import { useFilter, type SharedFilter } from '../../context/FilterContext';
 import { useWorkspaceDetails } from '../../context/WorkspaceContext';
 import { useAuditBadge } from '../../screens/audit/useAuditCounts';
+import SyncButton from '../../screens/sync/SyncButton';
 import { space } from '../../theme/tokens';
 import { goTo, showView } from '../go';
 import type { Routes } from '../routes';
@@ -112,10 +113,15 @@ function Sidebar({ here, onLeave }: Props) {
     <View
       role="navigation"
       aria-label={t('library.name')}
-      style={onLeave ? styles.inDrawer : styles.standing}
+      style={onLeave ? styles.fill : styles.standing}
     >
       <View style={[styles.head, styles.padded]}>
-        <WorkspaceButton onLeave={onLeave} />
+        <View style={styles.name}>
+          <View style={styles.fill}>
+            <WorkspaceButton onLeave={onLeave} />
+          </View>
+          {!onLeave && <SyncButton />}
+        </View>
         <ComposeButton on="desktop" />
       </View>
       <FlatList
@@ -169,9 +175,10 @@ export default memo(Sidebar);
 
 const styles = StyleSheet.create({
   standing: { width: 248 },
-  inDrawer: { flex: 1 },
+  fill: { flex: 1 },
   padded: { paddingHorizontal: 12 },
   head: { gap: space.sm, paddingTop: 14, paddingBottom: space.sm },
+  name: { flexDirection: 'row', alignItems: 'center' },
   list: { paddingTop: space.xs },
   places: { paddingTop: space.sm, paddingBottom: 12 },
 });

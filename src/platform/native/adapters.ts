@@ -13,6 +13,7 @@ import { nativePermissions } from './permissions';
 import { nativeSharing } from './sharing';
 import { nativeSpeech } from './speech';
 import './textDecoder';
+import { nativeTransfers } from './transfers';
 
 export const phoneAdapters: Adapters = {
   account: nativeAccount,
@@ -24,6 +25,7 @@ export const phoneAdapters: Adapters = {
   permissions: nativePermissions,
   sharing: nativeSharing,
   speech: nativeSpeech,
+  transfers: nativeTransfers,
   DatePicker,
   DragArea,
   EditorSurface,

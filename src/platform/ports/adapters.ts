@@ -9,6 +9,7 @@ import type { Sharing } from './sharing';
 import type { MapInput } from './mapInput';
 import type { Gradient, HardwareKeys, PaintFrame } from './shell';
 import type { Speech } from './speech';
+import type { Transfers } from './transfers';
 
 /** Everything that differs between a phone and a browser. Each entry point builds one and hands it to the app. */
 export interface Adapters {
@@ -25,6 +26,7 @@ export interface Adapters {
   permissions: Permissions;
   sharing: Sharing;
   speech: Speech;
+  transfers: Transfers;
   DatePicker: DatePicker;
   DragArea: DragArea;
   EditorSurface: EditorSurface;

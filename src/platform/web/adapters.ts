@@ -5,7 +5,8 @@ import { webDatabase } from './database';
 import DatePicker from './DatePicker';
 import DragArea from './DragArea';
 import EditorSurface from './EditorSurface';
-import { webFiles } from './files';
+import { fetchTransfers } from './fetchTransfers';
+import { fileOn, webFiles } from './files';
 import { Gradient } from './Gradient';
 import { keys } from './keys';
 import { mapInput } from './mapInput';
@@ -27,6 +28,7 @@ export const browserAdapters: Adapters = {
   permissions: webPermissions,
   sharing: webSharing,
   speech: webSpeech,
+  transfers: fetchTransfers(webFiles.media, key => fileOn('media', key)),
   DatePicker,
   DragArea,
   EditorSurface,

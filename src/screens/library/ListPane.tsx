@@ -15,6 +15,8 @@ import type { NoteSummary } from '../../store/types';
 import { useSize } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import AdSlot from '../pro/AdSlot';
+import SyncBanner from '../sync/SyncBanner';
+import SyncButton from '../sync/SyncButton';
 import QuickFilters from './QuickFilters';
 import SearchPill from './SearchPill';
 import SelectionBar from './SelectionBar';
@@ -69,6 +71,7 @@ function ListPane({ openId }: { openId?: string | null }) {
     <View style={styles.fill}>
       {phone && (
         <ViewBar title={name}>
+          <SyncButton />
           <CommandButton id="palette" />
           {menuButton}
         </ViewBar>
@@ -88,6 +91,7 @@ function ListPane({ openId }: { openId?: string | null }) {
         )}
       </View>
       {noteCount > 0 && <QuickFilters inset={inset} />}
+      <SyncBanner inset={inset} />
       <View style={styles.fill}>
         {!list.items ? (
           <Pending query={list} />
