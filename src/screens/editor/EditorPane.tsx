@@ -5,6 +5,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import type { Spot } from '../../editing/protocol';
 import { useStyles, type Look } from '../../theme/look';
 import { radius } from '../../theme/tokens';
+import NoteMedia from '../media/NoteMedia';
 import NoteHeading from './heading/NoteHeading';
 import NoteBar from './NoteBar';
 import NoteFooter from './NoteFooter';
@@ -59,6 +60,11 @@ export default function EditorPane({ noteId, place, visible }: Props) {
           <NotePage layout={layout} hidden={!note} />
           {!note && <Unopened noteId={noteId} />}
         </View>
+        <NoteMedia
+          writableId={
+            note && !readOnly && layout.mode !== 'read' ? note.id : null
+          }
+        />
         {note && (
           <NoteFooter
             noteId={note.id}

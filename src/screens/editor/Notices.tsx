@@ -10,6 +10,7 @@ import { explain } from '../../locales/explain';
 import { restoreNotes } from '../../store/trash';
 import type { Note } from '../../store/types';
 import { Refusal } from '../../utils/refusal';
+import ConflictBanner from '../sync/ConflictBanner';
 
 /** What must stay in view however far the note is scrolled. */
 export default function Notices({ note }: { note: Note | null }) {
@@ -39,6 +40,7 @@ export default function Notices({ note }: { note: Note | null }) {
       {unsaved && (
         <Banner kind="error" message={unsaved} style={styles.banner} />
       )}
+      <ConflictBanner noteId={note.id} style={styles.banner} />
       {note.deletedAt !== null && (
         <Banner
           icon="trash-2"

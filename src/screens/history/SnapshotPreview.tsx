@@ -6,7 +6,7 @@ import Segmented from '../../components/Segmented';
 import Text from '../../components/Text';
 import WordDiff from '../../components/WordDiff';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { bodyOf, headerOf } from '../../notes/parts';
+import { readableText } from '../../notes/readable';
 import type { NoteText } from '../../notes/types';
 import { readSnapshot } from '../../store/snapshots';
 import { space } from '../../theme/tokens';
@@ -17,12 +17,6 @@ const VIEWS = ['changes', 'text'] as const;
 interface Props {
   snapshotId: string;
   note: NoteText;
-}
-
-/** A note of any format as text that can be compared: its header, then its words. */
-function readable(note: NoteText): string {
-  const header = headerOf(note);
-  return (header ? `${header}\n` : '') + bodyOf(note);
 }
 
 /** What restoring a snapshot would change, or all that it holds. */
@@ -40,8 +34,8 @@ export default function SnapshotPreview({ snapshotId, note }: Props) {
   const snapshot = query.data;
   const comparison = useMemo(() => {
     if (!snapshot) return null;
-    const now = readable(note);
-    const then = readable(snapshot);
+    const now = readableText(note);
+    const then = readableText(snapshot);
     return { now, then, changes: wordDifferences(now, then) };
   }, [note, snapshot]);
   if (!snapshot || !comparison) return <Pending query={query} />;

@@ -10,6 +10,7 @@ import type { NoteFormat } from '../../../notes/types';
 import { useStyles, type Look } from '../../../theme/look';
 import { useSize } from '../../../theme/size';
 import { radius } from '../../../theme/tokens';
+import MediaButtons from '../../media/MediaButtons';
 import { useTools } from './useTools';
 
 const DESKTOP_TOOL = 36;
@@ -78,6 +79,7 @@ export default function Toolbar({ format, phone }: Props) {
         )}
       </ScrollView>
       <View style={styles.rule} />
+      <MediaButtons style={look.style} />
       <IconButton
         {...look}
         icon="undo-2"
