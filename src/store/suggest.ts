@@ -5,7 +5,7 @@ import {
   type Suggestions,
 } from '../suggest/appraise';
 import { blend, requestFor, UNTRIED, type TrackRecord } from '../suggest/blend';
-import { learn, notesToLearnFrom } from '../suggest/learn';
+import { learn, notesToLearnFrom, priorsFor } from '../suggest/learn';
 import type { Library } from '../suggest/library/Library';
 import { PRIORS, type Weights } from '../suggest/priors';
 import { relatedTo } from '../suggest/related';
@@ -112,8 +112,9 @@ export async function appraiseText(
   ws: WorkspaceStore,
   asked: Asked,
 ): Promise<Appraisal> {
-  const weights = (await readLearned(ws))?.weights ?? PRIORS;
-  return appraise(await libraryOf(ws), weights, asked);
+  const learned = await readLearned(ws);
+  const library = await libraryOf(ws);
+  return appraise(library, learned?.weights ?? priorsFor(library), asked);
 }
 
 export async function appraiseNote(

@@ -216,10 +216,8 @@ export function blend(
   // An untried model has the benefit of the doubt, unless most of this answer has nothing to do with the note.
   const stray = picked.filter(tag => !bearsOnNote(appraisal, tag)).length;
   const trusted =
-    trustIn(
-      record,
-      stray > Math.max(1, picked.length / 2) || picked.length === 0 ? 0 : 0.8,
-    ) >= TRUSTED;
+    trustIn(record, stray > Math.max(1, picked.length / 2) ? 0 : 0.8) >=
+    TRUSTED;
   return {
     tags: blendTags(appraisal, picked, sway, trusted),
     titles: blendTitles(appraisal, reply.titles, trusted),

@@ -2,7 +2,12 @@
 import type { Work } from '../utils/work';
 import type { KnownNote, Library } from './library/Library';
 import { exampleFor, fit, type Example } from './logistic';
-import { PRIORS, type Weights } from './priors';
+import {
+  PRIORS,
+  SPARSE_TAG_PRIORS,
+  type TagSignal,
+  type Weights,
+} from './priors';
 import { subjectOf, withoutTitleLine, type Asked } from './subject';
 import { evidenceFor } from './tags/evidence';
 import { newTagCandidates } from './tags/newTags';
@@ -119,14 +124,34 @@ export function* lessonsFrom(
   return lessons;
 }
 
-export function* fitted(lessons: Lessons, firmness: number): Work<Weights> {
+export function* fitted(
+  start: Weights,
+  lessons: Lessons,
+  firmness: number,
+): Work<Weights> {
   return {
-    tags: yield* fit(PRIORS.tags, lessons.tags, firmness),
-    newTags: yield* fit(PRIORS.newTags, lessons.newTags, firmness),
-    words: yield* fit(PRIORS.words, lessons.words, firmness),
+    tags: yield* fit(start.tags, lessons.tags, firmness),
+    newTags: yield* fit(start.newTags, lessons.newTags, firmness),
+    words: yield* fit(start.words, lessons.words, firmness),
     // A note's drafts overlap, so they are fewer examples than they seem.
-    titles: yield* fit(PRIORS.titles, lessons.titles, firmness * 3),
+    titles: yield* fit(start.titles, lessons.titles, firmness * 3),
   };
+}
+
+/** About a hundred notes of 250 words. */
+const AMPLE_ENTRIES = 12_000;
+
+export function priorsFor({ notes }: Library): Weights {
+  let entries = 0;
+  for (const note of notes.values()) {
+    if (note.tags.length) entries += note.entries.length;
+    if (entries >= AMPLE_ENTRIES) return PRIORS;
+  }
+  const tags = { ...SPARSE_TAG_PRIORS };
+  for (const name of Object.keys(tags) as TagSignal[]) {
+    tags[name] += ((PRIORS.tags[name] - tags[name]) * entries) / AMPLE_ENTRIES;
+  }
+  return { ...PRIORS, tags };
 }
 
 /** The weights that suit this writer. With few notes they stay close to the priors. */
@@ -135,6 +160,7 @@ export function* learn(
   notes: readonly Asked[],
 ): Work<Weights> {
   return yield* fitted(
+    priorsFor(library),
     yield* lessonsFrom(library, notes),
     FIRMNESS * Math.sqrt(SAMPLE / (notes.length || 1)),
   );

@@ -14,7 +14,7 @@ import {
   ridgeVotes,
   sampleOf,
   sharesAmong,
-  taggedBefore,
+  taggedAround,
   usesOfTags,
   type Votes,
 } from './votes';
@@ -94,8 +94,8 @@ export function evidenceFor(subject: Subject): Evidence {
     note => note.tags.length > 0,
   );
   const near = neighbours.map(({ note }) => note);
-  const before = taggedBefore(subject, RECENT);
-  const now = 1 + (before.at(0)?.place ?? 0);
+  const around = taggedAround(subject, RECENT);
+  const now = 1 + (around.at(0)?.place ?? 0);
   const distanceInTime = ({ place }: KnownNote) =>
     Math.abs(now - place) / Math.max(now, place);
   const linksTo = taggedAmong(asked.linksTo);
@@ -127,8 +127,8 @@ export function evidenceFor(subject: Subject): Evidence {
     ),
     ridge: ridgeVotes(subject, neighbours),
     centre: centreVotes(subject, used),
-    latest: sharesAmong(before, 1, rank => 0.85 ** rank),
-    lately: sharesAmong(before, 1, rank => 0.98 ** rank),
+    latest: sharesAmong(around, 1, rank => 0.85 ** rank),
+    lately: sharesAmong(around, 1, rank => 0.98 ** rank),
     linked: sharesAmong([...linksTo, ...linkedFrom], 1),
     folder: sharesAmong(inFolder, 2),
     withOwn: companyVotes(subject, own),

@@ -6,7 +6,7 @@ import type { Chances, Material } from '../titles/drafts';
 import { textOf, type Phrase } from '../titles/phrases';
 import type { Evidence } from './evidence';
 import { foldTag } from './fold';
-import { taggedBefore } from './votes';
+import { taggedAround } from './votes';
 
 const CANDIDATES = 12;
 const HABIT_SAMPLE = 50;
@@ -23,7 +23,7 @@ export function newTagCandidates(
   { used, names }: Evidence,
 ): Map<string, Signals<NewTagSignal>> {
   const { subject, phrases, signals, keywords } = material;
-  const latest = taggedBefore(subject, HABIT_SAMPLE);
+  const latest = taggedAround(subject, HABIT_SAMPLE);
   const coined = sumOf(
     latest,
     ({ tags }) => tags.filter(tag => used.get(tag) === 1).length,

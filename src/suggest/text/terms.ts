@@ -35,7 +35,7 @@ function hashed(text: string): Term {
 }
 
 const NOT_PLURAL =
-  /^(?:news|windows|rails|https|canvas|atlas|lens|pandas|macos|ops|cors|sales|goods)$|(?:ss|[^np]us|sis|js|[^p]ics)$/;
+  /^(?:news|windows|rails|https|canvas|atlas|lens|pandas|macos|ops|cors|sales|goods)$|(?:\ds|ss|[^np]us|sis|js|[^p]ics)$/;
 
 const SILENT_E = /(?:.ch|.sh|.ss|.x|...o)e$/;
 

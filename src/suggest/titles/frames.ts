@@ -1,6 +1,7 @@
 import type { Neighbour } from '../library/Library';
 import { sumOf } from '../tally';
 import { phraseKey, type Phrase } from './phrases';
+import { capitalised } from './style';
 import { isApart, isSmall, type Word } from './words';
 
 /** Words with which several titles of similar notes start or end, such as "Meeting: …" or "… in Python". */
@@ -10,6 +11,8 @@ export interface Frame {
   /** What stands between the frame and the rest of the title. */
   gap: string;
   notes: number;
+  /** In how many of them a capital follows the frame. */
+  capitals: number;
   /** Of the similar notes' weight. */
   share: number;
 }
@@ -60,8 +63,17 @@ export function framesOf(
         return;
       if (!named.length || !named.every(({ key }) => isCentral(key))) return;
       const key = `${side}${gap}${phraseKey(words)}`;
-      const frame = frames.get(key) ?? { side, words, gap, notes: 0, share: 0 };
+      const frame = frames.get(key) ?? {
+        side,
+        words,
+        gap,
+        notes: 0,
+        capitals: 0,
+        share: 0,
+      };
       frame.notes++;
+      if (side === 'start' && /^\p{Lu}/u.test(title[words.length].text))
+        frame.capitals++;
       frame.share += likeness ** 2 / total;
       frames.set(key, frame);
     };
@@ -107,10 +119,18 @@ const joined = (
   [next, ...rest]: readonly Word[],
 ) => [...first, { ...next, gap }, ...rest];
 
-export function framed(phrase: Phrase, { side, words, gap }: Frame): Phrase {
+export function framed(
+  phrase: Phrase,
+  { side, words, gap, capitals, notes }: Frame,
+): Phrase {
+  const [first, ...rest] = phrase.words;
+  const opener =
+    gap.trim() && capitals * 2 > notes
+      ? { ...first, text: capitalised(first.text), edge: 'pause' as const }
+      : first;
   const whole =
     side === 'start'
-      ? joined(words, gap, phrase.words)
+      ? joined(words, gap, [opener, ...rest])
       : joined(phrase.words, gap, words);
   return { ...phrase, kind: 'framed', words: whole };
 }

@@ -1,5 +1,6 @@
 import { ENGLISH, languageOf } from '../text/languages';
 import type { Material } from './drafts';
+import { distinctTitles } from './rank';
 import { inStyle } from './style';
 import { isSmall, sizeOf } from './words';
 
@@ -25,8 +26,9 @@ const LONGEST = 100;
 const unwrapped = (title: string) =>
   title
     .normalize('NFC')
+    .replace(/\s+/g, ' ')
     .replace(/^(?:#{1,6}|[-*]|\d[.)]) /, '')
-    .replace(/^(?:\*\*|["“«「《])([^"“«「《]+?)(?:\*\*|["”»」》])$/, '$1')
+    .replace(/^(?:\*\*|["“«「《])([^"“«「《]+?)(?:\*\*|["”»」》])\.?$/, '$1')
     .replace(/(?<!\.)[.。:]$/, '')
     .trim();
 
@@ -73,7 +75,7 @@ function inSentenceCase(
   )
     return title;
   return title.replace(
-    /(?<=[^:.?!][ -])\p{Lu}\p{Ll}+(?![\p{L}\p{N}.])/gu,
+    /(?<=[^:.?!][ -])(?:\p{Lu}\p{Ll}+(?![\p{L}\p{N}.])|A(?= ))/gu,
     written => {
       const [word] = wordsIn(written);
       const keyword = keywords.get(word.key);
@@ -91,7 +93,7 @@ export function modelTitles(
   written: readonly string[],
 ): string[] {
   const { style, subject } = material;
-  return written
+  const usable = written
     .map(unwrapped)
     .filter(
       title =>
@@ -104,6 +106,6 @@ export function modelTitles(
         style,
         subject.prose.language,
       ),
-    )
-    .filter(title => !subject.library.hasTitle(title));
+    );
+  return distinctTitles(material, usable);
 }

@@ -36,7 +36,7 @@ export const textOf = (words: readonly Word[]) =>
   words
     .map(({ gap, text }, at) => (at ? gap + text : text))
     .join('')
-    .replace(/\s+/g, ' ');
+    .replace(/[\s\p{Cc}]+/gu, ' ');
 
 const BRACKETS = [
   '()',

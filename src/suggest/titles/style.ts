@@ -29,8 +29,8 @@ const USUAL_LETTERS = 24;
 function casingOf(title: string, language: Language): Style['casing'] | null {
   if (/^[\p{Ll}\d]+(?:-[\p{Ll}\d]+)+$/u.test(title)) return 'slug';
   const later = title
-    .split(' ')
-    .slice(1)
+    .split(/[:.?!–—|-] /)
+    .flatMap(part => part.split(' ').slice(1))
     .filter(
       word =>
         /^\p{L}\p{Ll}{2,}$/u.test(word) &&
@@ -74,16 +74,12 @@ export function styleFor(
 /** Not a name such as iPhone, node.js or v2. */
 const PLAIN_WORD = /^[("“«¿¡]?\p{Ll}[\p{Ll}'’-]*(?:['’]\p{L}+)?[)"”»,:?!]?$/u;
 
-const capitalised = (word: string) =>
+export const capitalised = (word: string) =>
   PLAIN_WORD.test(word)
     ? word.replace(/\p{Ll}/u, letter => letter.toUpperCase())
     : word;
 
-export function inStyle(
-  title: string,
-  { casing }: Style,
-  language: Language,
-): string {
+function cased(title: string, { casing }: Style, language: Language): string {
   if (/\p{Lo}/u.test(title)) return title;
   if (casing === 'lower') return title.toLowerCase();
   if (casing === 'slug')
@@ -107,3 +103,6 @@ export function inStyle(
     )
     .join(' ');
 }
+
+export const inStyle = (title: string, style: Style, language: Language) =>
+  cased(title, style, language).normalize('NFC');
