@@ -85,25 +85,34 @@ export function indexFacets(
 
 /** A statement for each row: before any statement that may change several, FTS5 writes out a new segment. */
 export function indexWords(tx: Transaction, written: readonly Written[]): void {
-  function replace(table: string, one: Written, text: () => string) {
-    const { key } = one.note;
-    if (one.before?.deletedAt === null)
-      tx.run(`DELETE FROM ${table} WHERE rowid = ?`, [key]);
-    if (isLive(one)) {
+  // It also does so whenever a key is not above the last, so the rows go in order, and all go before any comes.
+  const inOrder = [...written].sort((a, b) => a.note.key - b.note.key);
+
+  function replace(
+    table: string,
+    rows: Written[],
+    text: (one: Written) => string,
+  ) {
+    for (const { before } of rows) {
+      if (before?.deletedAt === null)
+        tx.run(`DELETE FROM ${table} WHERE rowid = ?`, [before.key]);
+    }
+    for (const one of rows.filter(isLive)) {
       tx.run(`INSERT INTO ${table} (rowid, words) VALUES (?, ?)`, [
-        key,
-        indexText(text()),
+        one.note.key,
+        indexText(text(one)),
       ]);
     }
   }
 
-  // It also does so whenever a key is lower than the last.
-  for (const one of [...written].sort((a, b) => a.note.key - b.note.key)) {
-    replace(
-      'search_text',
-      one,
-      () => `${one.note.title}\n${searchableText(one.parsed)}`,
-    );
-    if (one.renamed) replace('search_titles', one, () => namesOf(one.note));
-  }
+  replace(
+    'search_text',
+    inOrder,
+    ({ note, parsed }) => `${note.title}\n${searchableText(parsed)}`,
+  );
+  replace(
+    'search_titles',
+    inOrder.filter(one => one.renamed),
+    ({ note }) => namesOf(note),
+  );
 }
