@@ -22,13 +22,15 @@ interface Props {
 /** A view of the Library under its bar and the shared filter. */
 export default function ViewFrame({ view, chips, menu, children }: Props) {
   const { t } = useTranslation();
+  const phone = useSize() === 'phone';
   const inset = useBottomInset();
   // On a phone the tab bar makes that room.
-  const paddingBottom = useSize() === 'phone' ? 0 : inset;
+  const paddingBottom = phone ? 0 : inset;
   return (
     <View style={[styles.fill, { paddingBottom }]}>
       <ViewBar title={t(`library.view.${view}`)}>
         <CommandButton id="search" />
+        {!phone && <CommandButton id="palette" />}
         <LibraryMenuButton own={menu} />
       </ViewBar>
       <View style={styles.chips}>

@@ -21,7 +21,7 @@ const app = appUnderTest();
 const lane = (page: Page, name: string) =>
   page.getByRole('group', { name, exact: true });
 const cardsIn = (page: Page, name: string) =>
-  lane(page, name).getByTestId('note-tile');
+  lane(page, name).getByTestId('card');
 
 async function boardWith(device: Device, files: FileTree) {
   const page = await app.open(device, { prepare: watchStorage });

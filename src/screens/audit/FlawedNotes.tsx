@@ -9,12 +9,13 @@ import { useNoteActions, useNoteMenu } from '../../components/useNoteActions';
 import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useStorePages, useStoreQuery } from '../../hooks/useStoreQuery';
-import { goTo, showNote } from '../../navigation/go';
+import { showNote } from '../../navigation/go';
 import { flawed, linkNotes, type NoteFlaw } from '../../store/audit';
 import { noteIdsIn, pageNotes } from '../../store/lists';
 import type { NoteSummary } from '../../store/types';
 import { space } from '../../theme/tokens';
 import { useSelection } from '../library/useSelection';
+import { useOrganizeItem } from '../suggest/useOrganizeItem';
 import AllClear from './AllClear';
 import Finding from './Finding';
 import NotePicker from './NotePicker';
@@ -30,6 +31,7 @@ export default function FlawedNotes({ flaw }: { flaw: NoteFlaw }) {
   const { present } = useOverlay();
   const act = useAction();
   const actionsFor = useNoteActions();
+  const organizeItem = useOrganizeItem();
   const noteMenu = useNoteMenu();
   const { selection, setSelection, toggle } = useSelection();
   const list = useStorePages(['audit', flaw], (ws, after) =>
@@ -66,9 +68,9 @@ export default function FlawedNotes({ flaw }: { flaw: NoteFlaw }) {
     ));
   const organize = () =>
     act(async ws =>
-      goTo('Organize', {
-        noteIds: chosen.length ? chosen : await noteIdsIn(ws, flawed(flaw)),
-      }),
+      organizeItem(
+        chosen.length ? chosen : await noteIdsIn(ws, flawed(flaw)),
+      ).run(),
     );
   const many = mendMany(chosen);
 

@@ -1,11 +1,12 @@
-import { memo, useCallback, useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import NoteTile from '../../components/NoteTile';
+import i18n from '../../locales/i18n';
 import { showNote } from '../../navigation/go';
 import type { NoteSummary } from '../../store/types';
 import { useStyles, type Look } from '../../theme/look';
 import { radius, space } from '../../theme/tokens';
 import type { Lane } from './arrangement';
+import CardFace from './CardFace';
 import type { Grab } from './useDragging';
 
 export type CardMenu = (
@@ -23,19 +24,14 @@ interface Props {
   onMenu: CardMenu;
 }
 
-export const openCard = (note: NoteSummary) => showNote(note.id);
-
 /** A long press lifts the card. Its menu opens if it is put back unmoved. */
 const leaveToDrag = () => {};
+
+const menuAction = [{ name: 'menu', label: i18n.t('common.more') }];
 
 function BoardCard({ note, lane, lifted, grab, onMenu }: Props) {
   const styles = useStyles(styleSheet);
   const view = useRef<View>(null);
-  const menu = useCallback(
-    (_: unknown, from: GestureResponderEvent) =>
-      !lifted && onMenu(note, lane, from),
-    [lane, lifted, note, onMenu],
-  );
   return (
     <View
       ref={view}
@@ -46,12 +42,15 @@ function BoardCard({ note, lane, lifted, grab, onMenu }: Props) {
       style={styles.card}
     >
       {lifted && <View style={styles.outline} />}
-      <NoteTile
+      <CardFace
+        testID="card"
         note={note}
-        onPress={openCard}
+        onPress={() => showNote(note.id)}
         onLongPress={leaveToDrag}
-        onMenu={menu}
-        style={[styles.tile, lifted && styles.gone]}
+        onMenu={from => onMenu(note, lane, from)}
+        accessibilityActions={menuAction}
+        onAccessibilityAction={() => onMenu(note, lane)}
+        style={lifted && styles.gone}
       />
     </View>
   );
@@ -59,12 +58,9 @@ function BoardCard({ note, lane, lifted, grab, onMenu }: Props) {
 
 export default memo(BoardCard);
 
-const styleSheet = ({ colors, dark }: Look) =>
+const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
     card: { marginHorizontal: space.sm, marginBottom: space.sm },
-    tile: dark
-      ? { backgroundColor: colors.raised, borderColor: colors.raised }
-      : {},
     gone: { opacity: 0 },
     outline: {
       position: 'absolute',

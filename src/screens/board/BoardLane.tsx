@@ -26,6 +26,7 @@ interface Props {
 }
 
 const EMPTY_HEIGHT = 76;
+const A_SCREENFUL = 7;
 
 function BoardLane({
   board,
@@ -60,6 +61,7 @@ function BoardLane({
             keyExtractor={note => note.id}
             onEndReached={cards.loadMore}
             onEndReachedThreshold={3}
+            overrideProps={{ initialDrawBatchSize: A_SCREENFUL }}
             maintainVisibleContentPosition={{ disabled: true }}
             onContentSizeChange={(_, all) => setHeight(all)}
             ListHeaderComponent={

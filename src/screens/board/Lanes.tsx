@@ -7,12 +7,11 @@ import {
   View,
 } from 'react-native';
 import Button from '../../components/Button';
-import NoteTile from '../../components/NoteTile';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useStyles, type Look } from '../../theme/look';
 import { radius, space } from '../../theme/tokens';
-import { openCard } from './BoardCard';
 import BoardLane from './BoardLane';
+import CardFace from './CardFace';
 import LaneHead from './LaneHead';
 import { LANE_GAP } from './arrangement';
 import type { Board } from './useBoard';
@@ -79,13 +78,24 @@ export default function Lanes({ board }: { board: Board }) {
             );
           }}
           ListFooterComponent={
-            <Button
-              kind="quiet"
-              icon="plus"
-              label={t('views.board.addColumn')}
-              style={styles.add}
-              onPress={() => void board.addLane()}
-            />
+            <View style={styles.end}>
+              <Button
+                kind="quiet"
+                icon="plus"
+                label={t('views.board.addColumn')}
+                style={styles.add}
+                onPress={() => void board.addLane()}
+              />
+              {board.hiddenCount > 0 && (
+                <Button
+                  kind="text"
+                  label={t('views.board.showHidden', {
+                    count: board.hiddenCount,
+                  })}
+                  onPress={board.showAll}
+                />
+              )}
+            </View>
           }
         />
         {drag?.box && (
@@ -106,7 +116,7 @@ export default function Lanes({ board }: { board: Board }) {
             ]}
           >
             {drag.note ? (
-              <NoteTile note={drag.note} onPress={openCard} />
+              <CardFace note={drag.note} />
             ) : (
               <LaneHead board={board} lane={drag.lane} grab={grab} />
             )}
@@ -121,6 +131,7 @@ const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
     frame: { flex: 1 },
     lanes: { paddingHorizontal: space.md, paddingBottom: 12 },
+    end: { gap: space.sm },
     add: { minHeight: 52, borderRadius: radius.card },
     carried: {
       position: 'absolute',

@@ -82,25 +82,24 @@ export default function DayCell({
         <>
           <View style={styles.top}>
             {number}
+            {count > 0 && <View style={styles.dot} />}
             {count > titles.length && (
-              <Text variant="tiny" color="muted">
+              <Text variant="tiny" color="muted" style={styles.more}>
                 {t('views.calendar.more', { count: count - titles.length })}
               </Text>
             )}
           </View>
           {titles.map(title => (
-            <View key={title} style={styles.line}>
-              <View style={[styles.dot, styles.bullet]} />
-              <Text
-                variant="tiny"
-                color={quiet}
-                numberOfLines={count === 1 ? 3 : 1}
-                maxFontSizeMultiplier={1.2}
-                style={styles.title}
-              >
-                {title}
-              </Text>
-            </View>
+            <Text
+              key={title}
+              variant="tiny"
+              color={quiet}
+              numberOfLines={count === 1 ? 3 : 1}
+              maxFontSizeMultiplier={1.2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
           ))}
         </>
       ) : (
@@ -133,7 +132,7 @@ const styleSheet = ({ colors, dark }: Look) =>
     top: {
       flexDirection: 'row',
       alignItems: 'center',
-      justifyContent: 'space-between',
+      gap: 3,
       paddingEnd: 4,
       marginBottom: 2,
     },
@@ -156,7 +155,6 @@ const styleSheet = ({ colors, dark }: Look) =>
     },
     under: { position: 'absolute', bottom: 4 },
     dotOnAccent: { backgroundColor: colors.onAccent },
-    bullet: { marginTop: 6 },
-    line: { flexDirection: 'row', gap: 5, paddingStart: 4 },
-    title: { flexShrink: 1, fontWeight: '400' },
+    more: { marginStart: 'auto' },
+    title: { paddingHorizontal: 5, fontWeight: '400' },
   });

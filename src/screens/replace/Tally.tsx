@@ -19,7 +19,7 @@ export default function Tally({ survey: { notes }, choices }: Props) {
   const allLinks = t('tools.replace.allLinks', { count: inLinks });
   return (
     <View style={styles.tally}>
-      <Text role="status" variant="section" color="muted">
+      <Text role="status" variant="section" color="muted" style={styles.shrink}>
         {t('tools.replace.summary', {
           matches: t('tools.replace.matches', {
             count: total('inText') + inLinks,
@@ -32,8 +32,11 @@ export default function Tally({ survey: { notes }, choices }: Props) {
           label={allLinks}
           checked={choices.allLinks}
           onChange={choices.tickLinks}
+          style={styles.shrink}
         >
-          <Text variant="caption">{allLinks}</Text>
+          <Text variant="caption" style={styles.shrink}>
+            {allLinks}
+          </Text>
         </Tick>
       )}
     </View>
@@ -41,11 +44,10 @@ export default function Tally({ survey: { notes }, choices }: Props) {
 }
 
 const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
   tally: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'space-between',
     minHeight: TOUCH,
     paddingStart: space.lg,
