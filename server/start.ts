@@ -1,7 +1,7 @@
 import fastify, { LogController } from 'fastify';
 import { furnishApp } from './app';
 import { connectDatabase, migrate } from './db/database';
-import { jobs } from './jobs/jobs';
+import { jobs as allJobs } from './jobs/jobs';
 import { logOptions, type LogSink } from './log';
 import type { Outside, Services } from './services/services';
 import type { ServerSettings } from './settings/settings';
@@ -19,6 +19,7 @@ export async function startServer(
   settings: ServerSettings,
   outside: Outside,
   logSink?: LogSink,
+  jobs = allJobs,
 ): Promise<RunningServer> {
   const app = fastify({
     logger: logOptions(settings.LOG_LEVEL, logSink),

@@ -3,6 +3,6 @@ import { startSweeping } from './sweep';
 import { startSyncing } from './syncing';
 
 /** Work that goes on beside the requests, on every server at once. It starts, and gives back the way to stop it. */
-type Job = (services: Services) => Promise<() => Promise<void>>;
+export type Job = (services: Services) => Promise<() => Promise<void>>;
 
 export const jobs: Job[] = [startSweeping, startSyncing];

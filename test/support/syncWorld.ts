@@ -86,7 +86,7 @@ export async function linkedDevice(
     pass: () => syncOnce(line),
     /** As Sync now does. */
     async sync() {
-      await connection.call(lookAtRemote, { params: { id: remoteId } });
+      await line.connection.call(lookAtRemote, { params: { id: remoteId } });
       return settle();
     },
     /** Does something once, after the server has answered such a request and before the device hears of it. */

@@ -11,6 +11,7 @@ import { startCannedModel } from '../../dev/serverModel';
 import { localShops } from '../../dev/serverShop';
 import { findOrAddAccount } from '../../server/db/accounts';
 import { grantPro } from '../../server/db/grants';
+import type { Job } from '../../server/jobs/jobs';
 import { realOutside, type Outside } from '../../server/services/services';
 import { beginSession } from '../../server/services/sessions';
 import type { Environment } from '../../server/settings/read';
@@ -27,6 +28,8 @@ interface Options {
   /** Settings over the usual ones, such as `AI_TIMEOUT_SECONDS`, or `WEB_ROOT` to serve a built app. */
   env?: Environment;
   outside?: (settings: ServerSettings) => Partial<Outside>;
+  /** In place of the usual background work. */
+  jobs?: Job[];
 }
 
 export const freshEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
@@ -99,6 +102,7 @@ export async function startTestServer(options: Options = {}) {
         ...options.outside?.(settings),
       },
       { write: line => log.push(line) },
+      options.jobs,
     );
   } catch (error) {
     await closeParts();

@@ -3,11 +3,12 @@ import { linkKey } from '../../notes/links/resolve';
 import { nameKey, safeFileName } from '../../notes/names';
 import { fileNameOf, folderOf, joinPath } from '../../notes/paths';
 import { namedBy, storageKeyFor } from '../attachments';
+import { loadNotes } from '../noteRows';
 import { withLinksKept } from '../relink';
 import { keepSnapshots } from '../snapshots';
 import { newIds } from '../sql';
 import type { Transaction, WorkspaceStore } from '../types';
-import { writeNotes } from '../write';
+import { rewriteOf, writeNotes } from '../write';
 import { agreedBy, forgetItems, settle } from './agreed';
 import {
   attachmentOfItem,
@@ -26,20 +27,29 @@ const namesakesOf = (tx: Transaction, ws: WorkspaceStore, path: string) =>
 async function relinkOwnNotes(
   tx: Transaction,
   ws: WorkspaceStore,
-  { id, noteId }: SyncedAttachment,
+  { id, noteId, path: from }: SyncedAttachment,
   path: string,
 ) {
-  const writes = [];
-  for (const { write } of await withLinksKept(tx, ws, [], {
-    files: [{ id, path }],
-  })) {
-    const isOwn = noteId
-      ? noteId === write.before!.id
-      : await tx.first('SELECT 1 FROM notes WHERE id = ? AND dirty', [
-          write.before!.id,
-        ]);
-    if (isOwn) writes.push(write);
-  }
+  const own = await tx.all<{ id: string }>(
+    `SELECT n.id FROM media_uses u CROSS JOIN notes n ON n.key = u.note
+     WHERE u.workspace = ? AND u.leaf = ? AND coalesce(n.id = ?, n.dirty)`,
+    [ws.key, linkKey(from), noteId],
+  );
+  const notes = await loadNotes(
+    tx,
+    ws,
+    own.map(note => note.id),
+  );
+  const planned = await withLinksKept(
+    tx,
+    ws,
+    notes.map(note => rewriteOf(note, {})),
+    { files: [{ id, path }] },
+  );
+  const isOwn = new Set(notes);
+  const writes = planned.flatMap(({ write, relinked }) =>
+    relinked && isOwn.has(write.before!) ? write : [],
+  );
   await keepSnapshots(
     tx,
     ws,
