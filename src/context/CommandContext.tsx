@@ -23,11 +23,18 @@ export interface Command extends MenuItem {
 const [CommandContext, useTable] =
   requiredContext<Observable<readonly Command[]>>('Commands');
 
+/** A command keeps the place where it was first offered, so that menus don't reshuffle. */
+const places = new Map<string, number>();
+const byPlace = (a: Command, b: Command) =>
+  places.get(a.id)! - places.get(b.id)!;
+
 /** Offers these commands while the caller is mounted. The array must be memoised. */
 export function useOfferCommands(commands: readonly Command[]) {
   const table = useTable();
   useEffect(() => {
-    table.set([...table.get(), ...commands]);
+    for (const { id } of commands)
+      places.set(id, places.get(id) ?? places.size);
+    table.set([...table.get(), ...commands].sort(byPlace));
     return () => table.set(table.get().filter(row => !commands.includes(row)));
   }, [table, commands]);
 }
