@@ -7,6 +7,7 @@ import {
 } from '../../src/store/suggest';
 import { dismissTags } from '../../src/store/suggestAccept';
 import { onDevice } from '../../src/suggest/appraise';
+import { firstChoice } from '../../src/suggest/choice';
 import { nearDuplicates, tagKey } from '../../src/suggest/tags/fold';
 import { freshWorkspace, noteTitled } from '../support/store';
 import { asking, tagNames } from './asking';
@@ -47,6 +48,15 @@ test('an old note is tagged from the notes written after it too', async () => {
     await appraiseNote(ws, (await noteTitled(ws, 'Untitled')).id),
   );
   expect([tags[0].tag, tags[0].chance > 0.5]).toEqual(['travel', true]);
+});
+
+test("a workspace's only tag is not ticked for a note that is like the untagged ones", async () => {
+  const library = Object.entries(NOTEBOOK).map(([path, text]) => [
+    path,
+    text.replace(/^tags: .*/m, path.startsWith('Kitchen') ? 'tags: food' : ''),
+  ]);
+  const { found } = await asking(Object.fromEntries(library), TRIP);
+  expect(firstChoice(found, 'Untitled').tags).not.toContain('food');
 });
 
 const SILENT = {

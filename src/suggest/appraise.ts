@@ -1,5 +1,5 @@
 import { isWithinTag } from '../notes/syntax';
-import type { Library } from './library/Library';
+import type { Library, Neighbour } from './library/Library';
 import { chanceOf } from './logistic';
 import type { Weights } from './priors';
 import { subjectOf, type Asked, type Subject } from './subject';
@@ -7,7 +7,7 @@ import { evidenceFor, type Evidence } from './tags/evidence';
 import { tagKey } from './tags/fold';
 import { newTagCandidates } from './tags/newTags';
 import { reasonFor, type Reason } from './tags/reasons';
-import { highest } from './tally';
+import { highest, sumOf } from './tally';
 import {
   chancesOf,
   materialOf,
@@ -49,10 +49,24 @@ export interface Appraisal {
   titles: string[];
 }
 
+const AROUND = 10;
+const UNSUITED = 0.7;
 const FEWEST_TAGS = 3;
 const MOST_TAGS = 6;
 export const MOST_NEW = 2;
 export const WORTH_SHOWING = 0.1;
+
+/**
+ * The weights are learned from tagged notes alone. Where most notes like this one have no tag, they may be a backlog,
+ * or none of the writer's tags may suit them.
+ */
+function chanceOfAnyTag({ library, likenesses }: Subject): number {
+  const around = library.nearest(likenesses, AROUND, () => true);
+  const untagged = around.filter(({ note }) => note.tags.length === 0);
+  const weightOf = (neighbours: Neighbour[]) =>
+    sumOf(neighbours, ({ likeness }) => likeness);
+  return 1 - (UNSUITED * weightOf(untagged)) / (weightOf(around) || 1);
+}
 
 export function appraise(
   library: Library,
@@ -122,9 +136,12 @@ export function chooseTags(
         rank < FEWEST_TAGS - 1 || chanceFor(tag) >= chanceFor(coined.at(0)),
     )
     .slice(0, MOST_TAGS - coined.length);
+  const wouldTag = chanceOfAnyTag(subject);
   return [...kept, ...coined].map(tag => ({
     tag,
-    chance: chanceFor(tag),
+    chance:
+      chanceFor(tag) *
+      (isNew(tag) || sourceOf(tag) !== 'device' ? 1 : wouldTag),
     isNew: isNew(tag),
     reason: reasonFor(subject, evidence, tag),
     source: sourceOf(tag),
@@ -140,8 +157,7 @@ export const onDevice = (appraisal: Appraisal): Suggestions => ({
 export const plausible = ({ tags, titles }: Suggestions): Suggestions => ({
   titles,
   tags: tags.filter(
-    ({ chance, isNew, reason, source }) =>
-      isNew ||
+    ({ chance, reason, source }) =>
       source !== 'device' ||
       chance >= WORTH_SHOWING * (reason.kind === 'used' ? 2 : 0.5),
   ),

@@ -14,13 +14,9 @@ export interface Choice {
   tags: string[];
 }
 
-function isLikely(
-  { chance, isNew, reason, source }: SuggestedTag,
-  rank: number,
-): boolean {
-  if (reason.kind === 'used' && source === 'device') return chance >= 0.6;
-  return chance >= (rank === 0 && !isNew ? 0.15 : 0.3);
-}
+/** A tag with nothing for it but its frequency must be twice as likely. */
+const isLikely = ({ chance, reason, source }: SuggestedTag) =>
+  chance >= (reason.kind === 'used' && source === 'device' ? 0.6 : 0.3);
 
 /** What is ticked to begin with. A title that the writer gave is never replaced unasked. */
 export const firstChoice = (

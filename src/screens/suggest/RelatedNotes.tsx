@@ -1,20 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
 import Pending from '../../components/Pending';
 import Text from '../../components/Text';
 import { useOpenNote } from '../../context/OpenNoteContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { showNote } from '../../navigation/go';
-import { appendLink } from '../../notes/links/edit';
+import { appendLink, linkText } from '../../notes/links/edit';
 import { relatedNotes } from '../../store/suggest';
+import { pause } from '../../utils/pause';
 import LinkCard from '../editor/links/LinkCard';
 import LinkGroup from '../editor/links/LinkGroup';
 import { whenOthersChange } from '../editor/links/queries';
 import { useNoteEdit } from '../editor/useNoteEdit';
 import IndexProgress from './IndexProgress';
+import OnceButton from './OnceButton';
 
 /** While the note is typed into, the list is made again each time it grows or shrinks by about this much. */
 const GROWTH = 1.2;
+/** Lets the note itself open first. */
+const SETTLE_MS = 250;
 
 interface Props {
   noteId: string;
@@ -31,10 +34,20 @@ export default function RelatedNotes({ noteId, ground }: Props) {
   );
   const query = useStoreQuery(
     ['related', noteId, size],
-    async ws => ({ noteId, notes: await relatedNotes(ws, noteId) }),
+    async (ws, signal) => {
+      await pause(SETTLE_MS);
+      return {
+        noteId,
+        notes: signal.aborted ? [] : await relatedNotes(ws, noteId),
+      };
+    },
     { ...whenOthersChange(noteId), keepPrevious: true, gcTime: 0 },
   );
-  const notes = query.data?.noteId === noteId ? query.data.notes : [];
+  const found = query.data?.noteId === noteId ? query.data.notes : [];
+  // One that was just linked goes at once, before the list is made again.
+  const notes = found.filter(
+    ({ title }) => !note?.text.includes(linkText(title)),
+  );
   if (notes.length === 0 && !query.error) return <IndexProgress />;
 
   return (
@@ -48,13 +61,13 @@ export default function RelatedNotes({ noteId, ground }: Props) {
           onPress={() => showNote(id)}
           action={
             !readOnly && (
-              <Button
+              <OnceButton
                 compact
                 kind="text"
                 label={t('editor.links.link')}
                 aria-label={t('suggest.related.linkTo', { title })}
-                onPress={() =>
-                  void edit(
+                run={() =>
+                  edit(
                     own => appendLink(own, title),
                     t('suggest.related.linked', { title }),
                   )

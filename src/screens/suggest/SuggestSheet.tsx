@@ -10,7 +10,6 @@ import IconButton from '../../components/IconButton';
 import Pending from '../../components/Pending';
 import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
-import { useOverlay } from '../../context/OverlayContext';
 import { useOnline } from '../../hooks/useOnline';
 import { explain } from '../../locales/explain';
 import { bodyOf } from '../../notes/parts';
@@ -21,13 +20,13 @@ import type { NoteSheetProps } from '../editor/useNoteSheet';
 import ChangePreview from './ChangePreview';
 import IndexProgress from './IndexProgress';
 import Offers from './Offers';
+import OnceButton from './OnceButton';
 import { extentOf, useChoice } from './useChoice';
 import { useSuggestions } from './useSuggestions';
 
 export default function SuggestSheet({ note, onClose }: NoteSheetProps) {
   const { t } = useTranslation();
   const { colors } = useLook();
-  const { attempt } = useOverlay();
   const online = useOnline();
   const { stage, suggestions, error, askAgain } = useSuggestions(note.id);
   const { offers, choice, choose, dismiss, accept } = useChoice(
@@ -70,14 +69,12 @@ export default function SuggestSheet({ note, onClose }: NoteSheetProps) {
                 label={t('common.dismiss')}
                 onPress={dismissAll}
               />
-              <Button
+              <OnceButton
                 label={t(`suggest.accept.${extentOf(choice)}`, {
                   count: choice.tags.length,
                 })}
                 disabled={changesNothing(choice)}
-                onPress={() =>
-                  attempt(async () => (await accept()) && onClose())
-                }
+                run={async () => (await accept()) && onClose()}
                 style={styles.fill}
               />
             </View>

@@ -1,9 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
 import Pending from '../../../components/Pending';
@@ -24,6 +22,7 @@ import {
 } from '../../../store/suggestQueue';
 import type { StoreChange } from '../../../store/types';
 import { space } from '../../../theme/tokens';
+import OnceButton from '../OnceButton';
 import ProposalCard from './ProposalCard';
 import RunCard from './RunCard';
 import TagMerges from './TagMerges';
@@ -116,7 +115,6 @@ export default function OrganizeScreen({ route }: RouteProps<'Organize'>) {
   const { t } = useTranslation();
   const organizing = useOrganizing();
   const review = useReview();
-  const [accepting, startAccepting] = useTransition();
   const query = useStoreQuery(['queueCounts'], queueCounts, watching);
   const proposals = useStorePages(
     ['proposals'],
@@ -147,11 +145,10 @@ export default function OrganizeScreen({ route }: RouteProps<'Organize'>) {
       }
       footer={
         open > 0 && (
-          <Button
+          <OnceButton
             icon="check-check"
             label={t('suggest.organize.acceptAll')}
-            busy={accepting}
-            onPress={() => startAccepting(review.acceptAll)}
+            run={review.acceptAll}
           />
         )
       }

@@ -14,6 +14,7 @@ import { changesNothing, type Choice } from '../../../suggest/choice';
 import { useStyles, type Look } from '../../../theme/look';
 import { radius, space } from '../../../theme/tokens';
 import { toggled } from '../../../utils/toggled';
+import OnceButton from '../OnceButton';
 import TagToggle from './TagToggle';
 import type { Review } from './useReview';
 
@@ -102,13 +103,14 @@ function ProposalCard({ proposal, review }: Props) {
           label={t('common.dismiss')}
           onPress={() => review.dismiss(proposal)}
         />
-        <Button
+        <OnceButton
+          key={id}
           compact
           kind="tonal"
           icon="check"
           label={t('suggest.accept.nothing')}
           disabled={changesNothing(choice)}
-          onPress={() => review.accept({ ...proposal, choice })}
+          run={() => review.accept({ ...proposal, choice })}
         />
       </View>
     </View>

@@ -12,6 +12,7 @@ import { usePreference } from '../../../hooks/usePreference';
 import { renameTagEverywhere } from '../../../store/tags';
 import { nearDuplicates } from '../../../suggest/tags/fold';
 import { space } from '../../../theme/tokens';
+import OnceButton from '../OnceButton';
 
 const AT_FIRST = 3;
 const NONE: string[] = [];
@@ -36,7 +37,7 @@ export default function TagMerges() {
   if (merges.length === 0) return null;
 
   const merge = (from: string, into: string) =>
-    void act(
+    act(
       ws => renameTagEverywhere(ws, from, into),
       t('suggest.merge.merged', { from, into }),
     );
@@ -64,12 +65,12 @@ export default function TagMerges() {
             style={styles.row}
             trailing={
               <View style={styles.buttons}>
-                <Button
+                <OnceButton
                   compact
                   kind="tonal"
                   label={t('suggest.merge.merge')}
                   aria-label={t('suggest.merge.named', { from, into })}
-                  onPress={() => merge(from, into)}
+                  run={() => merge(from, into)}
                 />
                 <IconButton
                   icon="ellipsis-vertical"

@@ -56,8 +56,8 @@ export function useReview() {
           () => dismissProposal(ws, proposal),
           t('suggest.organize.dismissed'),
         ),
-      accept: (proposal: Proposal) => attempt(() => accept([proposal])),
-      acceptAll: () => act(async () => accept(await allProposals(ws))),
+      accept: (proposal: Proposal) => accept([proposal]),
+      acceptAll: async () => accept(await allProposals(ws)),
     };
   }, [act, askAboutLinks, attempt, choose, t, ws]);
 }
