@@ -5,6 +5,8 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import type { Spot } from '../../editing/protocol';
 import { useStyles, type Look } from '../../theme/look';
 import { radius } from '../../theme/tokens';
+import Assistant from '../assist/Assistant';
+import ChatDock from '../chat/ChatDock';
 import NoteMedia from '../media/NoteMedia';
 import NoteHeading from './heading/NoteHeading';
 import NoteBar from './NoteBar';
@@ -60,6 +62,14 @@ export default function EditorPane({ noteId, place, visible }: Props) {
           <NotePage layout={layout} hidden={!note} />
           {!note && <Unopened noteId={noteId} />}
         </View>
+        {note && (
+          <Assistant
+            key={`${note.id} ${note.format}`}
+            id={note.id}
+            format={note.format}
+            readOnly={readOnly}
+          />
+        )}
         <NoteMedia
           writableId={
             note && !readOnly && layout.mode !== 'read' ? note.id : null
@@ -75,11 +85,9 @@ export default function EditorPane({ noteId, place, visible }: Props) {
           />
         )}
       </View>
-      {layout.sideWidth > 0 && (
-        <View style={{ width: layout.sideWidth }}>
-          {note && <SidePane key={note.id} note={note} />}
-        </View>
-      )}
+      <ChatDock noteId={note?.id} layout={layout}>
+        {note && <SidePane key={note.id} note={note} />}
+      </ChatDock>
     </View>
   );
 }

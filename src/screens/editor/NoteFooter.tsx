@@ -60,6 +60,11 @@ function NoteFooter({ noteId, format, readOnly, layout, commands }: Props) {
               />
             ),
           )}
+          <Chip
+            icon="message-circle"
+            label={t('assist.chat.title')}
+            onPress={() => run('ai.chat')}
+          />
         </ChipRow>
       )}
       {writing && <Toolbar format={format} phone={phone} />}
