@@ -23,12 +23,33 @@ function cannedSuggestions(message: string) {
   };
 }
 
+const CANNED =
+  'This is a canned answer. Set AI_BASE_URL and AI_MODEL for a real one.';
+
+/** A mechanical stand-in for each writing action, by the first word of its instruction. */
+function cannedEdit(text: string, task: string) {
+  if (task === 'Summarize') return CANNED;
+  if (task === 'List') return `- [ ] ${CANNED}`;
+  if (task === 'Expand') return `${text}\n\nA canned model has nothing to add.`;
+  if (task === 'Shorten') return text.replace(/ (a|the|very|really)(?= )/g, '');
+  if (task !== 'Correct')
+    return text.replace(/\p{L}{5,}/gu, word => word.toUpperCase());
+  return text
+    .replace(/\bteh\b/g, 'the')
+    .replace(/(?<=^|[.!?] )\p{Ll}|\bi\b/gmu, letter => letter.toUpperCase())
+    .replace(/\p{L}(?=\s*$)/u, '$&.');
+}
+
 /** What the canned model says. It understands nothing, so its answers tell nothing about quality. */
 export function cannedAnswer({
   messages,
   response_format,
 }: ChatRequest): string {
-  return response_format?.json_schema.name === 'suggestions'
-    ? JSON.stringify(cannedSuggestions(messages[messages.length - 1].content))
-    : 'This is a canned answer. Set AI_BASE_URL and AI_MODEL for a real one.';
+  const { content } = messages[messages.length - 1];
+  if (response_format?.json_schema.name === 'suggestions') {
+    return JSON.stringify(cannedSuggestions(content));
+  }
+  const [, text, task] =
+    /^<text>\n([^]*)\n<\/text>\n\n(\w+)/.exec(content) ?? [];
+  return text ? cannedEdit(text, task) : CANNED;
 }
