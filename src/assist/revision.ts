@@ -99,6 +99,12 @@ export function revisionOf(
   return { changes, withheld };
 }
 
+/** Typing that begins or ends in a letter may have joined the word beside it. */
+const reach = ({ from, to, insert }: Difference) => ({
+  from: from - Number(/^[\p{L}\p{N}]/u.test(insert)),
+  to: to + Number(/[\p{L}\p{N}]$/u.test(insert)),
+});
+
 /** Moves changes that were made for one text onto what it has become since. Where the user has typed, the typing wins. */
 export function carriedOver(
   changes: readonly Difference[],
@@ -109,10 +115,10 @@ export function carriedOver(
   let next = 0;
   let shift = 0;
   return changes.flatMap(({ from, to, insert }) => {
-    for (; next < typed.length && typed[next].to < from; next++) {
+    for (; next < typed.length && reach(typed[next]).to <= from; next++) {
       shift += typed[next].insert.length - (typed[next].to - typed[next].from);
     }
-    const touched = next < typed.length && typed[next].from <= to;
+    const touched = next < typed.length && reach(typed[next]).from < to;
     return touched ? [] : { from: from + shift, to: to + shift, insert };
   });
 }
