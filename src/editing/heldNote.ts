@@ -93,14 +93,19 @@ export class HeldNote {
     this.typed(number);
   }
 
-  /** The user is changing the note, by typing or through its header. */
+  /** The user is about to change the note through its header. */
   touch(): void {
+    this.beginChanging();
+    this.inTurn(() => this.keepEarlierText()).catch(ignore);
+  }
+
+  /** After typing, History gets the earlier text with the save, so that nothing stands in the way of a draft. */
+  private beginChanging() {
     this.snapshots.start();
     if (this.changedSinceOpening) return;
     this.changedSinceOpening = true;
     if (this.note.text === emptyText(this.note.format)) return;
     this.earlierText ??= this.note.text;
-    this.inTurn(() => this.keepEarlierText()).catch(ignore);
   }
 
   /** Never fails: a failure is kept in `failure`, and tried again. */
@@ -158,7 +163,7 @@ export class HeldNote {
   private typed(number: number) {
     const wasSaved = !this.unsaved;
     this.number = number;
-    this.touch();
+    this.beginChanging();
     this.idle.restart();
     this.drafting.start();
     if (wasSaved) this.onChange();
