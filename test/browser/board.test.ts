@@ -4,7 +4,7 @@ import type { Locator, Page } from 'playwright-core';
 import { appUnderTest } from '../support/app';
 import { watchStorage } from '../support/deviceStorage';
 import { importNotes, type FileTree } from '../support/importing';
-import { fileIs, openNote, titleIs, typeAtEnd } from '../support/openNote';
+import { fileIs, titleIs, typeAtEnd } from '../support/openNote';
 import { offset, pointers } from '../support/pointers';
 import {
   button,
@@ -137,7 +137,8 @@ test('a board drag reaches a note that was just typed in, and both changes are k
   const page = await boardWith('desktop', {
     'Plan.md': headed('status: todo', 'One'),
   });
-  await openNote(page, 'Plan');
+  await button(page, 'Plan').click();
+  await titleIs(page, 'Plan');
   await typeAtEnd(page, ' two');
   await openView(page, 'Board');
   await drag(

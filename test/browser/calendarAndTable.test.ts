@@ -108,6 +108,7 @@ for (const device of phoneAndDesktop) {
 
     await day(page, '14 April 2026').click();
     await button(page, 'New note for this day').click();
+    await titleIs(page, 'Untitled');
     await fileIs(page, 'Untitled', headed('date: 2026-04-14', ''));
     await openView(page, 'Calendar');
     await day(page, '14 April 2026, 1 note').waitFor();

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 
+import CardSlice from '../../components/CardSlice';
 import Pending from '../../components/Pending';
 import TagChip from '../../components/TagChip';
 import Tap from '../../components/Tap';
@@ -134,15 +135,9 @@ export default function MatchList({ survey, replacement, choices }: Props) {
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (
-        <View
-          style={[
-            styles.row,
-            item.kind === 'title' && styles.first,
-            item.kind === 'end' && styles.last,
-          ]}
-        >
+        <CardSlice first={item.kind === 'title'} last={item.kind === 'end'}>
           {draw(item)}
-        </View>
+        </CardSlice>
       )}
     />
   );
@@ -151,25 +146,6 @@ export default function MatchList({ survey, replacement, choices }: Props) {
 const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
     fill: { flex: 1 },
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      marginHorizontal: space.md,
-      paddingHorizontal: 6,
-      backgroundColor: colors.card,
-    },
-    first: {
-      paddingTop: 6,
-      borderTopLeftRadius: radius.card,
-      borderTopRightRadius: radius.card,
-    },
-    last: {
-      minHeight: 14,
-      marginBottom: 10,
-      paddingBottom: space.sm,
-      borderBottomLeftRadius: radius.card,
-      borderBottomRightRadius: radius.card,
-    },
     match: {
       flex: 1,
       justifyContent: 'center',

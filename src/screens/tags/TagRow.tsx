@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
+import CardSlice from '../../components/CardSlice';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import type { TagCount } from '../../store/tags';
-import { useStyles, type Look } from '../../theme/look';
-import { radius, space } from '../../theme/tokens';
 
 const DEEPEST_INDENT = 4;
 
@@ -26,10 +25,9 @@ export default function TagRow({
   ...press
 }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles(styleSheet);
   const names = nested ? name.split('/') : [name];
   return (
-    <View style={[styles.row, first && styles.first, last && styles.last]}>
+    <CardSlice first={first} last={last}>
       <Row
         {...press}
         icon="hash"
@@ -48,29 +46,10 @@ export default function TagRow({
         label={t('tools.tags.options', { name })}
         onPress={press.onMenu}
       />
-    </View>
+    </CardSlice>
   );
 }
 
-const styleSheet = ({ colors }: Look) =>
-  StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      marginHorizontal: space.md,
-      paddingHorizontal: 6,
-      backgroundColor: colors.card,
-    },
-    first: {
-      paddingTop: 6,
-      borderTopLeftRadius: radius.card,
-      borderTopRightRadius: radius.card,
-    },
-    last: {
-      marginBottom: space.md,
-      paddingBottom: 6,
-      borderBottomLeftRadius: radius.card,
-      borderBottomRightRadius: radius.card,
-    },
-    name: { flex: 1, gap: 10, paddingEnd: space.sm },
-  });
+const styles = StyleSheet.create({
+  name: { flex: 1, gap: 10, paddingEnd: space.sm },
+});
