@@ -19,9 +19,7 @@ import { tickLine } from './widgets';
 const STYLE_KEYS: Record<string, NoteCommand> = {
   'Mod-b': 'bold',
   'Mod-i': 'italic',
-  'Mod-e': 'code',
   'Mod-Shift-s': 'strike',
-  'Mod-Shift-h': 'highlight',
   'Mod-Shift-b': 'blockquote',
   'Mod-Shift-7': 'orderedList',
   'Mod-Shift-8': 'bulletList',
