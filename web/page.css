@@ -23,6 +23,12 @@ body {
   display: flex;
 }
 
+.notice {
+  margin: auto;
+  padding: 24px;
+  font-family: 'Inter Variable', system-ui, sans-serif;
+}
+
 * {
   scrollbar-width: thin;
   scrollbar-color: var(--line) transparent;

@@ -20,6 +20,7 @@ import sync from './en/sync';
 import tools from './en/tools';
 import transfer from './en/transfer';
 import views from './en/views';
+import workspaces from './en/workspaces';
 
 const translation = {
   account,
@@ -42,6 +43,7 @@ const translation = {
   tools,
   transfer,
   views,
+  workspaces,
 };
 
 declare module 'i18next' {

@@ -6,12 +6,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import OverlayHost from '../components/overlay/OverlayHost';
 import { useWorkspaceIfAny } from '../context/WorkspaceContext';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
+import { useConsentAtLaunch } from '../screens/workspaces/connect/useConsent';
 import { useLook } from '../theme/look';
 import { useSize } from '../theme/size';
 import { pilot } from './go';
 import LibraryTabs from './LibraryTabs';
 import { linking } from './linking';
-import { pages } from './pages';
+import { pages, setUpPages } from './pages';
 import type { Routes } from './routes';
 import { inScene } from './Scene';
 import Shell from './shell/Shell';
@@ -21,12 +22,18 @@ const Stack = createNativeStackNavigator<Routes>();
 /** The route only says which note is open. The shell draws it, in the one editor that it keeps warm. */
 const NoteRoute = () => null;
 
+const screensFor = (list: typeof pages | typeof setUpPages) =>
+  list.map(({ name, screen }) => (
+    <Stack.Screen key={name} name={name} component={screen} />
+  ));
+
 export default function Navigator() {
   const { t } = useTranslation();
   const ws = useWorkspaceIfAny();
   const { colors, dark } = useLook();
   const phone = useSize() === 'phone';
   const slides = !useReducedMotion() && phone;
+  useConsentAtLaunch();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -69,13 +76,14 @@ export default function Navigator() {
                 component={NoteRoute}
                 options={{ animation: 'none' }}
               />
-              {pages.map(({ name, screen }) => (
-                <Stack.Screen key={name} name={name} component={screen} />
-              ))}
+              {screensFor(pages)}
             </Stack.Group>
           ) : (
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
           )}
+          <Stack.Group navigationKey={ws?.id ?? 'none'}>
+            {screensFor(setUpPages)}
+          </Stack.Group>
         </Stack.Navigator>
       </OverlayHost>
     </NavigationContainer>

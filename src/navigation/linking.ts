@@ -3,7 +3,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { pages } from './pages';
+import { pages, setUpPages } from './pages';
 import type { Routes } from './routes';
 import { views } from './views';
 
@@ -25,7 +25,7 @@ export const linking: LinkingOptions<Routes> = {
       Onboarding: 'welcome',
       Library: { screens: pathsOf(views) },
       Note: 'note/:id',
-      ...pathsOf(pages),
+      ...pathsOf([...pages, ...setUpPages]),
     },
   },
   getPathFromState: (state, config) => lasting(getPathFromState(state, config)),

@@ -11,6 +11,21 @@ function page<Name extends keyof Routes>(
   return { name, path, screen: lazy(load) as unknown as ComponentType };
 }
 
+/** The pages that can be reached before the first workspace exists. */
+export const setUpPages = [
+  page('SignIn', 'sign-in', () => import('../screens/account/SignInScreen')),
+  page(
+    'Connect',
+    'connect',
+    () => import('../screens/workspaces/connect/ConnectScreen'),
+  ),
+  page(
+    'RemoteFolder',
+    'connect/folder',
+    () => import('../screens/workspaces/connect/RemoteFolderScreen'),
+  ),
+];
+
 /** The pages of the stack that need a workspace. */
 export const pages = [
   page('Search', 'search', () => import('../screens/search/FindScreen')),
@@ -20,7 +35,16 @@ export const pages = [
   page('Import', 'import', () => import('../screens/transfer/ImportScreen')),
   // Comes with the app, so that a free user's tap on AI makes no request at all.
   page('Paywall', 'pro', () => Promise.resolve({ default: PaywallScreen })),
-  page('SignIn', 'sign-in', () => import('../screens/account/SignInScreen')),
+  page(
+    'Workspaces',
+    'settings/workspaces',
+    () => import('../screens/workspaces/WorkspacesScreen'),
+  ),
+  page(
+    'NewWorkspace',
+    'settings/workspaces/new',
+    () => import('../screens/workspaces/NewWorkspaceScreen'),
+  ),
   page(
     'Account',
     'settings/account',

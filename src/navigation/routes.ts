@@ -14,6 +14,9 @@ export type ViewRoutes = {
 
 export type ViewName = keyof ViewRoutes;
 
+/** What is to be put on a drive or share: a new workspace of this name, or the one with this id. */
+type Placed = { name?: string; moves?: string };
+
 export type Routes = {
   Onboarding: undefined;
   Library: NavigatorScreenParams<ViewRoutes> | undefined;
@@ -26,6 +29,9 @@ export type Routes = {
   Import: undefined;
   Trash: undefined;
   Workspaces: { mend?: string } | undefined;
+  NewWorkspace: undefined;
+  Connect: Placed & { kind: 'cloud_drive' | 'smb' };
+  RemoteFolder: Placed & { connectionId: string };
   Settings: undefined;
   Dictation: undefined;
   SignIn: undefined;

@@ -5,6 +5,7 @@ import { appUnderTest } from '../support/app';
 import {
   backToLibrary,
   button,
+  createWorkspace,
   eventually,
   fromSidebar,
   menuItem,
@@ -73,8 +74,7 @@ test('a workspace needs a name, and keeps its own notes', async () => {
 
   await button(page, /Switch workspace/).click();
   await menuItem(page, 'New workspace').click();
-  await answer(page, 'Workspace name', 'Work');
-  await page.getByText('No notes yet').waitFor();
+  await createWorkspace(page, 'Work');
 
   await page.reload();
   await button(page, 'Work: Switch workspace').click();

@@ -7,8 +7,6 @@ export default {
     name: 'Workspace name',
     suggestedName: 'Home',
     where: 'Keep it',
-    device: 'On this device',
-    deviceDetail: 'No account needed',
     create: 'Create workspace',
   },
   useHere: 'Use Quipu here',
@@ -155,10 +153,5 @@ export default {
     purgeTitle_other: 'Delete {{count, number}} notes for good?',
     purgeMessage: 'This can’t be undone.',
     emptyAll: 'Empty Trash',
-  },
-  workspace: {
-    switch: 'Switch workspace',
-    new: 'New workspace',
-    rename: 'Rename workspace',
   },
 };

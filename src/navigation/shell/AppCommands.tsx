@@ -157,6 +157,12 @@ export default function AppCommands() {
           run: () => goTo('Trash'),
         },
         {
+          id: 'workspaces',
+          icon: 'layers',
+          label: t('workspaces.title'),
+          run: () => goTo('Workspaces'),
+        },
+        {
           id: 'settings',
           icon: 'settings',
           label: t('settings.title'),

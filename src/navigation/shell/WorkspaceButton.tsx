@@ -5,64 +5,54 @@ import Mark from '../../components/Mark';
 import Tap from '../../components/Tap';
 import Text from '../../components/Text';
 import { useOverlay, type MenuItem } from '../../context/OverlayContext';
-import { useSettings } from '../../context/SettingsContext';
 import {
-  useWorkspace,
   useWorkspaceDetails,
   useWorkspaces,
 } from '../../context/WorkspaceContext';
-import { addWorkspace, changeWorkspace } from '../../store/workspaces';
+import { kindIcons } from '../../screens/workspaces/places';
+import { useWorkspaceActions } from '../../screens/workspaces/useWorkspaceActions';
 import { radius, TOUCH } from '../../theme/tokens';
+import { goTo } from '../go';
 
 /** The open workspace's name, and the menu that switches to another. */
 export default function WorkspaceButton({ onLeave }: { onLeave?: () => void }) {
   const { t } = useTranslation();
-  const { menu, prompt } = useOverlay();
-  const { change } = useSettings();
-  const ws = useWorkspace();
-  const { name } = useWorkspaceDetails();
+  const { menu } = useOverlay();
+  const { open, rename } = useWorkspaceActions();
+  const current = useWorkspaceDetails();
+  const { name } = current;
 
-  async function open(workspaceId: string) {
-    await ws.store.flush();
+  const leaving = (go: () => unknown) => () => {
     onLeave?.();
-    change({ workspaceId });
-  }
+    return go();
+  };
 
   const items: MenuItem[] = [
     ...useWorkspaces().map(workspace => ({
-      icon: 'hard-drive' as const,
+      icon: kindIcons[workspace.kind],
       label: workspace.name,
       detail: t('common.notes', { count: workspace.noteCount }),
-      checked: workspace.id === ws.id,
-      run: () => open(workspace.id),
+      checked: workspace.id === current.id,
+      run: leaving(() => open(workspace)),
     })),
     {
       icon: 'plus',
-      label: t('library.workspace.new'),
+      label: t('workspaces.new'),
       divided: true,
-      run: () =>
-        prompt({
-          title: t('library.workspace.new'),
-          label: t('library.welcome.name'),
-          confirm: t('library.welcome.create'),
-          submit: async typed =>
-            open((await addWorkspace(ws.store, { name: typed })).id),
-        }),
+      run: leaving(() => goTo('NewWorkspace')),
     },
     {
       icon: 'pencil',
-      label: t('library.workspace.rename'),
-      run: () =>
-        prompt({
-          title: t('library.workspace.rename'),
-          label: t('library.welcome.name'),
-          confirm: t('common.rename'),
-          initial: name,
-          submit: typed => changeWorkspace(ws, { name: typed }),
-        }),
+      label: t('workspaces.rename'),
+      run: () => rename(current),
+    },
+    {
+      icon: 'layers',
+      label: t('workspaces.manage'),
+      run: leaving(() => goTo('Workspaces')),
     },
   ];
-  const title = t('library.workspace.switch');
+  const title = t('workspaces.switch');
 
   return (
     <Tap

@@ -1,6 +1,7 @@
 import type { Adapters } from '../ports/adapters';
 import { nativeAccount } from './account';
 import { nativeCapture } from './capture';
+import { nativeConsent } from './consent';
 import { nativeDatabase } from './database';
 import DatePicker from './DatePicker';
 import DragArea from './DragArea';
@@ -18,6 +19,7 @@ import { nativeTransfers } from './transfers';
 export const phoneAdapters: Adapters = {
   account: nativeAccount,
   capture: nativeCapture,
+  consent: nativeConsent,
   database: nativeDatabase,
   files: nativeFiles,
   keys,

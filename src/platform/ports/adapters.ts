@@ -1,5 +1,6 @@
 import type { AccountAdapters } from './account';
 import type { Capture, Permissions } from './capture';
+import type { ConsentPages } from './consent';
 import type { Database } from './database';
 import type { DatePicker } from './datePicker';
 import type { DragArea } from './dragArea';
@@ -15,6 +16,7 @@ import type { Transfers } from './transfers';
 export interface Adapters {
   account: AccountAdapters;
   capture: Capture;
+  consent: ConsentPages;
   database: Database;
   files: Files;
   keys: HardwareKeys;

@@ -1,6 +1,7 @@
 import type { Adapters } from '../ports/adapters';
 import { webAccount } from './account';
 import { webCapture } from './capture';
+import { webConsent } from './consent';
 import { webDatabase } from './database';
 import DatePicker from './DatePicker';
 import DragArea from './DragArea';
@@ -19,6 +20,7 @@ import { webSpeech } from './speech';
 export const browserAdapters: Adapters = {
   account: webAccount,
   capture: webCapture,
+  consent: webConsent,
   database: webDatabase,
   files: webFiles,
   keys,

@@ -1,32 +1,23 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AccentFill from '../../components/AccentFill';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import Field from '../../components/Field';
-import Icon from '../../components/Icon';
 import Mark from '../../components/Mark';
-import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { useStore } from '../../context/WorkspaceContext';
+import { useAccount } from '../../context/AccountContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { explain } from '../../locales/explain';
-import { addWorkspace } from '../../store/workspaces';
-import { useSize } from '../../theme/size';
-import { radius, space } from '../../theme/tokens';
+import { goTo } from '../../navigation/go';
+import { space } from '../../theme/tokens';
+import AccountWorkspaces from '../workspaces/AccountWorkspaces';
+import { useSignedIn } from '../workspaces/queries';
+import WorkspaceForm from '../workspaces/WorkspaceForm';
 
 export default function OnboardingScreen() {
   const { t } = useTranslation();
-  const store = useStore();
-  const phone = useSize() === 'phone';
   const marginBottom = useBottomInset();
-  const [name, setName] = useState<string>(t('library.welcome.suggestedName'));
-  const create = useMutation({
-    mutationFn: () => addWorkspace(store, { name }),
-  });
-  const busy = create.isPending || create.isSuccess;
-  const submit = () => !busy && create.mutate();
+  const signedIn = useSignedIn();
+  const email = useAccount().account?.email;
 
   return (
     <ScrollView
@@ -40,7 +31,7 @@ export default function OnboardingScreen() {
           <Mark size={48} color="onAccent" />
         </View>
       </View>
-      <View style={styles.group}>
+      <View style={styles.words}>
         <Text role="heading" aria-level={1} variant="display">
           {t('library.welcome.title')}
         </Text>
@@ -48,36 +39,18 @@ export default function OnboardingScreen() {
           {t('library.welcome.message')}
         </Text>
       </View>
-      <Field
-        selectTextOnFocus
-        autoFocus={!phone}
-        label={t('library.welcome.name')}
-        value={name}
-        error={create.error && explain(create.error)}
-        enterKeyHint="done"
-        onChangeText={setName}
-        onSubmitEditing={submit}
+      <AccountWorkspaces
+        ifNone={<Banner message={t('workspaces.account.none', { email })} />}
       />
-      <View style={[styles.group, phone && styles.stretch]}>
-        <Text variant="section" color="muted">
-          {t('library.welcome.where')}
-        </Text>
-        <Row
-          strong
-          selected
-          icon={phone ? 'smartphone' : 'monitor'}
-          title={t('library.welcome.device')}
-          detail={t('library.welcome.deviceDetail')}
-          trailing={<Icon name="check" size={20} color="onTonal" />}
-          style={styles.location}
-        />
-      </View>
-      <Button
-        label={t('library.welcome.create')}
-        busy={busy}
-        onPress={submit}
-        style={styles.create}
-      />
+      <WorkspaceForm suggestedName={t('library.welcome.suggestedName')}>
+        {!signedIn && (
+          <Button
+            kind="text"
+            label={t('workspaces.account.signIn')}
+            onPress={() => goTo('SignIn')}
+          />
+        )}
+      </WorkspaceForm>
     </ScrollView>
   );
 }
@@ -91,6 +64,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     padding: space.lg,
+    paddingBottom: space.md,
   },
   logo: {
     alignSelf: 'flex-start',
@@ -99,8 +73,5 @@ const styles = StyleSheet.create({
     padding: 14,
     borderRadius: 22,
   },
-  group: { gap: 6 },
-  stretch: { flexGrow: 1 },
-  location: { minHeight: 68, borderRadius: radius.card },
-  create: { minHeight: 56 },
+  words: { gap: 6 },
 });
