@@ -4,6 +4,7 @@ import CardSlice from '../../components/CardSlice';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import type { TagCount } from '../../store/tags';
+import { space } from '../../theme/tokens';
 
 const DEEPEST_INDENT = 4;
 
