@@ -1,4 +1,5 @@
 import { accountRoutes } from './account';
+import { assistRoutes } from './assist';
 import { attachmentRoutes } from './attachments';
 import { billingRoutes } from './billing';
 import { connectionRoutes } from './connections';
@@ -12,6 +13,7 @@ import { workspaceRoutes } from './workspaces';
 export const routes: Route[] = [
   ...healthRoutes,
   ...accountRoutes,
+  ...assistRoutes,
   ...billingRoutes,
   ...connectionRoutes,
   ...suggestRoutes,
