@@ -2,10 +2,17 @@ import core from './migrations/001-core';
 import graph from './migrations/002-graph';
 import suggest from './migrations/003-suggest';
 import sync from './migrations/004-sync';
+import chat from './migrations/005-chat';
 import type { Store } from './types';
 
 /** A migration's number is its place in this list. Only ever add to the end. */
-const MIGRATIONS: readonly (readonly string[])[] = [core, graph, suggest, sync];
+const MIGRATIONS: readonly (readonly string[])[] = [
+  core,
+  graph,
+  suggest,
+  sync,
+  chat,
+];
 
 /** Brings the database up to date in one transaction. False, with nothing written, if it is from a newer version. */
 export async function migrate(store: Store): Promise<boolean> {

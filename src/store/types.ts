@@ -26,6 +26,7 @@ export interface StoreChange {
     | 'folders'
     | 'snapshots'
     | 'attachments'
+    | 'chats'
     | 'preferences'
     | 'proposals'
     | 'workspaces';
