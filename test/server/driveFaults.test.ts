@@ -4,6 +4,7 @@ import { expect } from 'expect';
 import { provider, type Provider } from '../../contract/connections';
 import { Answer } from '../../dev/remotes/face';
 import { UPLOADS } from '../../dev/remotes/standInDrive';
+import { serveOnLoopback } from '../../dev/serverLoopback';
 import { openRemote } from '../../server/connections/remotes';
 import type { ServerSettings } from '../../server/settings/settings';
 import { failsWith, follower, written } from '../support/connectorSuite';
@@ -132,6 +133,22 @@ for (const kind of provider.options) {
   });
 }
 
+test('a drive that hangs up or stalls in the middle of an upload is unreachable', async context => {
+  const { open } = await connected('drive_b');
+  const film = contentOf(Buffer.alloc(30_000_000));
+  for (const hangsUp of [true, false]) {
+    const { url, close } = await serveOnLoopback(
+      request => hangsUp && request.destroy(),
+    );
+    context.after(close);
+    const remote = await open({
+      DROPBOX_CONTENT_URL: url,
+      REMOTE_TIMEOUT_SECONDS: 0.5,
+    });
+    await failsWith(remote.create('Film.mp4', film), 'unreachable');
+  }
+});
+
 test('Google Drive: a create whose reply is lost makes one file', async () => {
   const { drive, files, remote } = await connected('drive_a');
   drive.fail('lostReply', /POST \/drive/, 1);
@@ -197,4 +214,14 @@ test('Dropbox: a change of case that is cut short is finished by the next pass',
   const { listing } = await (await open()).list(cursor);
   expect(listing?.files).toMatchObject([{ id: file.id, path: 'a.md' }]);
   expect(files.paths('Notes')).toEqual(['a.md']);
+});
+
+test("OneDrive: a cursor from before the API's address was changed is not followed", async () => {
+  const { drive, remote } = await connected('drive_c');
+  const former = server.remotes.drives.drive_b;
+  const { cursor } = await remote.list(null);
+  former.requests.length = 0;
+  const { listing } = await remote.list(cursor!.replace(drive.url, former.url));
+  expect(listing?.files).toHaveLength(1);
+  expect(former.requests).toEqual([]);
 });

@@ -3,10 +3,8 @@ import * as fs from 'node:fs';
 import { dirname, join, relative } from 'node:path';
 import { Readable } from 'node:stream';
 import type { Provider, RemoteConnection } from '../../contract/connections';
-import { folderShare } from '../../dev/remotes/folderShare';
 import type { Outsider } from '../../dev/remotes/tree';
 import type { Content } from '../../server/connectors/connector';
-import { shareConnector } from '../../server/connectors/smb/shareConnector';
 import type { Swap, SwapJournal } from '../../server/connectors/swaps';
 import { freshEmail, type httpClient, type TestServer } from './testServer';
 
@@ -64,10 +62,6 @@ export function memoryJournal(): SwapJournal {
     unsettled: async () => [...swaps.values()],
   };
 }
-
-/** The real share connector over a folder of this machine. */
-export const folderConnector = (folder: string) =>
-  shareConnector(folderShare(folder), '', memoryJournal());
 
 /** Presses Allow on a stand-in drive's consent page, and gives the address at which the app then hears of it. */
 export async function allowAt(consentUrl: string, user: string) {

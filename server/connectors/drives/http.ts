@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import type { z } from 'zod';
@@ -80,15 +81,8 @@ function exchange(
     sending.on('error', cause => reject(unreachable(cause)));
     if (whole) return void sending.end(body);
     // A failure of our own bytes is no failure of the drive's, and is passed on as it is.
-    async function* chunks(source: Chunks) {
-      try {
-        for await (const chunk of source) yield chunk;
-      } catch (error) {
-        reject(error as Error);
-        sending.destroy();
-      }
-    }
-    pipeline(chunks(body.chunks()), sending).catch(() => {});
+    const bytes = Readable.from(body.chunks(), { objectMode: false });
+    pipeline(bytes.once('error', reject), sending).catch(() => {});
   });
 }
 

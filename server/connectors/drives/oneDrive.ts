@@ -110,6 +110,9 @@ export function oneDriveConnector(
     take: (items: DriveItem[]) => unknown,
   ) {
     for (let url = first; ;) {
+      // A stored link may be from before the API's address was changed, and the token must not follow it.
+      if (new URL(url).origin !== new URL(drive).origin)
+        throw new RemoteError('refused');
       const page = await ask(itemPage, { url });
       take(page.value);
       if (!page['@odata.nextLink']) return page['@odata.deltaLink'] ?? null;

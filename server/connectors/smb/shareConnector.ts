@@ -51,6 +51,9 @@ export function shareConnector(
   const hashAt = async (place: string) => sha256Of(await share.get(place));
   const entryAt = (place: string) =>
     share.stat(place).catch(nullOn('notFound'));
+  // A read-only file can be renamed but not deleted. It then stays, out of sight.
+  const discard = (place: string) =>
+    share.remove(place).catch(nullOn('notFound', 'refused'));
 
   async function walk(tries = 3): Promise<Listing & { hidden: string[] }> {
     const files: RemoteFile[] = [];
@@ -82,10 +85,10 @@ export function shareConnector(
         (await entryAt(at(path))) &&
         !(await entryAt(incoming)) &&
         (await hashAt(aside)) === swap.replaces;
-      if (finished) await share.remove(aside);
+      if (finished) await discard(aside);
       else await toFreeName(path, free => share.rename(aside, at(free)));
     }
-    await share.remove(incoming).catch(nullOn('notFound'));
+    await discard(incoming);
     await journal.end(swap);
   }
 
@@ -120,8 +123,7 @@ export function shareConnector(
       await share.rename(at(path), aside);
       if ((await hashAt(aside)) !== sha256) throw new RemoteError('changed');
       if (entry) await share.rename(incoming, at(path));
-      // A read-only file can be renamed but not deleted. It then stays, out of sight.
-      await share.remove(aside).catch(nullOn('refused'));
+      await discard(aside);
       await journal.end(swap);
       return entry;
     } catch (error) {
@@ -170,7 +172,7 @@ export function shareConnector(
       await settleAll();
       const { hidden, ...listing } = await walk();
       for (const path of hidden.filter(each => isIncoming(fileNameOf(each)))) {
-        await share.remove(at(path)).catch(nullOn('notFound', 'refused'));
+        await discard(at(path));
       }
       return { listing, cursor: null };
     },
