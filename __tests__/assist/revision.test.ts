@@ -61,6 +61,16 @@ test.each([
   },
 );
 
+test('quotation marks around the answer are dropped, unless the text had them', () => {
+  expect(revise('teh end', () => '"the end"').result).toBe('the end');
+  expect(revise('"teh end"', () => '"the end"').result).toBe('"the end"');
+});
+
+test('a longer text may bring emphasis of its own', () => {
+  const longer = 'One. And *two* more.';
+  expect(revise('One.', () => longer, false).result).toBe(longer);
+});
+
 test('a shorter text may lose a bullet', () => {
   expect(revise('- one\n- two', () => '- one', false).result).toBe('- one');
 });

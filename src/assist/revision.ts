@@ -29,7 +29,12 @@ function atomsFor(shielded: Shielded, pattern: RegExp) {
 }
 
 /** The shortest run of changes from `start` that puts back every atom it takes out, as one change, with where it ends. */
-function balancedRun(before: string, changes: Difference[], start: number) {
+function balancedRun(
+  before: string,
+  changes: Difference[],
+  start: number,
+  mayAddPair: (atom: string) => boolean,
+) {
   const owed = new Map<string, number>();
   function count(text: string, step: number) {
     for (const atom of text.match(ATOM) ?? []) {
@@ -48,7 +53,10 @@ function balancedRun(before: string, changes: Difference[], start: number) {
     count(change.insert, -1);
     run.insert += before.slice(run.to, change.from) + change.insert;
     run.to = change.to;
-    if (owed.size === 0) return { run, end };
+    if (
+      [...owed].every(([atom, n]) => n < 0 && n % 2 === 0 && mayAddPair(atom))
+    )
+      return { run, end };
   }
   return null;
 }
@@ -71,7 +79,10 @@ export function revisionOf(
   const lead = text.slice(0, text.length - text.trimStart().length);
   const tail = text.slice(text.trimEnd().length);
   const before = pack(text);
-  const found = wordDifferences(before, pack(lead + unwrapped(answer) + tail));
+  const found = wordDifferences(
+    before,
+    pack(lead + unwrapped(answer, shielded) + tail),
+  );
 
   const changes: Difference[] = [];
   let withheld = 0;
@@ -83,7 +94,12 @@ export function revisionOf(
     return at;
   };
   for (let index = 0; index < found.length; index++) {
-    const balanced = balancedRun(before, found, index);
+    const balanced = balancedRun(
+      before,
+      found,
+      index,
+      atom => !keepsLines && /^[*_=~]+$/.test(unpack(atom)),
+    );
     if (!balanced) {
       withheld++;
       continue;

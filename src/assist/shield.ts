@@ -44,9 +44,11 @@ export const unshield = (text: string, { parts }: Shielded) =>
     (_marker, number: string) => parts[Number(number) - 1] ?? '',
   );
 
-/** All code was shielded, so a fence around the whole answer is the model's own wrapping. */
-export const unwrapped = (answer: string) =>
-  answer
+/** Without the fence or the quotation marks that a model may put around its whole answer. The text's own code was shielded. */
+export function unwrapped(answer: string, { text }: Shielded) {
+  const bare = answer
     .replace(/\r\n?/g, '\n')
     .trim()
     .replace(/^```\w*\n([^]*)\n```$/, '$1');
+  return /^\s*["“]/.test(text) ? bare : bare.replace(/^"([^"]*)"$/, '$1');
+}

@@ -69,7 +69,7 @@ export async function propose(
       ...about,
       changes: [],
       withheld: 0,
-      addition: unshield(unwrapped(result), shielded),
+      addition: unshield(unwrapped(result, shielded), shielded),
     };
   }
   const keepsLines = wish.action !== 'expand' && wish.action !== 'shorten';

@@ -18,7 +18,7 @@ import { useSelection } from '../library/useSelection';
 import { useOrganizeItem } from '../suggest/useOrganizeItem';
 import AllClear from './AllClear';
 import Finding from './Finding';
-import NotePicker from './NotePicker';
+import NotePicker from '../../components/NotePicker';
 
 const MEND_ICONS = {
   untagged: 'tag',

@@ -19,7 +19,7 @@ import { followLink } from '../../store/notes';
 import { space } from '../../theme/tokens';
 import AllClear from './AllClear';
 import Finding from './Finding';
-import NotePicker from './NotePicker';
+import NotePicker from '../../components/NotePicker';
 
 export default function MissingNotes() {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { summariesOf } from '../../store/lists';
 import { relatedNotes } from '../../store/suggest';
 import { useSize } from '../../theme/size';
-import NotePicker from '../audit/NotePicker';
+import NotePicker from '../../components/NotePicker';
 
 const RELATED_SHOWN = 2;
 

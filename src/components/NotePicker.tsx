@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import PickSheet from '../../components/PickSheet';
-import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { folderOf } from '../../notes/paths';
-import { matchTitles } from '../../store/completion';
-import { relatedNotes } from '../../store/suggest';
+import PickSheet from './PickSheet';
+import { useStoreQuery } from '../hooks/useStoreQuery';
+import { folderOf } from '../notes/paths';
+import { matchTitles } from '../store/completion';
+import { relatedNotes } from '../store/suggest';
 
 interface Props {
   title: string;
