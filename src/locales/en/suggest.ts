@@ -102,8 +102,6 @@ export default {
   merge: {
     title: 'Tags that look the same · {{count, number}}',
     pair: '{{from}} → {{into}}',
-    counts_one: 'On 1 note and on {{others, number}}',
-    counts_other: 'On {{count, number}} notes and on {{others, number}}',
     merge: 'Merge',
     named: 'Merge {{from}} into {{into}}',
     merged: 'Merged “{{from}}” into “{{into}}”',

@@ -35,6 +35,15 @@ export default function SuggestSheet({ note, onClose }: NoteSheetProps) {
   );
   const isCut = useMemo(() => bodyOf(note).length > AI_TEXT_LIMIT, [note]);
 
+  const failure = error !== undefined && (
+    <Banner
+      kind="error"
+      message={explain(error)}
+      action={
+        online ? { label: t('common.retry'), onPress: askAgain } : undefined
+      }
+    />
+  );
   const dismissAll = () => {
     if (offers.tags.length) void dismiss(offers.tags.map(({ tag }) => tag));
     onClose();
@@ -60,6 +69,7 @@ export default function SuggestSheet({ note, onClose }: NoteSheetProps) {
       footer={
         suggestions && (
           <View style={styles.footer}>
+            {failure}
             <Text variant="caption" color="muted">
               {t('suggest.untouched')}
             </Text>
@@ -94,15 +104,7 @@ export default function SuggestSheet({ note, onClose }: NoteSheetProps) {
           message={t('suggest.empty.message')}
         />
       )}
-      {error !== undefined && (
-        <Banner
-          kind="error"
-          message={explain(error)}
-          action={
-            online ? { label: t('common.retry'), onPress: askAgain } : undefined
-          }
-        />
-      )}
+      {!suggestions && failure}
       {isCut && (
         <Banner
           icon="scissors"

@@ -22,11 +22,11 @@ export interface Reason {
 
 /** Below this cosine, two notes share no more than any two in one language. */
 const BY_CHANCE = 0.07;
-const PLAINLY_ALIKE = 0.2;
+const PLAINLY_ALIKE = 0.15;
 const NEAREST = 10;
 
 export const isSimilar = (likeness: number, closest: number) =>
-  likeness >= Math.max(BY_CHANCE, Math.min(PLAINLY_ALIKE, closest * 0.4));
+  likeness >= Math.max(BY_CHANCE, Math.min(PLAINLY_ALIKE, closest / 3));
 
 /** The most telling of the things that are true of a tag and a note. */
 export function reasonFor(

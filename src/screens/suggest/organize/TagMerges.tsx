@@ -58,9 +58,9 @@ export default function TagMerges() {
           <Row
             key={from}
             title={title}
-            detail={t('suggest.merge.counts', {
-              count: pair.from.noteCount,
-              others: pair.into.noteCount,
+            detail={t('suggest.merge.pair', {
+              from: t('common.notes', { count: pair.from.noteCount }),
+              into: t('common.notes', { count: pair.into.noteCount }),
             })}
             style={styles.row}
             trailing={
