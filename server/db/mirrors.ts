@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { RemoteFile } from '../connectors/connector';
 import type { Db } from './database';
 import { HEAD, itemsOf, type ItemHead } from './items';
 
@@ -25,6 +26,25 @@ export const mirroredItems = (
     .where(sql<boolean>`(remote IS NOT NULL OR sending IS NOT NULL)`)
     .orderBy('seq')
     .execute();
+
+/** Equal for a file as it is listed and as it is known, while nothing about it has changed. */
+export const stampOf = ({ id, version, path }: RemoteFile) =>
+  `${id ?? ''}\t${version}\t${path}`;
+
+/** The stamps of the known files, which are much quicker to read than their rows. One that is in doubt matches no file. */
+export async function knownStamps(db: Db, workspaceId: string) {
+  const { stamps } = await itemsOf(db, workspaceId)
+    .select(
+      sql<
+        string | null
+      >`string_agg(CASE WHEN recheck OR sending IS NOT NULL THEN '?'
+        ELSE coalesce(remote ->> 'id', '') || chr(9) || (remote ->> 'version') || chr(9) || (remote ->> 'path') END, chr(10))`.as(
+        'stamps',
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  return new Set(stamps?.split('\n'));
+}
 
 export async function saveMirrors(
   db: Db,

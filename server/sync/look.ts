@@ -15,7 +15,7 @@ import {
   type RemoteFile,
 } from '../connectors/connector';
 import type { ItemHead } from '../db/items';
-import { mirroredItems } from '../db/mirrors';
+import { knownStamps, mirroredItems, stampOf } from '../db/mirrors';
 import { amendWorkspace } from '../db/workspaces';
 import { Problem } from '../problem';
 import { absorb, type ReadFile, type Sighting } from './absorb';
@@ -93,14 +93,21 @@ function inReadingOrder(files: RemoteFile[], lost: Set<ItemHead>) {
 }
 
 const isAsKnown = ({ remote, sending, recheck }: ItemHead, file: RemoteFile) =>
-  !sending &&
-  !recheck &&
-  (['id', 'path', 'version'] as const).every(
-    key => remote?.[key] === file[key],
+  remote && !sending && !recheck && stampOf(remote) === stampOf(file);
+
+async function holdsNoNews({ db, workspace }: Pass, { files }: Listing) {
+  const known = await knownStamps(db, workspace.id);
+  return (
+    files.every(file => known.delete(stampOf(file)) || !kindOf(file.path)) &&
+    known.size === 0 &&
+    !workspace.vanished
   );
+}
 
 /** True if nothing in the listing is left to a later look. */
-async function takeInListing(pass: Pass, listing: Listing): Promise<boolean> {
+async function takeInFiles(pass: Pass, listing: Listing): Promise<boolean> {
+  pass.skipped.clear();
+  if (await holdsNoNews(pass, listing)) return true;
   const rows = await mirroredItems(pass.db, pass.workspace.id);
   const match = matchFiles(rows, listing.files);
   const unread = listing.files.filter(file => {
@@ -110,7 +117,6 @@ async function takeInListing(pass: Pass, listing: Listing): Promise<boolean> {
   if (unread.length > 0) await checkMarker(pass.connector, pass.workspace);
   const titleFor = namesakeNumbering(unread.length > 0 ? rows : []);
 
-  pass.skipped.clear();
   let complete = true;
   let batch = { sightings: [] as Sighting[], bytes: 0, since: Date.now() };
   async function takeBatch() {
@@ -142,7 +148,6 @@ async function takeInListing(pass: Pass, listing: Listing): Promise<boolean> {
   await takeBatch();
 
   const settled = await takeInLosses(pass, rows, [...match.lost], listing);
-  await takeInFolders(pass, listing);
   return complete && settled;
 }
 
@@ -152,7 +157,8 @@ export async function look(pass: Pass, { whole = false } = {}): Promise<void> {
   const { listing, cursor } = await connector.list(
     whole ? null : workspace.remote_cursor,
   );
-  const complete = !listing || (await takeInListing(pass, listing));
+  const complete = !listing || (await takeInFiles(pass, listing));
+  if (listing) await takeInFolders(pass, listing);
   const remote_cursor = complete ? cursor : null;
   if (remote_cursor === workspace.remote_cursor) return;
   workspace.remote_cursor = remote_cursor;

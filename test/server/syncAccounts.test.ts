@@ -14,7 +14,7 @@ import {
 import { openSyncKeeper } from '../../src/sync/keeper';
 import { connectStandIn, consentTo } from '../support/remotes';
 import { eventually } from '../support/steps';
-import { deviceStorage, userOf } from '../support/syncDevice';
+import { deviceDisk, userOf } from '../support/syncDevice';
 import { sharedServer } from '../support/syncServer';
 import {
   connectionFor,
@@ -36,7 +36,7 @@ const around = (connection: ServerConnection | null, online = true) => ({
 async function runningDevice(t: TestContext) {
   const world = await placedWorkspace(server, 'drive_b', { 'A.md': 'One' });
   const connection = connectionFor(server.url, world.account);
-  const { disk, launch, transfers } = await deviceStorage();
+  const { disk, launch, transfers } = await deviceDisk();
   async function start(surroundings = around(connection)) {
     const store = await launch();
     const keeper = openSyncKeeper(store, transfers, surroundings);
@@ -156,7 +156,7 @@ test('a path that leaves the folder, or is hidden in it, is refused', async () =
 });
 
 test('with only on-device workspaces, a signed-in device makes no request', async () => {
-  const { launch, transfers } = await deviceStorage();
+  const { launch, transfers } = await deviceDisk();
   const store = await launch();
   const calls: unknown[] = [];
   const connection = {

@@ -45,7 +45,7 @@ export async function buildServerApart() {
       });
       void exited.then(() => reject(new Error('The server did not start')));
     });
-    return { url, stop };
+    return { url, stop, pid: child.pid! };
   }
 
   return {

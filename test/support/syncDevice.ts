@@ -29,7 +29,7 @@ const scratch = join(tmpdir(), `quipu-devices-${randomUUID()}`);
 process.once('exit', () => rmSync(scratch, { recursive: true, force: true }));
 
 /** A device's SQLite and media files. Every statement passes through `disk.around`, where a test can make it fail. */
-export async function deviceStorage() {
+export async function deviceDisk() {
   const folder = join(scratch, randomUUID());
   const media = nodeMedia(folder);
   const options = { takeOver: false, onWanted() {} };

@@ -13,7 +13,7 @@ import type { Line } from '../../src/sync/line';
 import { syncOnce } from '../../src/sync/pass';
 import { pause } from '../../src/utils/pause';
 import { connectStandIn } from './remotes';
-import { deviceStorage, userOf, type Texts } from './syncDevice';
+import { deviceDisk, userOf, type Texts } from './syncDevice';
 import type { TestServer } from './testServer';
 
 export const REMOTE_KINDS = ['smb', 'drive_a', 'drive_b', 'drive_c'] as const;
@@ -53,9 +53,9 @@ export const connectionFor = (
 export async function linkedDevice(
   connection: ServerConnection,
   remoteId: string,
-  storage?: Awaited<ReturnType<typeof deviceStorage>>,
+  storage?: Awaited<ReturnType<typeof deviceDisk>>,
 ) {
-  const { disk, transfers, launch } = storage ?? (await deviceStorage());
+  const { disk, transfers, launch } = storage ?? (await deviceDisk());
   const store = await launch();
   const ws = inWorkspace(store, await addWorkspace(store, { name: 'Home' }));
   await bindWorkspace(ws, { ...connection, remoteId });
@@ -70,11 +70,11 @@ export async function linkedDevice(
   store.fetchMedia = (_, id) => downloadAttachment(line, id).catch(() => null);
 
   /** Passes until the server has finished with the remote. */
-  async function settle() {
+  async function settle(pollMs = 10) {
     for (;;) {
       const state = await syncOnce(line);
       if (!state.busy) return state;
-      await pause(10);
+      await pause(pollMs);
     }
   }
 

@@ -116,7 +116,7 @@ export default {
     when: 'What leaves this device',
     sync: {
       title: 'Sync',
-      text: 'A workspace on a cloud drive or a network share sends its notes and attachments through the server, which keeps a copy for your other devices. Drive access and share passwords are stored there encrypted.',
+      text: 'A workspace on a cloud drive or a network share sends its notes and attachments through the server, which keeps a copy for your other devices, with deleted notes for 30 days. That copy is not end-to-end encrypted. Drive access and share passwords are stored there encrypted.',
     },
     ai: {
       title: 'AI',

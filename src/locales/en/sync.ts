@@ -19,19 +19,19 @@ export default {
     },
     shareUnreachable: {
       name: 'Share not reachable',
-      advice: 'You can keep working. Edits reach the share when it is back.',
+      advice: 'Your edits reach it when it is back.',
     },
     unreachable: {
       name: 'Drive not reachable',
-      advice: 'You can keep working. Edits reach the drive when it is back.',
+      advice: 'Your edits reach it when it is back.',
     },
     reconnect: {
       name: 'Access has expired',
-      advice: 'Reconnect to go on syncing. Your edits are kept.',
+      advice: 'Your edits are kept until you reconnect.',
     },
     signedOut: {
       name: 'Signed out',
-      advice: 'Reconnect to go on syncing. Your edits are kept.',
+      advice: 'Your edits are kept until you reconnect.',
     },
     otherAccount: {
       name: 'Sync is paused',
@@ -47,7 +47,7 @@ export default {
     },
     folderGone: {
       name: 'Folder not found',
-      advice: 'It was moved, emptied or unmounted. No note was deleted.',
+      advice: 'Your notes are all still here.',
     },
     removed: {
       name: 'No longer synced',
@@ -79,7 +79,7 @@ export default {
   },
   showAll: 'Show all {{count, number}}',
   deletions: {
-    waits: 'Nothing more is deleted until you say so.',
+    waits: 'Your answer is needed.',
     review: 'Review',
     more: 'and {{count, number}} more',
     device: {
@@ -101,9 +101,8 @@ export default {
   },
   conflict: {
     title: 'Two versions',
-    banner_one: '“{{title}}” was edited in two places. Both versions are kept.',
-    banner_other:
-      '{{count, number}} notes were edited in two places. Both versions are kept.',
+    banner_one: '“{{title}}” was edited in two places.',
+    banner_other: '{{count, number}} notes were edited in two places.',
     inNote: 'This note was edited in two places. Both versions are kept.',
     compare: 'Compare',
     position: '{{at, number}} of {{count, number}}',

@@ -51,7 +51,7 @@ export default function VersionCard({
     <View role="group" aria-label={title} style={[styles.card, style]}>
       <View style={styles.head}>
         <View style={styles.names}>
-          <Text variant="subheading" numberOfLines={2}>
+          <Text variant="subheading" numberOfLines={1}>
             {title}
           </Text>
           <Text variant="caption" color="muted">

@@ -9,7 +9,7 @@ import { connectDatabase } from '../../../server/db/database';
 import type { Services } from '../../../server/services/services';
 import { runPass } from '../../../server/sync/pass';
 import { problemIn } from '../../../src/api/http';
-import { deviceStorage } from '../syncDevice';
+import { deviceDisk } from '../syncDevice';
 import { startTestServer } from '../testServer';
 
 /** How a step fails: with or without having had its effect. */
@@ -97,11 +97,7 @@ export async function startRig() {
     server,
     db,
     defects,
-    storages: [
-      await deviceStorage(),
-      await deviceStorage(),
-      await deviceStorage(),
-    ],
+    storages: [await deviceDisk(), await deviceDisk(), await deviceDisk()],
 
     async pass(id: string, given: PassHooks) {
       hooks = given;
