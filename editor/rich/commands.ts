@@ -74,15 +74,18 @@ export const COMMANDS: Record<
 };
 
 export function activeStyles(editor: Editor): Style[] {
-  const { $from } = editor.state.selection;
-  const around = Array.from(
-    { length: $from.depth },
-    (_, depth) => $from.node(depth + 1).type.name,
+  const { selection, storedMarks, schema } = editor.state;
+  const { $from, empty } = selection;
+  const blocks = Array.from({ length: $from.depth }, (_, depth) =>
+    $from.node(depth + 1),
+  );
+  const here = [...blocks, ...(storedMarks ?? $from.marks())].map(
+    ({ type }) => type.name,
   );
   const styles = STYLES.filter(style =>
-    style in editor.schema.marks
+    !empty && style in schema.marks
       ? editor.isActive(style)
-      : around.includes(style),
+      : here.includes(style),
   );
   const level = headingLevel(editor);
   return level ? [...styles, `heading${level}`] : styles;

@@ -11,7 +11,7 @@ import { Rendered } from '../preview/rendered';
 import { say } from '../settings';
 
 /** How many positions beyond the window are decorated. ProseMirror's cost for a key is blocks times decorations. */
-const MARGIN = 3000;
+const MARGIN = 1500;
 
 const watchedKey = new PluginKey<Span>('watched');
 
@@ -121,7 +121,7 @@ export const decorating = (noteId: () => string) =>
   new Plugin<Span>({
     key: watchedKey,
     state: {
-      init: () => ({ from: 0, to: 2 * MARGIN }),
+      init: () => ({ from: 0, to: 4 * MARGIN }),
       apply: (change, { from, to }) =>
         (change.getMeta(watchedKey) as Span | undefined) ?? {
           from: change.mapping.map(from, -1),

@@ -30,7 +30,6 @@ body .cm-editor .cm-dropCursor {
 
 body .cm-editor .cm-line {
   --hang: 1.75rem;
-  position: relative;
   padding-block: var(--above, 0) var(--below, 0);
   padding-inline: calc(
       var(--inner, 0rem) + var(--quotes, 0) * 1.2rem + var(--depth, 0) *
@@ -126,6 +125,11 @@ body
 
 .note .marker.task > input {
   inset-inline-start: 0.05em;
+}
+
+.quoted,
+.fence {
+  position: relative;
 }
 
 .quoted {

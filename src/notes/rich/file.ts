@@ -104,9 +104,13 @@ export function blocksOf(text: string): RichNode[] {
   return file.blocks;
 }
 
+// While a note is typed in, each draft is made from the same saved file.
+let lastRead: { text: string; file: RichFile } | undefined;
+
 /** The file with other blocks, or the very same text if they are equal. Refuses a broken or newer file. */
 export function withBlocks(text: string, blocks: RichNode[]): string {
-  const file = writableFile(text);
+  if (lastRead?.text !== text) lastRead = { text, file: writableFile(text) };
+  const { file } = lastRead;
   return text && isSameJson(file.blocks, blocks)
     ? text
     : written({ ...file, blocks }, text);
