@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { pick, pickDirectory } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import manifest from '../../package.json';
 import { nativeFiles } from '../../src/platform/native/files';
@@ -46,6 +47,9 @@ beforeAll(() => {
 });
 afterAll(() => rmSync(PHONE_DISK, { recursive: true }));
 
+const lastShared = () =>
+  fileURLToPath(jest.mocked(Share.open).mock.lastCall![0].url!);
+
 const onPhone = async () =>
   freshWorkspace({}, { ...(await freshStorage()), files: nativeFiles });
 
@@ -72,16 +76,25 @@ test.each([
     );
     await exportZip(ws, zip);
     expect(await zip.handOver()).toBe(true);
-    const shared = fileURLToPath(
-      jest.mocked(Share.open).mock.lastCall![0].url!,
-    );
 
     const other = await onPhone();
     (pick as jest.Mock).mockResolvedValue([
-      { uri: uriOf(shared), name: 'My notes.zip' },
+      { uri: uriOf(lastShared()), name: 'My notes.zip' },
     ]);
     await importFiles(other, (await nativeFiles.pickFiles())!);
     expect(await filesOf(other)).toEqual(vault);
+  },
+);
+
+test.each(['android', 'ios'] as const)(
+  'on %s a file is shared whole under a name that holds signs of an address',
+  async system => {
+    Platform.OS = system;
+    const file = await nativeFiles.createOutgoing('C# 100%?.md', 'text/plain');
+    await file.write(new TextEncoder().encode('sharp'));
+    await file.handOver();
+    expect(lastShared()).toMatch(/\/C# 100%\?\.md$/);
+    expect(readFileSync(lastShared(), 'utf8')).toBe('sharp');
   },
 );
 

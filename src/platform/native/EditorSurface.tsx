@@ -9,6 +9,8 @@ import { WEB_FOLDER } from './webFolder';
 const source = { uri: encodeURI(`file://${EDITOR_PAGE}`) };
 // An address outside this list would be opened in the system's browser without asking us.
 const EVERY_ORIGIN = ['*'];
+// Android takes only a list, and iOS warns whenever it is given a new one.
+const NO_DETECTORS = ['none' as const];
 
 // iOS may report a path under /var by its real place, /private/var.
 const isEditorPage = ({ url }: { url: string }) =>
@@ -64,7 +66,7 @@ export default function EditorSurface({
       allowsLinkPreview={false}
       allowsInlineMediaPlayback
       allowsFullscreenVideo
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       keyboardDisplayRequiresUserAction={false}
       hideKeyboardAccessoryView
       automaticallyAdjustContentInsets={false}

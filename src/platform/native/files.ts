@@ -1,4 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { Platform } from 'react-native';
 import { FileSystem } from 'react-native-file-access';
 import {
   appendFile,
@@ -39,11 +40,13 @@ async function removeAt(path: string): Promise<void> {
 
 async function createIn(folder: string, name: string): Promise<FileWriter> {
   const path = `${folder}/${name}`;
+  // On Android the library writes to a path as to an address, and would end a name at "#" or "?".
+  const target = Platform.OS === 'android' ? urlOf(path) : path;
   await mkdir(folder);
-  await writeFile(path, '').catch(refuseWhenFull);
+  await writeFile(target, '').catch(refuseWhenFull);
   return {
     write: bytes =>
-      appendFile(path, toBase64(bytes), 'base64').catch(refuseWhenFull),
+      appendFile(target, toBase64(bytes), 'base64').catch(refuseWhenFull),
     close: () => Promise.resolve(),
     discard: () => removeAt(path),
   };
