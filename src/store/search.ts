@@ -41,6 +41,7 @@ export const HITS_A_PAGE = 20;
 
 /** Beyond this many matches the words say little about a note, and the most recently changed come first. */
 const MOST_RANKED = 500;
+const BEFORE_EXCERPT = 60;
 const NEWEST = 'n.updated_at DESC, n.key DESC';
 
 interface Ranking {
@@ -139,11 +140,22 @@ function ranked(
   };
 }
 
+/** Reading a note word by word is slow, so it starts shortly before the first place where a term stands as typed. */
+function excerptOf(plain: string, terms: SearchTerm[]): SearchExcerpt {
+  const asTyped = new RegExp(
+    terms.map(({ tokens }) => tokens.join(' ?')).join('|'),
+    'i',
+  );
+  const start = plain.search(asTyped) - BEFORE_EXCERPT;
+  const near = start > 0 && searchExcerpt(plain.slice(start), terms);
+  return near && near.marks.length > 0 ? near : searchExcerpt(plain, terms);
+}
+
 function hitOf(
   { plain, ...row }: SummaryRow & { plain: string },
   terms: SearchTerm[],
 ): SearchHit {
-  const found = searchExcerpt(plain, terms);
+  const found = excerptOf(plain, terms);
   return {
     ...toSummary(row),
     titleMarks: findTerms(row.title, terms),
