@@ -30,7 +30,12 @@ export default function OverlayHost({ children }: { children: ReactNode }) {
   const still = useReducedMotion();
   return (
     <View style={styles.fill}>
-      <View aria-hidden={layers.length > 0} style={styles.fill}>
+      {/* Always a native view. One made only when hidden would take the screens and the editor out of the window. */}
+      <View
+        aria-hidden={layers.length > 0}
+        collapsable={false}
+        style={styles.fill}
+      >
         {children}
       </View>
       <Requests />

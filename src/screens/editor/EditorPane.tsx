@@ -47,7 +47,10 @@ export default function EditorPane({ noteId, place, visible }: Props) {
 
   return (
     <View style={styles.pane} onLayout={onLayout}>
-      <View style={[styles.fill, !layout.phone && styles.card]}>
+      <View
+        collapsable={false}
+        style={[styles.fill, !layout.phone && styles.card]}
+      >
         <NoteBar note={note} layout={layout} commands={commands} />
         <Notices note={note} />
         {note && (
