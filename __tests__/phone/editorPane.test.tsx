@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import {
   act,
   fireEvent,
@@ -15,14 +14,6 @@ import type { Adapters } from '../../src/platform/ports/adapters';
 import type { EditorSurfaceProps } from '../../src/platform/ports/editorSurface';
 import { slowPage } from '../support/slowPage';
 import { freshStorage, freshWorkspace, noteTitled } from '../support/store';
-
-// React Query holds an unused result for minutes, which would keep Jest from ending.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (run, ms) => setTimeout(run, ms).unref(),
-  setInterval: (run, ms) => setInterval(run, ms).unref(),
-  clearTimeout,
-  clearInterval,
-});
 
 const patience = { timeout: 30_000 };
 
