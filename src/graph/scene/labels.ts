@@ -20,7 +20,7 @@ export interface LabelRules {
 }
 
 export const LABEL_PADDING = 3;
-export const LINE_HEIGHT = 4 / 3;
+const LINE_HEIGHT = 4 / 3;
 const WIDEST_EMS = 13;
 /** In a crowded view there is a label for every so many square ems. */
 const EMS_EACH = 105;
