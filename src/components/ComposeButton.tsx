@@ -83,9 +83,8 @@ export default function ComposeButton({ on = 'phone', start }: Props) {
               <Row
                 key={format}
                 strong
-                aria-label={t(`common.format.${format}`)}
                 title={t(`common.format.${format}`)}
-                detail={t(`library.formatHint.${format}`)}
+                tooltip={t(`library.formatHint.${format}`)}
                 style={styles.choice}
                 leading={
                   <View style={styles.badge}>
@@ -131,7 +130,7 @@ const styleSheet = ({ colors, dark }: Look) =>
     desktop: { minHeight: 52, paddingHorizontal: 14 },
     choices: {
       position: 'absolute',
-      width: 260,
+      width: 224,
       padding: 6,
       borderRadius: radius.card,
       backgroundColor: dark ? colors.raised : colors.card,

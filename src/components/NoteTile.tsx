@@ -11,6 +11,7 @@ import { stampOf } from '../locales/dates';
 import type { NoteSummary } from '../store/types';
 import { useStyles, type Look } from '../theme/look';
 import { radius, space } from '../theme/tokens';
+import { spoken } from '../utils/spoken';
 import Icon from './Icon';
 import TagChip from './TagChip';
 import Tap from './Tap';
@@ -50,14 +51,27 @@ function NoteTile({
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   const selecting = checked !== undefined;
-  const moreTags = note.tags.length - TAGS_SHOWN;
+  const { tasksDone: done, tasksTotal: total, linkCount = 0 } = note;
+  const tags = note.tags.slice(0, TAGS_SHOWN);
+  const moreTags =
+    note.tags.length > TAGS_SHOWN && `+${note.tags.length - TAGS_SHOWN}`;
+  const tasks = total > 0 && t('library.tasks', { done, total });
+  const links = linkCount > 0 && String(linkCount);
+  const stamp = stampOf(time);
   return (
     <Tap
       role={selecting ? 'checkbox' : 'button'}
-      aria-label={note.title}
+      aria-label={spoken(
+        note.title,
+        note.snippet,
+        ...tags,
+        moreTags,
+        tasks,
+        links,
+        stamp,
+      )}
       aria-checked={checked}
       aria-current={open || undefined}
-      accessibilityHint={note.snippet}
       testID="note-tile"
       onPress={event => onPress(note, event)}
       onMenu={onMenu && (event => onMenu(note, event))}
@@ -91,26 +105,19 @@ function NoteTile({
       ) : null}
       <View style={styles.foot}>
         <View style={[styles.facts, styles.grow]}>
-          {note.tags.slice(0, TAGS_SHOWN).map((tag, index) => (
+          {tags.map((tag, index) => (
             <TagChip key={index} name={tag} />
           ))}
-          {moreTags > 0 && <Fact text={`+${moreTags}`} />}
+          {moreTags && <Fact text={moreTags} />}
         </View>
-        {note.tasksTotal > 0 && (
-          <Fact
-            text={t('library.tasks', {
-              done: note.tasksDone,
-              total: note.tasksTotal,
-            })}
-          />
-        )}
-        {!!note.linkCount && (
+        {tasks && <Fact text={tasks} />}
+        {links && (
           <View style={styles.facts}>
             <Icon name="link-2" size={14} color="muted" />
-            <Fact text={String(note.linkCount)} />
+            <Fact text={links} />
           </View>
         )}
-        <Fact text={stampOf(time)} />
+        <Fact text={stamp} />
       </View>
     </Tap>
   );

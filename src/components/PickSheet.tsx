@@ -6,8 +6,10 @@ import SearchBar from './SearchBar';
 import Sheet from './Sheet';
 import Text from './Text';
 import { useSize } from '../theme/size';
+import { spoken } from '../utils/spoken';
 
 export interface PickOption extends Omit<RowProps, 'onPress'> {
+  trailing?: string;
   pick: () => void;
 }
 
@@ -57,7 +59,11 @@ export default function PickSheet({
         renderItem={({ item }) => {
           const { pick, ...row } = item;
           return (
-            <Row aria-label={row.title} {...row} onPress={() => take(item)} />
+            <Row
+              aria-label={spoken(row.title, row.detail, row.trailing)}
+              {...row}
+              onPress={() => take(item)}
+            />
           );
         }}
       />

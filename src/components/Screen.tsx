@@ -46,6 +46,7 @@ export default function Screen({
       </View>
       {scroll ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content]}
         >

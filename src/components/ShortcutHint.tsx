@@ -11,19 +11,24 @@ interface Props {
   color?: ColorRole;
 }
 
-/** A shortcut as this device's keyboard labels it. */
-export default function ShortcutHint({ shortcut, color = 'muted' }: Props) {
+/** Gives a shortcut as this device's keyboard labels it. */
+export function useKeyNames() {
   const apple = useAdapters().keys.usesCommandKey;
-  const names = shortcut
-    .split('-')
-    .map(
-      key =>
-        (apple ? appleKeys : otherKeys)[key] ??
-        (key.length === 1 ? key.toUpperCase() : key),
-    );
+  return (shortcut?: Shortcut) =>
+    shortcut
+      ?.split('-')
+      .map(
+        key =>
+          (apple ? appleKeys : otherKeys)[key] ??
+          (key.length === 1 ? key.toUpperCase() : key),
+      )
+      .join(apple ? '' : '+');
+}
+
+export default function ShortcutHint({ shortcut, color = 'muted' }: Props) {
   return (
     <Text aria-hidden variant="tiny" color={color}>
-      {names.join(apple ? '' : '+')}
+      {useKeyNames()(shortcut)}
     </Text>
   );
 }

@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as Span, StyleSheet, View } from 'react-native';
 import { useStyles, type Look } from '../theme/look';
@@ -21,6 +21,7 @@ interface Props {
   /** Makes each change a checkbox. */
   onToggle?: (index: number) => void;
   variant?: TextVariant;
+  drawUnchanged?: (text: string) => ReactNode;
 }
 
 /** A text with what goes struck out and what comes picked out. Long stretches with no change are folded away. */
@@ -30,6 +31,7 @@ export default function WordDiff({
   leftOut,
   onToggle,
   variant = 'body',
+  drawUnchanged = text => text,
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
@@ -60,12 +62,13 @@ export default function WordDiff({
           {place > 0 && <Icon name="ellipsis" size={18} color="muted" />}
           {pieces.length > 0 && (
             <Text variant={variant} selectable={!onToggle}>
-              {pieces.map(piece => {
-                if (typeof piece === 'string') return piece;
+              {pieces.map((piece, at) => {
+                if (typeof piece === 'string')
+                  return <Fragment key={at}>{drawUnchanged(piece)}</Fragment>;
                 const { index, removed, added } = piece;
                 const kept = !leftOut?.has(index);
                 return (
-                  <Span key={index} {...toggle(index, removed, added)}>
+                  <Span key={at} {...toggle(index, removed, added)}>
                     {removed !== '' && (
                       <Span style={kept ? styles.removed : styles.spared}>
                         {removed}

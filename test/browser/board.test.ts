@@ -106,7 +106,7 @@ test('a finger that moves at once scrolls, one that rests gets the menu, and a t
     touchPoints: [],
   });
 
-  const title = (await card.getAttribute('aria-label'))!;
+  const title = (await card.getAttribute('aria-label'))!.split(';')[0];
   await (await lift('phone', card)).up();
   await menuItem(page, 'Move to Doing').tap();
   await fileIs(page, title, headed('status: doing'));

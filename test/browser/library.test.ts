@@ -15,33 +15,16 @@ import {
   tile,
   writeNote,
 } from '../support/steps';
+import { answer, inOrder } from '../support/views';
 
 const app = appUnderTest();
 
 /** Waits until the list reads so, from the top. */
 const listed = (page: Page, titles: string[]) =>
-  eventually(async () => {
-    const shown = await page
-      .getByTestId('note-tile')
-      .filter({ visible: true })
-      .evaluateAll(tiles =>
-        tiles
-          .sort(
-            (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
-          )
-          .map(each => each.ariaLabel),
-      );
-    expect(shown).toEqual(titles);
-  });
+  inOrder(page.getByTestId('note-tile'), titles);
 
 const sidebar = (page: Page) =>
   page.getByRole('navigation', { name: 'Library' });
-
-async function answer(page: Page, field: string, text: string) {
-  const input = page.getByRole('textbox', { name: field });
-  await input.fill(text);
-  await input.press('Enter');
-}
 
 async function fromMenuOf(target: ReturnType<typeof button>, item: string) {
   await target.click({ button: 'right' });
@@ -251,7 +234,7 @@ test('the palette opens from the editor, finds titles loosely and runs commands'
   await eventually(async () => {
     const rows = await page
       .getByRole('option')
-      .evaluateAll(all => all.map(row => row.ariaLabel));
+      .evaluateAll(all => all.map(row => row.ariaLabel!.split(';')[0]));
     expect(rows.slice(1, 5)).toEqual([
       'Forgetting curve',
       'Sourdough',

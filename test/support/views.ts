@@ -17,7 +17,7 @@ export const inOrder = (rows: Locator, names: string[]) =>
     const shown = await rows.filter({ visible: true }).evaluateAll(all =>
       all.map(row => ({
         ...row.getBoundingClientRect().toJSON(),
-        name: row.ariaLabel ?? row.textContent,
+        name: row.ariaLabel?.split(';')[0] ?? row.textContent,
       })),
     );
     expect(

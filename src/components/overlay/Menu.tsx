@@ -16,7 +16,8 @@ import { radius, space } from '../../theme/tokens';
 import Icon from '../Icon';
 import Row from '../Row';
 import Sheet from '../Sheet';
-import ShortcutHint from '../ShortcutHint';
+import ShortcutHint, { useKeyNames } from '../ShortcutHint';
+import { spoken } from '../../utils/spoken';
 import Layer from './Layer';
 
 const WIDTH = 300;
@@ -43,6 +44,7 @@ function placeBy(anchor: Anchor, window: { width: number; height: number }) {
 export default function Menu({ title, items, anchor, onClose }: Props) {
   const styles = useStyles(styleSheet);
   const size = useSize();
+  const keyNames = useKeyNames();
   const window = useWindowDimensions();
   const { attempt } = useOverlay();
 
@@ -55,7 +57,11 @@ export default function Menu({ title, items, anchor, onClose }: Props) {
           )}
           <Row
             role="menuitem"
-            aria-label={item.label}
+            aria-label={spoken(
+              item.label,
+              item.detail,
+              size !== 'phone' && keyNames(item.shortcut),
+            )}
             aria-current={item.checked}
             accessibilityState={{ selected: item.checked }}
             title={item.label}

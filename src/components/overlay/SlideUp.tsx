@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useStyles, type Look } from '../../theme/look';
@@ -8,6 +8,10 @@ import { radius } from '../../theme/tokens';
 
 /** The handle, and a strip of the screen behind. */
 const HEADROOM = 64;
+
+/** A browser scrolls a box that merely hides its overflow, to show a field that gets the focus as the sheet slides in. */
+const inBrowser = Platform.OS === 'web';
+const clipped = (inBrowser && { overflow: 'clip' }) as object;
 
 const motion = { duration: 220 };
 
@@ -34,6 +38,7 @@ export default function SlideUp({ tall, onClose, children }: Props) {
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
+          detached={inBrowser}
           enablePanDownToClose
           enableContentPanningGesture={false}
           enableOverDrag={false}
@@ -64,7 +69,7 @@ function Handle() {
 
 const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
-    room: { flex: 1, pointerEvents: 'box-none' },
+    room: { flex: 1, pointerEvents: 'box-none', ...clipped },
     sheet: {
       borderTopLeftRadius: radius.sheet,
       borderTopRightRadius: radius.sheet,

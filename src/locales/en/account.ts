@@ -124,7 +124,7 @@ export default {
     },
     dictation: {
       title: 'Dictation',
-      text: 'While you dictate, your device’s own speech service hears you, and may send the sound to Apple, Google or your browser’s maker. It never reaches our server.',
+      text: 'Speech is recognized on this device where it can be. Otherwise, and only if you agree, the sound goes to the speech service of Apple, Google or your browser’s maker. It never reaches our server.',
     },
     pictures: {
       title: 'Pictures from the web',

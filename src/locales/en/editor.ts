@@ -93,8 +93,7 @@ export default {
   links: {
     title: 'Links',
     backlinks: 'Backlinks',
-    chip_one: '{{count, number}} backlink',
-    chip_other: '{{count, number}} backlinks',
+    chip: 'Backlinks ({{count, number}})',
     counted: '{{title}} · {{count, number}}',
     none: 'No note links here yet. Type [[ in another note and pick this one.',
     mentions: 'Mentions',

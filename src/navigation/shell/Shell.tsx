@@ -39,6 +39,7 @@ export default function Shell({ state, children }: Props) {
 
   return (
     <DrawerContext value={openDrawer}>
+      {ws && <AppCommands />}
       <View
         style={[
           styles.row,
@@ -56,7 +57,6 @@ export default function Shell({ state, children }: Props) {
           {ws && <Panes key={ws.id} note={note} listed={here === 'List'} />}
         </View>
       </View>
-      {ws && <AppCommands />}
       {ws && <SyncCommand />}
       {ws && drawerOpen && size !== 'desktop' && (
         <Drawer onClose={closeDrawer}>

@@ -7,6 +7,7 @@ import type { Glyph } from '../../theme/glyphs';
 import { useStyles, type Look } from '../../theme/look';
 import { useSize } from '../../theme/size';
 import { radius, TOUCH } from '../../theme/tokens';
+import { spoken } from '../../utils/spoken';
 
 const INDENT = 16;
 const DEEPEST_INDENT = 5;
@@ -37,7 +38,7 @@ export default function SideRow({
   return (
     <View style={[styles.row, active && styles.active]}>
       <Tap
-        aria-label={label}
+        aria-label={spoken(label, count ? count.toLocaleString() : null)}
         aria-current={(active && !tap.role) || undefined}
         tooltip={label.length > 16 ? label : undefined}
         {...tap}

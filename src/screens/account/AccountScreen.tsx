@@ -13,6 +13,7 @@ import { useOverlay } from '../../context/OverlayContext';
 import { goTo } from '../../navigation/go';
 import ProRow from '../pro/ProRow';
 import { sellerOf } from '../pro/proWords';
+import { spoken } from '../../utils/spoken';
 import Point from './Point';
 
 const signIn = () => goTo('SignIn');
@@ -84,14 +85,17 @@ export default function AccountScreen() {
         <Row
           icon="log-out"
           title={t('account.signOut')}
-          aria-label={t('account.signOut')}
+          aria-label={spoken(t('account.signOut'), t('account.signOutDetail'))}
           detail={t('account.signOutDetail')}
           onPress={() => attempt(signOut)}
         />
         <Row
           icon="smartphone"
           title={t('account.signOutOthers')}
-          aria-label={t('account.signOutOthers')}
+          aria-label={spoken(
+            t('account.signOutOthers'),
+            t('account.signOutOthersDetail'),
+          )}
           detail={t('account.signOutOthersDetail')}
           onPress={() => attempt(signOutOthers)}
         />

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as Span, View } from 'react-native';
 import { AI_TEXT_LIMIT } from '../../../contract/ai';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -18,6 +18,10 @@ import { toggled } from '../../utils/toggled';
 import Prose from '../chat/Prose';
 import { accept, outcomeOf, type Proposal } from './proposal';
 import { useCopy } from './useCopy';
+
+/** The words of a link, of bold text and of a heading. */
+const MARKED =
+  /\[\[(?:[^\]|\n]*\|)?([^\]\n]+)\]\]|\*\*(\S[^*\n]*)\*\*|^#{1,6} (.+)/m;
 
 interface Props {
   title: string;
@@ -51,6 +55,18 @@ export default function ProposalSheet({
     onSuccess: onSettled,
   });
   const idle = addition === null && changes.length === 0;
+
+  const withoutMarks = (source: string) =>
+    source.split(MARKED).map((words, index) => {
+      const style = [null, styles.link, styles.bold, styles.bold][index % 4];
+      return style && words ? (
+        <Span key={index} style={style}>
+          {words}
+        </Span>
+      ) : (
+        words
+      );
+    });
 
   return (
     <Sheet
@@ -109,6 +125,7 @@ export default function ProposalSheet({
           before={text}
           changes={changes}
           leftOut={leftOut}
+          drawUnchanged={withoutMarks}
           onToggle={index => setLeftOut(new Set(toggled([...leftOut], index)))}
         />
       )}
@@ -124,6 +141,8 @@ export default function ProposalSheet({
 const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
     accept: { flex: 1 },
+    link: { color: colors.accent, textDecorationLine: 'underline' },
+    bold: { fontWeight: '700' },
     addition: {
       padding: 18,
       borderRadius: radius.card,

@@ -4,6 +4,7 @@ import Tap, { type TapProps } from '../../components/Tap';
 import Text from '../../components/Text';
 import { useStyles, type Look } from '../../theme/look';
 import { radius, space } from '../../theme/tokens';
+import { spoken } from '../../utils/spoken';
 
 interface Props extends Pick<TapProps, 'onPress' | 'onMenu'> {
   title: string;
@@ -27,8 +28,7 @@ export default function Finding({
       <Tap
         {...tap}
         testID="finding"
-        aria-label={title}
-        accessibilityHint={detail}
+        aria-label={spoken(title, detail)}
         style={styles.words}
       >
         <Text variant="subheading" numberOfLines={2}>

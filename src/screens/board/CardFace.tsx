@@ -8,6 +8,7 @@ import i18n from '../../locales/i18n';
 import type { NoteSummary } from '../../store/types';
 import { useStyles, type Look } from '../../theme/look';
 import { radius, space } from '../../theme/tokens';
+import { spoken } from '../../utils/spoken';
 
 const TAGS_SHOWN = 2;
 
@@ -19,10 +20,14 @@ interface Props extends TapProps {
 export default function CardFace({ note, style, ...tap }: Props) {
   const styles = useStyles(styleSheet);
   const { tasksDone: done, tasksTotal: total } = note;
+  const tags = note.tags.slice(0, TAGS_SHOWN);
+  const fact =
+    total > 0
+      ? i18n.t('library.tasks', { done, total })
+      : nearDay(note.updatedAt);
   return (
     <Tap
-      aria-label={note.title}
-      accessibilityHint={note.snippet}
+      aria-label={spoken(note.title, note.snippet, ...tags, fact)}
       {...tap}
       style={[styles.face, style]}
     >
@@ -36,13 +41,11 @@ export default function CardFace({ note, style, ...tap }: Props) {
       ) : null}
       <View style={styles.foot}>
         {note.favorite && <Icon filled name="star" size={16} color="star" />}
-        {note.tags.slice(0, TAGS_SHOWN).map((tag, index) => (
+        {tags.map((tag, index) => (
           <TagChip key={index} name={tag} />
         ))}
         <Text variant="tiny" color="muted" style={styles.fact}>
-          {total > 0
-            ? i18n.t('library.tasks', { done, total })
-            : nearDay(note.updatedAt)}
+          {fact}
         </Text>
       </View>
     </Tap>

@@ -15,7 +15,7 @@ import { commandsNamed } from './useNoteCommands';
 import type { PaneLayout } from './usePaneLayout';
 
 /** The commands that follow the Backlinks chip where there is no side pane. */
-const CHIPS = ['note.nearby', 'note.history'];
+const CHIPS = ['note.history', 'note.nearby'];
 
 interface Props {
   noteId: string;

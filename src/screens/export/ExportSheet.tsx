@@ -15,6 +15,7 @@ import { extensionOf } from '../../notes/paths';
 import type { Note } from '../../store/types';
 import { useStyles, type Look } from '../../theme/look';
 import { space, TOUCH } from '../../theme/tokens';
+import { spoken } from '../../utils/spoken';
 import FormatCard from './FormatCard';
 import { useExport } from './useExport';
 
@@ -105,7 +106,10 @@ export default function ExportSheet({ note, visible, onClose }: Props) {
               <Row
                 key={row.icon}
                 {...row}
-                aria-label={row.title}
+                aria-label={spoken(
+                  row.title,
+                  'trailing' in row && row.trailing,
+                )}
                 disabled={busy}
                 onPress={() => void run()}
                 style={styles.row}

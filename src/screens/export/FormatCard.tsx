@@ -7,6 +7,7 @@ import Text from '../../components/Text';
 import type { Glyph } from '../../theme/glyphs';
 import { useStyles, type Look } from '../../theme/look';
 import { radius, space } from '../../theme/tokens';
+import { spoken } from '../../utils/spoken';
 import type { ExportFormat } from './outputs';
 
 const ICONS: Record<ExportFormat, Glyph> = {
@@ -30,7 +31,7 @@ export default function FormatCard({ format, wide, ...tap }: Props) {
   return (
     <Tap
       {...tap}
-      aria-label={name}
+      aria-label={spoken(name, t(`export.formats.${format}.use`))}
       style={[styles.card, wide ? styles.wide : styles.narrow]}
     >
       <View style={styles.badge}>

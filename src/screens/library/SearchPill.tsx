@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import CommandButton from '../../components/CommandButton';
 import Icon from '../../components/Icon';
-import ShortcutHint from '../../components/ShortcutHint';
+import ShortcutHint, { useKeyNames } from '../../components/ShortcutHint';
 import Tap from '../../components/Tap';
 import Text from '../../components/Text';
 import { useRunCommand } from '../../context/CommandContext';
@@ -10,12 +10,14 @@ import { useWorkspaceDetails } from '../../context/WorkspaceContext';
 import { useStyles, type Look } from '../../theme/look';
 import { useSize } from '../../theme/size';
 import { radius, space } from '../../theme/tokens';
+import { spoken } from '../../utils/spoken';
 
 /** Looks like the search bar that it leads to. On a wide screen it holds the palette's button too. */
 export default function SearchPill() {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   const size = useSize();
+  const keyNames = useKeyNames();
   const run = useRunCommand();
   const count = useWorkspaceDetails().noteCount;
   return (
@@ -34,7 +36,7 @@ export default function SearchPill() {
       {size === 'tablet' && <CommandButton id="palette" />}
       {size === 'desktop' && (
         <Tap
-          aria-label={t('library.palette.title')}
+          aria-label={spoken(t('library.palette.title'), keyNames('Mod-k'))}
           tooltip={t('library.palette.title')}
           onPress={() => run('palette')}
           style={styles.keys}

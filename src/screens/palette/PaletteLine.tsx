@@ -2,11 +2,12 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Icon from '../../components/Icon';
 import Marked from '../../components/Marked';
-import ShortcutHint from '../../components/ShortcutHint';
+import ShortcutHint, { useKeyNames } from '../../components/ShortcutHint';
 import Tap from '../../components/Tap';
 import Text from '../../components/Text';
 import { useStyles, type Look } from '../../theme/look';
 import { space } from '../../theme/tokens';
+import { spoken } from '../../utils/spoken';
 import type { PaletteRow } from './usePaletteRows';
 
 /** Only plain values, so that a line which reads the same is not drawn again. */
@@ -34,6 +35,7 @@ function PaletteLine({
   onTake,
 }: Props) {
   const styles = useStyles(styleSheet);
+  const keyNames = useKeyNames();
   const ink = active ? 'onTonal' : 'text';
   const faint = active ? 'onTonal' : 'muted';
   const ranges = (matched ? matched.split(',') : []).map(at => ({
@@ -45,7 +47,7 @@ function PaletteLine({
       keepsFocus
       id={`palette-${index}`}
       role="option"
-      aria-label={label}
+      aria-label={spoken(label, detail, keyNames(shortcut))}
       aria-selected={active}
       tabIndex={active ? 0 : -1}
       onPress={() => onTake(index)}

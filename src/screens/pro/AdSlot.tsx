@@ -7,6 +7,7 @@ import { useAccount } from '../../context/AccountContext';
 import { goTo } from '../../navigation/go';
 import { useStyles, type Look } from '../../theme/look';
 import { radius, space, TOUCH } from '../../theme/tokens';
+import { spoken } from '../../utils/spoken';
 
 /** The one banner that free users see. It fetches nothing, and stands under the list, so no note moves as it comes or goes. */
 export default function AdSlot({ inset }: { inset: number }) {
@@ -14,7 +15,7 @@ export default function AdSlot({ inset }: { inset: number }) {
   const styles = useStyles(styleSheet);
   return useAccount().pro.proActive ? null : (
     <Tap
-      aria-label={t('pro.banner')}
+      aria-label={spoken(t('pro.banner'), t('pro.summary'), t('pro.learnMore'))}
       onPress={() => goTo('Paywall')}
       style={[styles.banner, { marginHorizontal: inset }]}
     >
