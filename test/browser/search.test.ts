@@ -42,7 +42,7 @@ const shows = (page: Page, titles: string[]) =>
               (a, b) =>
                 a.getBoundingClientRect().y - b.getBoundingClientRect().y,
             )
-            .map(card => card.ariaLabel),
+            .map(card => card.ariaLabel!.split(';')[0]),
         ),
     ).toEqual(titles),
   );

@@ -46,7 +46,7 @@ function HitList({ hits, ref, picked, onOpen, onMore }: Props) {
       }
       renderItem={({ item, index }) => (
         <NoteTile
-          note={item}
+          note={{ ...item, snippet: item.excerpt.text }}
           open={index === picked}
           title={
             <Marked
