@@ -1,22 +1,23 @@
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
 import { useFilter } from '../../context/FilterContext';
+import { useShown } from '../../context/ShownContext';
 
 /** The ids of the selected notes, or null while none are being selected. Another filter or Back ends it. */
 export function useSelection() {
   const { filter } = useFilter();
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
-  const selecting = selection !== null;
+  const takesBack = useShown() && selection !== null;
 
   useEffect(() => setSelection(null), [filter]);
   useEffect(() => {
-    if (!selecting) return;
+    if (!takesBack) return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       setSelection(null);
       return true;
     });
     return () => back.remove();
-  }, [selecting]);
+  }, [takesBack]);
 
   const toggle = useCallback(
     ({ id }: { id: string }) =>
