@@ -7,6 +7,7 @@ import Text from '../../components/Text';
 import type { BusyDay } from '../../store/calendar';
 import { useStyles, type Look } from '../../theme/look';
 import { radius } from '../../theme/tokens';
+import { spoken } from '../../utils/spoken';
 import { spellDay } from './months';
 
 interface Props {
@@ -56,18 +57,27 @@ export default function DayCell({
     </View>
   );
 
+  const more =
+    count > titles.length &&
+    t('views.calendar.more', { count: count - titles.length });
+
   return (
     <Tap
       {...tap}
-      aria-label={t('views.calendar.day', {
-        count,
-        day: spellDay(day, {
-          weekday: 'long',
-          day: 'numeric',
-          month: 'long',
-          year: 'numeric',
+      aria-label={spoken(
+        t('views.calendar.day', {
+          count,
+          day: spellDay(day, {
+            weekday: 'long',
+            day: 'numeric',
+            month: 'long',
+            year: 'numeric',
+          }),
         }),
-      })}
+        ...(roomy && count > 0
+          ? [`${Number(day.slice(8))}:`, more, ...titles]
+          : []),
+      )}
       aria-pressed={chosen}
       aria-current={isToday || undefined}
       accessibilityState={{ selected: chosen }}
@@ -83,9 +93,9 @@ export default function DayCell({
           <View style={styles.top}>
             {number}
             {count > 0 && <View style={styles.dot} />}
-            {count > titles.length && (
+            {more && (
               <Text variant="tiny" color="muted" style={styles.more}>
-                {t('views.calendar.more', { count: count - titles.length })}
+                {more}
               </Text>
             )}
           </View>

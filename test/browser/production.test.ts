@@ -3,7 +3,16 @@ import { expect } from 'expect';
 import { enterMailedCode, says } from '../support/account';
 import { appUnderTest } from '../support/app';
 import { buildServerApart } from '../support/builtServer';
-import { button, fromSidebar } from '../support/steps';
+import { SITE } from '../support/site';
+import { standInTraces } from '../support/standInTraces';
+import {
+  button,
+  fromSidebar,
+  noteBody,
+  openView,
+  tile,
+  writeNote,
+} from '../support/steps';
 import { startTestServer } from '../support/testServer';
 
 /** The production builds of the web app and the server, with a test server's database and mailbox. */
@@ -31,4 +40,29 @@ test('in a browser the Paywall says where to buy, and Pro comes from the account
   await built.run(['pro.mjs', 'grant', email], parts.env);
   await button(page, 'Restore').click();
   await says(page, 'Included with your server');
+});
+
+test('no stand-in or test login is in the production builds', () => {
+  expect(standInTraces(SITE)).not.toEqual([]);
+  expect(standInTraces(app.server.built.folder)).toEqual([]);
+});
+
+test('the web app has a sound manifest, and after one visit all of it starts offline', async () => {
+  const page = await app.open('desktop');
+  const devtools = await page.context().newCDPSession(page);
+  const { errors, data } = await devtools.send('Page.getAppManifest');
+  expect(errors).toEqual([]);
+  expect(JSON.parse(data!)).toMatchObject({
+    name: 'Quipu',
+    display: 'standalone',
+  });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  await page.context().setOffline(true);
+  await page.reload();
+  await writeNote(page, 'Rich', 'Train', 'No signal');
+  await page.reload();
+  await noteBody(page).getByText('No signal').waitFor();
+  await openView(page, 'Calendar');
+  await tile(page, 'Train').waitFor();
 });

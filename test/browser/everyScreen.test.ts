@@ -1,0 +1,144 @@
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import type { AxeResults } from 'axe-core';
+import { expect } from 'expect';
+import type { Page } from 'playwright-core';
+import { agreeToAiNotice, field, says, signInAsPro } from '../support/account';
+import { appUnderTest } from '../support/app';
+import { importNotes } from '../support/importing';
+import { sampleLibrary } from '../support/sampleLibrary';
+import {
+  button,
+  createWorkspace,
+  menuItem,
+  noteBody,
+  openView,
+  tile,
+} from '../support/steps';
+import { startTestServer } from '../support/testServer';
+
+const app = appUnderTest({
+  serve: root => startTestServer({ env: { WEB_ROOT: root } }),
+});
+
+const AXE = readFileSync('node_modules/axe-core/axe.min.js', 'utf8');
+
+const looks = [
+  { device: 'phone', mode: 'dark', tone: 'chic', themeColor: 'glacier' },
+  { device: 'tablet', mode: 'light', tone: 'vivid', themeColor: 'violet' },
+  { device: 'desktop', mode: 'light', tone: 'chic', themeColor: 'glacier' },
+] as const;
+
+/** Each page's address, and words that show it has loaded. */
+const pages = {
+  'search?query=memory': 'Essay on',
+  replace: 'Find & Replace',
+  audit: 'Loose thought',
+  tags: 'plans',
+  organize: 'Auto-organize',
+  import: 'Choose a folder',
+  trash: 'Trash is empty',
+  settings: 'Theme color',
+  'settings/workspaces': 'On this device',
+  'settings/account': 'Sign out',
+  'settings/privacy': 'Dictation',
+  'settings/support': 'Send',
+};
+
+async function seriousFaults(page: Page) {
+  const faults: string[] = [];
+  for (const frame of page.frames()) {
+    if (!(await frame.evaluate('Boolean(window.axe)')))
+      await frame.evaluate(AXE);
+    const { violations } = await frame.evaluate<AxeResults>(
+      `axe.run({ iframes: false, preload: false, resultTypes: ['violations'] })`,
+    );
+    for (const { id, impact, nodes } of violations) {
+      if (impact === 'serious' || impact === 'critical') {
+        faults.push(
+          `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,
+        );
+      }
+    }
+  }
+  return faults;
+}
+
+for (const { device, ...look } of looks) {
+  test(`axe finds nothing serious on any screen (${device})`, async () => {
+    const page = await app.install(device, {
+      prepare: fresh =>
+        fresh.addInitScript(
+          `localStorage['quipu.settings'] ??= '${JSON.stringify(look)}'`,
+        ),
+    });
+    const faults: string[] = [];
+    async function check(screen: string, words: string) {
+      await page
+        .getByText(words)
+        .filter({ visible: true })
+        .first()
+        .waitFor()
+        .catch(() => faults.push(`${screen}: never said “${words}”`));
+      // Contrast is judged once a dialog has faded in.
+      await page.waitForFunction(
+        () => !document.querySelector('[aria-modal] [style*="opacity: 0."]'),
+      );
+      faults.push(
+        ...(await seriousFaults(page)).map(fault => `${screen}: ${fault}`),
+      );
+      if (process.env.SCREENSHOTS) {
+        await page.screenshot({
+          path: `${process.env.SCREENSHOTS}/${device}-${screen.replace(/\W+/g, '-')}.png`,
+        });
+      }
+    }
+    async function checkSheet(menu: string, item: string, words = item) {
+      await button(page, menu).click();
+      await menuItem(page, new RegExp(`^${item}`)).click();
+      if (item === 'Suggest') await agreeToAiNotice(page);
+      await check(item.toLowerCase(), words);
+      await button(page, 'Close').click();
+    }
+
+    await check('onboarding', 'Welcome to Quipu');
+    await createWorkspace(page);
+    await check('empty', 'No notes yet');
+    await importNotes(page, sampleLibrary);
+    await check('list', 'See Pro');
+    for (const [view, words] of Object.entries({
+      Calendar: 'Spaced repetition',
+      Board: 'By status',
+      Table: 'Title',
+      Graph: 'Clusters',
+    })) {
+      await openView(page, view);
+      await check(view.toLowerCase(), words);
+    }
+    await page.goto('/pro');
+    await check('paywall', 'Restore');
+    await signInAsPro(page, app.server);
+    for (const [path, words] of Object.entries(pages)) {
+      await page.goto(`/${path}`);
+      await check(path, words);
+    }
+
+    await page.goto('/');
+    await tile(page, 'Spaced repetition').click();
+    await noteBody(page).getByText('Why it works').waitFor();
+    await check('editor', 'Saved');
+    for (const item of ['Export', 'History', 'Properties', 'Convert'])
+      await checkSheet('Note actions', item);
+    await checkSheet('AI', 'Suggest', 'Canned');
+    await checkSheet('AI', 'Shorten', 'Tap a change');
+    await button(page, 'Dismiss').click();
+    await page.keyboard.press('ControlOrMeta+k');
+    await check('palette', 'New note');
+    await page.getByRole('option', { name: 'Chat' }).click();
+    await field(page, 'Message').fill('When should I review?');
+    await button(page, 'Send').click();
+    await says(page, 'canned answer');
+    await check('chat', 'This note');
+    expect(faults).toEqual([]);
+  });
+}
