@@ -74,7 +74,7 @@ export const takesNewPath = ({ before, path, trashed, givesWay }: ItemChange) =>
   !trashed &&
   (givesWay || !before || before.trashed || before.path_key !== nameKey(path));
 
-export const numberedPath = (path: string, n: number) =>
+const numberedPath = (path: string, n: number) =>
   n > 1 ? joinPath(folderOf(path), safeFileName(fileNameOf(path), n)) : path;
 
 /** Gives each the path that it asks for or the next free one, in order. A path that one of them leaves is free. */

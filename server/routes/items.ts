@@ -51,7 +51,7 @@ export const itemRoutes = [
   route(readFeed, async ({ services: { db }, caller, params, query }) => {
     const workspace = await ownedWorkspace(db, caller.id, params.id);
     // A remote is looked at only while some device is there to hear of it.
-    if (workspace.lookDue) {
+    if (workspace.lookDue && workspace.look_asked <= workspace.served) {
       await askForPass(db, workspace.id, { look: true });
       workspace.asked++;
     }

@@ -116,6 +116,8 @@ async function serve(
     .updateTable('workspaces')
     .set({
       served: workspace.asked,
+      // The wait for the next look starts now, or a slow remote would be listed without a pause.
+      ...(workspace.look_asked > workspace.served && { look_asked_at: now }),
       trouble,
       unfinished:
         trouble !== 'reconnect' &&

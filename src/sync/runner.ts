@@ -18,7 +18,7 @@ import { serves, type Line } from './line';
 import { syncOnce } from './pass';
 import type { SyncStatus, SyncTrouble } from './types';
 
-export const RETRY_MS = 60_000;
+const RETRY_MS = 60_000;
 const AFTER_EDIT_MS = 1500;
 /** While the server works with the remote, it is asked again after a wait that doubles from one to the other. */
 const [FIRST_POLL_MS, LAST_POLL_MS] = [100, 5000];

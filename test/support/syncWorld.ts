@@ -85,7 +85,7 @@ export async function linkedDevice(
     settle,
     pass: () => syncOnce(line),
     /** As Sync now does. */
-    async sync() {
+    sync: async () => {
       await line.connection.call(lookAtRemote, { params: { id: remoteId } });
       return settle();
     },

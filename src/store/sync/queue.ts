@@ -7,7 +7,7 @@ import {
   type Outcome,
 } from '../../../contract/items';
 import { sameVersion } from '../../sync/plan';
-import { insertRows, LIST, list, newIds } from '../sql';
+import { insertRows, list, newIds } from '../sql';
 import type { Reader, Transaction, WorkspaceStore } from '../types';
 import {
   AGREED,

@@ -100,9 +100,8 @@ export async function simulate(
       world.files.remove('Notes');
       world.files.move('Away', 'Notes');
     }
-    tell(
-      (mounted = !mounted) ? 'the remote is back' : 'the remote is unmounted',
-    );
+    mounted = !mounted;
+    tell(mounted ? 'the remote is back' : 'the remote is unmounted');
   }
 
   const meanwhile = (share: number) => async () => {
