@@ -1,8 +1,11 @@
+import { mergeText } from '../../src/editing/merge';
+import { LIMITS } from '../../src/notes/limits';
 import type { ConnectOptions } from '../../src/platform/ports/database';
 import { isDiskFull } from '../../src/store/connection';
-import { putDraft } from '../../src/store/drafts';
+import { putDraft, recoverDrafts } from '../../src/store/drafts';
 import { readNote, saveNote } from '../../src/store/notes';
 import { openStore } from '../../src/store/open';
+import { listSnapshots, readSnapshot } from '../../src/store/snapshots';
 import {
   freshStorage,
   freshWorkspace,
@@ -37,6 +40,49 @@ test('a draft that was left behind is saved at the next launch', async () => {
     tags: ['late'],
   });
   expect(await again.store.all('SELECT * FROM drafts')).toEqual([]);
+});
+
+describe('a draft that a full disk kept from being saved at launch', () => {
+  const left = `saved\n${'typed before the crash\n'.repeat(5000)}`;
+
+  async function relaunched() {
+    const { ws, id } = await launched();
+    await putDraft(ws, id, left);
+    await ws.store.all('PRAGMA max_page_count = 1');
+    await recoverDrafts(ws.store);
+    expect((await readNote(ws, id))?.text).toBe('saved');
+    await ws.store.all('PRAGMA max_page_count = 100000');
+    return { ws, id };
+  }
+
+  test('meets the next save as an outside change', async () => {
+    const { ws, id } = await relaunched();
+    const { text } = await saveNote(ws, id, stored =>
+      mergeText('saved', 'Now saved', stored.text),
+    );
+    expect(text).toBe(`Now ${left}`);
+  });
+
+  test('is saved, once, before another draft takes its place', async () => {
+    const { ws, id } = await relaunched();
+    await putDraft(ws, id, 'N saved');
+    await putDraft(ws, id, 'Now saved');
+    expect((await readNote(ws, id))?.text).toBe(left);
+    expect(await ws.store.all('SELECT text FROM drafts')).toEqual([
+      { text: 'Now saved' },
+    ]);
+  });
+});
+
+test('a draft that is too large for a note goes to its history', async () => {
+  const { ws, id } = await launched();
+  await putDraft(ws, id, 'x'.repeat(LIMITS.noteBytes + 1));
+  await recoverDrafts(ws.store);
+  expect((await readNote(ws, id))?.text).toBe('saved');
+  const [kept] = await listSnapshots(ws, id);
+  expect((await readSnapshot(ws, kept.id))?.text.length).toBe(
+    LIMITS.noteBytes + 1,
+  );
 });
 
 test('notes from a newer version are left as they are', async () => {

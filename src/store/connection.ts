@@ -98,6 +98,7 @@ export function storeOn(connection: Connection, media: MediaFiles): Store {
       return rows;
     }),
     media,
+    draftsAtLaunch: new Map(),
     transaction: work => alone(() => transact(work)),
     subscribe: listener => enrol(listeners, listener),
     onFlush: flush => enrol(flushes, flush),

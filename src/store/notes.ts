@@ -6,6 +6,7 @@ import { fileNameOf, folderOf, resolvePath } from '../notes/paths';
 import { addTag } from '../notes/tags';
 import type { LinkTarget, NoteFormat } from '../notes/types';
 import { Refusal } from '../utils/refusal';
+import { recoverDraft } from './drafts';
 import { folderPathOf } from './folderRows';
 import {
   loadNotes,
@@ -142,6 +143,7 @@ export function saveNote(
   typed: (stored: Note) => string,
 ): Promise<Note> {
   return ws.store.transaction(async tx => {
+    await recoverDraft(tx, ws, id);
     const stored = await requireNote(tx, ws, id);
     const text = typed(stored);
     tx.run('DELETE FROM drafts WHERE note = ?', [stored.key]);

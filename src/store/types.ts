@@ -41,6 +41,8 @@ export interface StoreChange {
 /** Reads wait for a running transaction. Inside one, use only its `tx`: a call to the store would wait forever. */
 export interface Store extends Reader {
   media: MediaFiles;
+  /** When each draft that an earlier run left behind was kept, by its note's id. */
+  draftsAtLaunch: Map<string, number>;
   /** Set by sync: downloads an attachment's bytes, and gives their storage key. Null if they cannot be had now. */
   fetchMedia?: (ws: WorkspaceStore, id: string) => Promise<string | null>;
   transaction<Result>(
