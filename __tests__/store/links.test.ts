@@ -120,6 +120,39 @@ describe('a rename', () => {
   });
 });
 
+test('a Markdown link without an extension keeps its note when a namesake moves beside it', async () => {
+  const ws = await freshWorkspace({
+    'away/X.txt': 'namesake',
+    'X.md': 'meant',
+    'A.md': '[t](X)',
+  });
+  const namesake = await noteTitled(ws, 'X');
+  expect(namesake.text).toBe('namesake');
+  await editNotes(ws, [namesake.id], () => ({ folder: '' }));
+  expect((await noteTitled(ws, 'A')).text).toBe('[t](X.md)');
+  expect((await noteFacts(ws))['A.md'].links).toEqual(['X.md']);
+});
+
+test.each([
+  ['[t](../X)', '[t](../X.txt)'],
+  ['[[../X]]', '[[/X.txt]]'],
+])(
+  '%s keeps its note when an older one takes the same name',
+  async (text, kept) => {
+    const ws = await freshWorkspace();
+    const [older, first] = await addFiles(ws, [
+      { path: 'Old.md', text: '' },
+      { path: 'gone/X.md', text: '' },
+      { path: 'X.txt', text: '' },
+      { path: 'dir/A.md', text },
+    ]);
+    await trashNotes(ws, [first]);
+    expect((await renameNote(ws, older, 'X')).note.path).toBe('X.md');
+    expect((await noteTitled(ws, 'A')).text).toBe(kept);
+    expect((await noteFacts(ws))['dir/A.md'].links).toEqual(['X.txt']);
+  },
+);
+
 test('backlinks come in pages, each with its sentence', async () => {
   const ws = await freshWorkspace({ 'Hub.md': '[[Hub]]' });
   const text =
@@ -253,9 +286,7 @@ test('after any renames, moves and deletions the index is right, and no rename o
     .array(fc.tuple(fc.boolean(), target), { maxLength: 5 })
     .map(links =>
       links
-        .map(([wiki, to]) =>
-          wiki ? `[[${to}]]` : `[t](<${to.replace(/(\.md)?$/, '.md')}>)`,
-        )
+        .map(([wiki, to]) => (wiki ? `[[${to}]]` : `[t](<${to}>)`))
         .join(' '),
     );
   const step = fc.tuple(

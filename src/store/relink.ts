@@ -15,6 +15,8 @@ export interface Spot {
   id: string;
   path: string;
   title?: string;
+  /** A note's place in the order of taking, which settles a tie between namesakes. */
+  key?: number;
 }
 
 export interface RelinkOptions {
@@ -34,7 +36,9 @@ function tracker(
 ) {
   const future = new Map([...present, ...moves].map(spot => [spot.id, spot]));
   const resolveNow = resolverOver(present);
-  const resolveThen = resolverOver([...future.values()]);
+  const resolveThen = resolverOver(
+    [...future.values()].sort((a, b) => (a.key ?? 0) - (b.key ?? 0)),
+  );
   return (link: LinkTarget, { from, to }: PathChange) => {
     const before = resolveNow(link, from);
     const after = before && future.get(before.id);
@@ -46,6 +50,7 @@ function tracker(
       fileNameOf(bare),
       fileNameOf(after.path),
       bare,
+      `/${bare}`,
     ]
       .flatMap(target => resolveThen({ kind: link.kind, target }, to) ?? [])
       .filter(winner => winner !== after);

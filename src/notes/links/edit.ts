@@ -90,8 +90,11 @@ function newTarget(
     );
     const isRelative = samePlace(resolvePath(folder, target), after.path);
     const isRenamed = fileNameOf(before.path) !== fileNameOf(after.path);
-    const holds = wasRelative ? isRelative : leadsThere(target);
-    return holds && !isRenamed ? target : pathLike(target, folder, path);
+    const mayStay = !isRenamed && (isRelative || !wasRelative);
+    if (mayStay && leadsThere(target)) return target;
+    const alike = pathLike(target, folder, path);
+    // Without its extension, a path may lead to a namesake in another format.
+    return leadsThere(alike) ? alike : pathLike(target, folder, after.path);
   }
 
   const named = { path: before.path, title: before.title };
