@@ -1,3 +1,4 @@
+import { bodyOf } from '../../src/notes/parts';
 import {
   editNotes,
   moveNotes,
@@ -6,8 +7,9 @@ import {
   setFavorite,
 } from '../../src/store/edits';
 import { addFolder, listFolders } from '../../src/store/folders';
+import { outgoingLinks } from '../../src/store/links';
 import { countNotes, pageNotes } from '../../src/store/lists';
-import { addNote, readNote, saveNote } from '../../src/store/notes';
+import { addNote, readNote, readNotes, saveNote } from '../../src/store/notes';
 import {
   listSnapshots,
   readSnapshot,
@@ -76,6 +78,31 @@ describe('titles', () => {
     expect(notes).toMatchObject([
       { path: 'Tasks (2).md', text: 'two', folderId: null },
     ]);
+    expect(await noteTitled(ws, 'Tasks')).toMatchObject({
+      path: 'Tasks.md',
+      text: 'one',
+    });
+  });
+
+  test('namesakes that move together onto a name in use all survive, with the links to them', async () => {
+    const ws = await freshWorkspace();
+    const ids = await addFiles(ws, [
+      { path: 'home/Tasks.md', text: 'one' },
+      { path: 'work/TASKS.md', text: 'two' },
+      { path: 'tasks.md', text: 'three' },
+      {
+        path: 'Index.md',
+        text: '[[home/Tasks]] [w](work/TASKS.md) [r](tasks.md)',
+      },
+    ]);
+    await moveNotes(ws, ids.slice(0, 2), null);
+    const notes = await readNotes(ws, ids.slice(0, 3));
+    expect(notes.map(bodyOf)).toEqual(['one', 'two', 'three']);
+    expect(notes.map(note => note.folderId)).toEqual([null, null, null]);
+    expect(new Set(notes.map(note => note.path.toLowerCase())).size).toBe(3);
+    expect((await outgoingLinks(ws, ids[3])).map(link => link.title)).toEqual(
+      notes.map(note => note.title),
+    );
   });
 
   test.each(['A/B: why?', '.hidden', 'CON', '长'.repeat(150)])(
@@ -184,6 +211,26 @@ describe('snapshots', () => {
     );
     expect(notes[0].text).toBe('[b](B.md)');
   });
+
+  test.each([
+    ['Plan.md', 'old', 'A/B', '---\ntitle: A/B\n---\nold'],
+    ['A-B.md', 'old', 'A/B', '---\ntitle: A/B\n---\nold'],
+    ['A-B.md', '---\ntitle: A/B\n---\nold', 'C/D', '---\ntitle: C/D\n---\nold'],
+    ['A-B.md', '---\ntitle: A/B\n---\nold', 'Plan', 'old'],
+    ['Plan.md', 'old', 'Other', 'old'],
+  ])(
+    'one from before a rename comes back with the header that the title needs: %#',
+    async (path, text, title, restored) => {
+      const ws = await freshWorkspace();
+      const [id] = await addFiles(ws, [{ path, text }]);
+      await takeSnapshot(ws, id);
+      const [snapshot] = await listSnapshots(ws, id);
+      await renameNote(ws, id, title);
+      await saveNote(ws, id, note => note.text.replace('old', 'new'));
+      await restoreSnapshot(ws, snapshot.id);
+      expect(await readNote(ws, id)).toMatchObject({ title, text: restored });
+    },
+  );
 });
 
 describe('lists', () => {

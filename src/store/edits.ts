@@ -1,7 +1,7 @@
 import { mergeText } from '../editing/merge';
 import { withoutNoteExtension } from '../notes/formats';
 import { removeProperty, setProperty, withTitle } from '../notes/header/edit';
-import { cleanTitle, noteFileName } from '../notes/names';
+import { cleanTitle, noteFileName, noteTitle } from '../notes/names';
 import { parseNote } from '../notes/parse';
 import { fileNameOf, folderOf, joinPath } from '../notes/paths';
 import type { NoteFormat } from '../notes/types';
@@ -195,6 +195,16 @@ export const setFavorite = (
     { keepTime: true },
   );
 
+/** An earlier text of a note, with the header that its renames since then would have left. */
+function titledAs(now: Note, then: Note): string {
+  const { headerTitle, warning, readOnly } = parseNote(then);
+  const oldTitle = noteTitle(then.path, headerTitle);
+  if (warning || readOnly || oldTitle === now.title) return then.text;
+  // `now.title` may end in a namesake's number, which no file holds.
+  const title = noteTitle(now.path, parseNote(now).headerTitle);
+  return withTitle(then, title, fileNameOf(now.path), oldTitle);
+}
+
 /** Brings back a snapshot's text and format, after keeping the current text as a snapshot. */
 export async function restoreSnapshot(
   ws: WorkspaceStore,
@@ -212,7 +222,10 @@ export async function restoreSnapshot(
     [rewriteOf(then, { path: now.path })],
     { leaveUnresolved: true },
   );
-  return editNotes(ws, [noteId], () => ({ format, text: write.text }), {
-    snapshot: true,
-  });
+  return editNotes(
+    ws,
+    [noteId],
+    note => ({ format, text: titledAs(note, { ...then, text: write.text }) }),
+    { snapshot: true },
+  );
 }
