@@ -63,6 +63,15 @@ test('Markdown comes back from rich text as it was', () => {
   expect(inFormat(inFormat(TRIP, 'rich'), 'markdown')).toEqual(TRIP);
 });
 
+test.each([
+  ['<br/>\n## Third', ['heading']],
+  ['<BR> \n- [ ] Pack', ['taskList']],
+  ['<img src="gate.png" width="80">\n> Tides', ['image', 'blockquote']],
+  ['<div>\n## Shown as it is\n</div>', ['paragraph']],
+])('Markdown goes on under a tag that holds nothing: %j', (body, types) => {
+  expect(markdownToBlocks(body).map(block => block.type)).toEqual(types);
+});
+
 test('the header, links, media and tags survive every conversion', () => {
   const meaning = (note: NoteText) => {
     const { header, links, files, tags } = parseNote(note);

@@ -111,11 +111,22 @@ const extensions = [
 
 const NO_EMPHASIS = new RegExp(`\\[\\[[^[\\]\\n]+\\]\\]|${MATH.source}`, 'g');
 
+// CommonMark lets HTML run on to the next blank line. These tags hold nothing, so a heading or a list under one is Markdown.
+const LONE_TAG =
+  /^ {0,3}<(?:br|hr|img)(?=[ />])[^<>\n]*>[ \t]*\n(?=#{1,6} |[-+*] |\d{1,9}[.)] |>|```|~~~)/i;
+
 const marked = new Marked({
   gfm: true,
   // A line that the writer ended stays ended, as in other note apps.
   breaks: true,
   extensions,
+  tokenizer: {
+    html(source) {
+      const raw = LONE_TAG.exec(source)?.[0];
+      if (!raw) return false;
+      return { type: 'html', block: true, pre: false, raw, text: raw };
+    },
+  },
   hooks: {
     emStrongMask: source =>
       source.replace(NO_EMPHASIS, span => span.replace(/[*_~]/g, 'a')),
