@@ -1,3 +1,5 @@
+import { lastPassing } from '../src/utils/lastPassing';
+
 /** A new element. Strings among its children are text, never markup. */
 export function make<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
@@ -33,18 +35,6 @@ export function afterPause(delay: () => number, work: () => void) {
     clearTimeout(timer);
     timer = window.setTimeout(work, delay());
   };
-}
-
-/** The last index below `length` that passes, or -1, where all that pass come first. */
-export function lastPassing(length: number, passes: (at: number) => boolean) {
-  let low = 0;
-  let high = length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (passes(middle)) low = middle + 1;
-    else high = middle;
-  }
-  return low - 1;
 }
 
 /** The index of the child that stands at a height in the window. */

@@ -1,5 +1,6 @@
 import type { EditorView } from '@codemirror/view';
-import { afterPause, childAt, closestTo, lastPassing, make } from '../dom';
+import { lastPassing } from '../../src/utils/lastPassing';
+import { afterPause, childAt, closestTo, make } from '../dom';
 import { tickLine } from '../markdown/widgets';
 import { say } from '../settings';
 import { Rendered } from './rendered';

@@ -8,6 +8,7 @@ import {
   TextSelection,
   type Transaction,
 } from '@tiptap/pm/state';
+import { mediaSource } from '../../src/editing/mediaSource';
 import type { Command, MediaLink, Spot } from '../../src/editing/protocol';
 import { textAttr } from '../../src/notes/rich/nodes';
 import type { RichNode } from '../../src/notes/rich/types';
@@ -16,7 +17,6 @@ import { afterPause, make } from '../dom';
 import { NoteEditor, REACH, READING_LINE, type Body } from '../noteEditor';
 import { updateCompletion } from '../links/completion';
 import { onAnswers } from '../links/lookups';
-import { mediaSource } from '../links/mediaSource';
 import { textboxAttributes } from '../settings';
 import { alignmentOf, spanOfSpot } from '../spots';
 import { activeStyles, COMMANDS } from './commands';

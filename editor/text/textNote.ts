@@ -24,6 +24,7 @@ import {
   placeholder,
   type ViewUpdate,
 } from '@codemirror/view';
+import { mediaSource } from '../../src/editing/mediaSource';
 import type {
   Command,
   MediaLink,
@@ -36,7 +37,6 @@ import type { Span } from '../../src/notes/types';
 import { trimCommonEnds, wordDifferences } from '../../src/utils/difference';
 import { NoteEditor, REACH, UNDO_STEPS, type Body } from '../noteEditor';
 import { updateCompletion } from '../links/completion';
-import { mediaSource } from '../links/mediaSource';
 import { keptLength } from '../passages';
 import { offerFiles } from '../paste/files';
 import { say, textboxAttributes } from '../settings';

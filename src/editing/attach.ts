@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { LIMITS, MEGABYTE } from '../notes/limits';
 import { bodyOf, withBody } from '../notes/parts';
-import { encodePath, extensionOf, fileNameOf } from '../notes/paths';
+import { extensionOf, fileNameOf } from '../notes/paths';
 import { blocksOf, withBlocks } from '../notes/rich/file';
 import { markdownToBlocks } from '../notes/rich/fromMarkdown';
 import type { NoteText } from '../notes/types';
@@ -10,6 +10,7 @@ import { addAttachment } from '../store/attachments';
 import { editNotes } from '../store/edits';
 import type { WorkspaceStore } from '../store/types';
 import { Refusal } from '../utils/refusal';
+import { mediaSource } from './mediaSource';
 import type { MediaLink, OfferedFile } from './protocol';
 import type { EditorSession } from './session';
 
@@ -31,9 +32,8 @@ export const offeredSource = (
   },
 });
 
-function withMediaAtEnd(note: NoteText, { kind, label, path }: MediaLink) {
-  const words = label.replace(/[[\]\\]/g, '\\$&');
-  const line = `${kind === 'other' ? '' : '!'}[${words}](${encodePath(path)})\n`;
+function withMediaAtEnd(note: NoteText, link: MediaLink) {
+  const line = `${mediaSource(link)}\n`;
   if (note.format === 'rich') {
     return withBlocks(note.text, [
       ...blocksOf(note.text),

@@ -1,3 +1,4 @@
+import { lastPassing } from '../utils/lastPassing';
 import type { Span, TextEdit } from './types';
 
 export const byPosition = (a: Span, b: Span) => a.from - b.from || a.to - b.to;
@@ -23,14 +24,7 @@ export const shifted = <Placed extends Span>(span: Placed, by: number) => ({
 
 /** Among ordered spans that do not overlap, the index of the first that ends after `position`. */
 function indexAfter(spans: readonly Span[], position: number): number {
-  let low = 0;
-  let high = spans.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (spans[middle].to > position) high = middle;
-    else low = middle + 1;
-  }
-  return low;
+  return lastPassing(spans.length, at => spans[at].to <= position) + 1;
 }
 
 /** The spans in order, with those that overlap or touch joined. */

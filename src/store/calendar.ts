@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { LIMITS } from '../notes/limits';
-import { type Condition, filterSql } from './filter';
+import { type Condition, filterSql, timesWithin } from './filter';
 import { type ListRequest, pageNotes } from './lists';
 import type { NoteFilter, WorkspaceStore } from './types';
 
@@ -21,7 +21,7 @@ export const localDay = (time: moment.MomentInput) =>
 
 /** What a filter's `from` and `to` mean, but found by index, so that a few days cost the same in any library. */
 function onDays(ws: WorkspaceStore, from: string, to: string): Condition {
-  const times = [moment(from).valueOf(), moment(to).endOf('day').valueOf()];
+  const times = timesWithin(from, to);
   const live =
     'SELECT key FROM notes WHERE workspace = ? AND deleted_at IS NULL';
   return {

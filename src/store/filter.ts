@@ -27,8 +27,14 @@ export const underFolders = ({ sql, params }: Condition): Condition => ({
   params,
 });
 
+/** The first moment of one day and the last of another, by the device's clock. */
+export const timesWithin = (from: string, to: string) => [
+  moment(from).valueOf(),
+  moment(to).endOf('day').valueOf(),
+];
+
 function between(from: string, to: string): Condition {
-  const times = [moment(from).valueOf(), moment(to).endOf('day').valueOf()];
+  const times = timesWithin(from, to);
   return {
     sql: `(n.day BETWEEN ? AND ? OR (n.day IS NULL AND n.created_at BETWEEN ? AND ?) OR n.updated_at BETWEEN ? AND ?)`,
     params: [from, to, ...times, ...times],

@@ -1,4 +1,5 @@
 import { diffArrays } from 'diff';
+import { lastPassing } from './lastPassing';
 
 /** Replaces `from`..`to` of the earlier sequence with `insert`. */
 export interface Difference<Run = string> {
@@ -38,14 +39,8 @@ function anchorsOf(before: readonly string[], after: readonly string[]) {
   for (const [token, at] of solePlaces(before)) {
     const there = later.get(token) ?? -1;
     if (at < 0 || there < 0) continue;
-    let low = 0;
-    let high = piles.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (piles[middle].after < there) low = middle + 1;
-      else high = middle;
-    }
-    piles[low] = { before: at, after: there, previous: piles[low - 1] };
+    const under = lastPassing(piles.length, pile => piles[pile].after < there);
+    piles[under + 1] = { before: at, after: there, previous: piles[under] };
   }
   const anchors: Anchor[] = [];
   for (let anchor = piles.at(-1); anchor; anchor = anchor.previous) {

@@ -16,13 +16,13 @@ import {
 } from '../support/account';
 import { appUnderTest } from '../support/app';
 import { importNotes } from '../support/importing';
+import { titleIs } from '../support/openNote';
 import {
   backToLibrary,
   button,
   eventually,
   menuItem,
   noteBody,
-  noteTitle,
   phoneAndDesktop,
   type Device,
 } from '../support/steps';
@@ -63,11 +63,6 @@ async function openNote(page: Page, title: string) {
     .click();
   await titleIs(page, title);
 }
-
-const titleIs = (page: Page, title: string) =>
-  eventually(async () =>
-    expect(await noteTitle(page).inputValue()).toBe(title),
-  );
 
 async function fromAiMenu(page: Page, item = 'Suggest tags and title') {
   await button(page, 'AI').click();

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatIcons, formatsOnOffer } from '../../components/formatIcons';
@@ -10,6 +9,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { useFolders } from '../../hooks/useLibrary';
 import { useNewNote } from '../../hooks/useNewNote';
 import Palette from '../../screens/palette/Palette';
+import { localDay } from '../../store/calendar';
 import { dailyNote, pickAtRandom } from '../../store/resurface';
 import { useOrganizeItem } from '../../screens/suggest/useOrganizeItem';
 import { useWorkspaceExport } from '../../screens/transfer/useWorkspaceExport';
@@ -76,7 +76,7 @@ export default function AppCommands() {
           menu: 'library',
           shortcut: 'Mod-Shift-d',
           run: async () => {
-            const day = moment().format('YYYY-MM-DD');
+            const day = localDay(Date.now());
             showNote((await dailyNote(ws, day, defaultFormat)).id);
           },
         },

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sheet from '../../components/Sheet';
@@ -10,6 +9,7 @@ import {
   useWorkspaceDetails,
 } from '../../context/WorkspaceContext';
 import { safeName } from '../../notes/names';
+import { localDay } from '../../store/calendar';
 import type { Tally } from '../../store/transfer/report';
 import TallyProgress from './TallyProgress';
 
@@ -30,7 +30,7 @@ export default function WorkspaceExportSheet({ onClose }: Props) {
     try {
       const { exportZip } = await import('../../store/transfer/exportFiles');
       const zip = await files.createOutgoing(
-        `${safeName(name)} ${moment().format('YYYY-MM-DD')}.zip`,
+        `${safeName(name)} ${localDay(Date.now())}.zip`,
         'application/zip',
       );
       const report = await exportZip(ws, zip, { signal, onProgress: setTally });

@@ -1,5 +1,5 @@
-import type { MediaLink } from '../../src/editing/protocol';
-import { encodePath } from '../../src/notes/paths';
+import { encodePath } from '../notes/paths';
+import type { MediaLink } from './protocol';
 
 /** An ordinary relative Markdown link, which other apps can read. */
 export function mediaSource({ kind, path, label }: MediaLink) {
