@@ -2,7 +2,12 @@ import { mergeText } from '../../src/editing/merge';
 import { LIMITS } from '../../src/notes/limits';
 import type { ConnectOptions } from '../../src/platform/ports/database';
 import { isDiskFull } from '../../src/store/connection';
-import { putDraft, recoverDrafts } from '../../src/store/drafts';
+import {
+  putDraft,
+  putDraftSplices,
+  recoverDrafts,
+} from '../../src/store/drafts';
+import { editNotes } from '../../src/store/edits';
 import { readNote, saveNote } from '../../src/store/notes';
 import { openStore } from '../../src/store/open';
 import { listSnapshots, readSnapshot } from '../../src/store/snapshots';
@@ -29,6 +34,21 @@ async function onRawDatabase(
   await connection.close();
   return rows;
 }
+
+test('a draft of splices applies to the text that it was typed in, whatever was stored since', async () => {
+  const { storage, ws, id } = await launched();
+  const note = (await readNote(ws, id))!;
+  const typed = [{ from: 5, to: 5, insert: ' and typed' }];
+  expect(await putDraftSplices(ws, note, typed)).toBe(true);
+  await editNotes(ws, [id], () => 'an outside change');
+  expect(await putDraftSplices(ws, note, [])).toBe(false);
+  await ws.store.close();
+  const again = { ...ws, store: await storeIn(storage) };
+  expect((await readNote(again, id))!.text).toBe('saved and typed');
+  expect(await again.store.all('SELECT text FROM snapshots')).toEqual([
+    { text: 'an outside change' },
+  ]);
+});
 
 test('a draft that was left behind is saved at the next launch', async () => {
   const { storage, ws, id } = await launched();

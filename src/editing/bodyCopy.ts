@@ -33,6 +33,11 @@ export class BodyCopy {
     last.from = Math.min(last.from, splice.from);
   }
 
+  /** What has been applied since `content` was read, or null if that was not the last read. */
+  since(content: Content): readonly Splice[] | null {
+    return content === this.whole ? this.pending : null;
+  }
+
   read(): Content {
     if (this.pending.length) {
       const body = this.pending.reduce(spliced, this.whole.body);

@@ -1,5 +1,5 @@
 import { emptyText } from '../notes/parts';
-import { putDraft } from '../store/drafts';
+import { putDraft, putDraftSplices } from '../store/drafts';
 import { addNote, readNote, saveNote } from '../store/notes';
 import { takeSnapshot } from '../store/snapshots';
 import type { Note, WorkspaceStore } from '../store/types';
@@ -131,7 +131,12 @@ export class HeldNote {
   /** Stores the text unparsed, for the next launch to find. If that fails so will the save, which says so. */
   keepDraft(): Promise<void> {
     return this.inTurn(async () => {
-      if (this.unsaved) await putDraft(this.ws, this.note.id, this.text());
+      if (!this.unsaved) return;
+      const splices =
+        this.note.text === this.baseText && this.copy.since(this.base);
+      if (splices && (await putDraftSplices(this.ws, this.note, splices)))
+        return;
+      await putDraft(this.ws, this.note.id, this.text());
     }).catch(() => (this.failure ? undefined : this.save()));
   }
 

@@ -15,7 +15,7 @@ import {
   type Written,
 } from './noteIndex';
 import { foldText, lettersIn, naturalOrder } from './spelling';
-import { insertRows, newIds } from './sql';
+import { insertRows, LIST, list, newIds } from './sql';
 import type { Note, Transaction, WorkspaceStore } from './types';
 
 /** A note as it is to be. Its title and path must be free: see places.ts. */
@@ -107,6 +107,11 @@ function writeRows(
     tx,
     `INSERT INTO notes (${Object.keys(added[0] ?? {}).join()})`,
     added.map(row => Object.values(row)),
+  );
+  // A draft that is only splices takes a copy of the text that they apply to.
+  tx.run(
+    `UPDATE drafts SET text = (SELECT text FROM note_texts WHERE note = drafts.note) WHERE text IS NULL AND note IN ${LIST}`,
+    [list(written.flatMap(({ before }) => before?.key ?? []))],
   );
   insertRows(
     tx,

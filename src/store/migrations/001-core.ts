@@ -105,11 +105,13 @@ export default [
     plain TEXT NOT NULL
   )`,
 
+  // A draft is `text`, or without one the note's stored text, with `splices` applied to its body.
   `CREATE TABLE drafts (
     note INTEGER PRIMARY KEY REFERENCES notes ON DELETE CASCADE,
     saved_at INTEGER NOT NULL,
     format TEXT NOT NULL,
-    text TEXT NOT NULL
+    text TEXT,
+    splices TEXT
   )`,
 
   `CREATE TABLE snapshots (
