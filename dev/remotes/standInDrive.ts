@@ -197,5 +197,3 @@ export async function startStandInDrive(
 
   return Object.assign(drive, server, { env: face.settings(server.url) });
 }
-
-export type StandInDrive = Awaited<ReturnType<typeof startStandInDrive>>;

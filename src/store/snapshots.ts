@@ -4,7 +4,7 @@ import { requireNote } from './noteRows';
 import { newIds } from './sql';
 import type { Note, Transaction, WorkspaceStore } from './types';
 
-export const MOST_SNAPSHOTS = 30;
+const MOST_SNAPSHOTS = 30;
 
 export interface SnapshotSummary {
   id: string;

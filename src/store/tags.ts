@@ -22,12 +22,6 @@ export const tagNotes = (
   tag: string,
 ) => editNotes(ws, ids, note => addTag(note, tag));
 
-export const untagNotes = (
-  ws: WorkspaceStore,
-  ids: readonly string[],
-  tag: string,
-) => editNotes(ws, ids, note => removeTag(note, tag));
-
 async function editTagged(
   ws: WorkspaceStore,
   tag: string,

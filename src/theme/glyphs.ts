@@ -7,7 +7,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Ban from 'lucide-react-native/icons/ban';
 import Bold from 'lucide-react-native/icons/bold';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -15,7 +14,6 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Brackets from 'lucide-react-native/icons/brackets';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Camera from 'lucide-react-native/icons/camera';
 import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import Check from 'lucide-react-native/icons/check';
@@ -30,7 +28,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleUser from 'lucide-react-native/icons/circle-user';
-import Clipboard from 'lucide-react-native/icons/clipboard';
 import Clock from 'lucide-react-native/icons/clock';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -41,8 +38,6 @@ import Code from 'lucide-react-native/icons/code';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Command from 'lucide-react-native/icons/command';
 import Copy from 'lucide-react-native/icons/copy';
-import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
-import Crosshair from 'lucide-react-native/icons/crosshair';
 import Crown from 'lucide-react-native/icons/crown';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -54,11 +49,8 @@ import File from 'lucide-react-native/icons/file';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileCode from 'lucide-react-native/icons/file-code';
 import FileDown from 'lucide-react-native/icons/file-down';
-import FilePen from 'lucide-react-native/icons/file-pen';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
-import FileType from 'lucide-react-native/icons/file-type';
-import FileUp from 'lucide-react-native/icons/file-up';
 import Files from 'lucide-react-native/icons/files';
 import Focus from 'lucide-react-native/icons/focus';
 import Folder from 'lucide-react-native/icons/folder';
@@ -67,9 +59,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import GitCompare from 'lucide-react-native/icons/git-compare';
-import GitMerge from 'lucide-react-native/icons/git-merge';
 import Globe from 'lucide-react-native/icons/globe';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Hash from 'lucide-react-native/icons/hash';
 import Heading from 'lucide-react-native/icons/heading';
@@ -87,7 +77,6 @@ import IndentIncrease from 'lucide-react-native/icons/indent-increase';
 import Info from 'lucide-react-native/icons/info';
 import Italic from 'lucide-react-native/icons/italic';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import Languages from 'lucide-react-native/icons/languages';
 import Layers from 'lucide-react-native/icons/layers';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -120,14 +109,11 @@ import Moon from 'lucide-react-native/icons/moon';
 import Network from 'lucide-react-native/icons/network';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Palette from 'lucide-react-native/icons/palette';
-import PanelRight from 'lucide-react-native/icons/panel-right';
 import PanelRightClose from 'lucide-react-native/icons/panel-right-close';
 import PanelRightOpen from 'lucide-react-native/icons/panel-right-open';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Pilcrow from 'lucide-react-native/icons/pilcrow';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Play from 'lucide-react-native/icons/play';
@@ -137,17 +123,14 @@ import Printer from 'lucide-react-native/icons/printer';
 import Quote from 'lucide-react-native/icons/quote';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Repeat from 'lucide-react-native/icons/repeat';
 import Replace from 'lucide-react-native/icons/replace';
 import ReplaceAll from 'lucide-react-native/icons/replace-all';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Route from 'lucide-react-native/icons/route';
-import Scan from 'lucide-react-native/icons/scan';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Server from 'lucide-react-native/icons/server';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
@@ -161,13 +144,11 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import SquareCode from 'lucide-react-native/icons/square-code';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
-import SquareMinus from 'lucide-react-native/icons/square-minus';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import Sun from 'lucide-react-native/icons/sun';
-import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Table from 'lucide-react-native/icons/table';
 import Table2 from 'lucide-react-native/icons/table-2';
 import Tag from 'lucide-react-native/icons/tag';
@@ -179,7 +160,6 @@ import Type from 'lucide-react-native/icons/type';
 import Underline from 'lucide-react-native/icons/underline';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Unlink from 'lucide-react-native/icons/unlink';
-import Upload from 'lucide-react-native/icons/upload';
 import User from 'lucide-react-native/icons/user';
 import Video from 'lucide-react-native/icons/video';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -201,7 +181,6 @@ export const glyphs = {
   'arrow-up': ArrowUp,
   'arrow-up-right': ArrowUpRight,
   'audio-lines': AudioLines,
-  ban: Ban,
   bold: Bold,
   'book-open': BookOpen,
   bookmark: Bookmark,
@@ -209,7 +188,6 @@ export const glyphs = {
   brackets: Brackets,
   calendar: Calendar,
   'calendar-check': CalendarCheck,
-  'calendar-days': CalendarDays,
   camera: Camera,
   'case-sensitive': CaseSensitive,
   check: Check,
@@ -224,7 +202,6 @@ export const glyphs = {
   'circle-dashed': CircleDashed,
   'circle-dot': CircleDot,
   'circle-user': CircleUser,
-  clipboard: Clipboard,
   clock: Clock,
   cloud: Cloud,
   'cloud-off': CloudOff,
@@ -235,8 +212,6 @@ export const glyphs = {
   'columns-2': Columns2,
   command: Command,
   copy: Copy,
-  'corner-down-left': CornerDownLeft,
-  crosshair: Crosshair,
   crown: Crown,
   download: Download,
   ellipsis: Ellipsis,
@@ -248,11 +223,8 @@ export const glyphs = {
   'file-archive': FileArchive,
   'file-code': FileCode,
   'file-down': FileDown,
-  'file-pen': FilePen,
   'file-plus': FilePlus,
   'file-text': FileText,
-  'file-type': FileType,
-  'file-up': FileUp,
   files: Files,
   focus: Focus,
   folder: Folder,
@@ -261,9 +233,7 @@ export const glyphs = {
   'folder-plus': FolderPlus,
   'folder-x': FolderX,
   'git-compare': GitCompare,
-  'git-merge': GitMerge,
   globe: Globe,
-  'grip-vertical': GripVertical,
   'hard-drive': HardDrive,
   hash: Hash,
   heading: Heading,
@@ -281,7 +251,6 @@ export const glyphs = {
   info: Info,
   italic: Italic,
   'key-round': KeyRound,
-  keyboard: Keyboard,
   languages: Languages,
   layers: Layers,
   'life-buoy': LifeBuoy,
@@ -314,14 +283,11 @@ export const glyphs = {
   network: Network,
   'notebook-pen': NotebookPen,
   palette: Palette,
-  'panel-right': PanelRight,
   'panel-right-close': PanelRightClose,
   'panel-right-open': PanelRightOpen,
   paperclip: Paperclip,
-  pause: Pause,
   pencil: Pencil,
   'pen-line': PenLine,
-  pilcrow: Pilcrow,
   pin: Pin,
   'pin-off': PinOff,
   play: Play,
@@ -331,17 +297,14 @@ export const glyphs = {
   quote: Quote,
   'redo-2': Redo2,
   'refresh-cw': RefreshCw,
-  repeat: Repeat,
   replace: Replace,
   'replace-all': ReplaceAll,
   'rotate-ccw': RotateCcw,
   route: Route,
-  scan: Scan,
   scissors: Scissors,
   search: Search,
   'search-x': SearchX,
   send: Send,
-  'send-horizontal': SendHorizontal,
   server: Server,
   settings: Settings,
   share: Share,
@@ -355,13 +318,11 @@ export const glyphs = {
   'square-check': SquareCheck,
   'square-code': SquareCode,
   'square-kanban': SquareKanban,
-  'square-minus': SquareMinus,
   star: Star,
   'star-off': StarOff,
   stethoscope: Stethoscope,
   strikethrough: Strikethrough,
   sun: Sun,
-  'sun-moon': SunMoon,
   table: Table,
   'table-2': Table2,
   tag: Tag,
@@ -373,7 +334,6 @@ export const glyphs = {
   underline: Underline,
   'undo-2': Undo2,
   unlink: Unlink,
-  upload: Upload,
   user: User,
   video: Video,
   'wand-sparkles': WandSparkles,

@@ -46,7 +46,7 @@ export function outsiderIn(top: string): Outsider {
       makeFolder(dirname(to));
       fs.renameSync(at(from), at(to));
     },
-    remove: path => fs.rmSync(at(path), { recursive: true }),
+    remove: path => void fs.rmSync(at(path), { recursive: true }),
   };
 }
 

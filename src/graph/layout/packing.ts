@@ -18,7 +18,7 @@ export interface Island {
   room: number;
 }
 
-export function shift({ x, y }: Points, nodes: Int32Array, by: Point) {
+function shift({ x, y }: Points, nodes: Int32Array, by: Point) {
   nodes.forEach(node => {
     x[node] += by.x;
     y[node] += by.y;

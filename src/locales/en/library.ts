@@ -51,8 +51,6 @@ export default {
   import: 'Import notes',
   toggleTheme: 'Toggle theme',
   goTo: 'Go to {{view}}',
-  links_one: '{{count, number}} link',
-  links_other: '{{count, number}} links',
   tasks: '{{done}} of {{total}}',
   empty: {
     title: 'No notes yet',

@@ -104,7 +104,7 @@ export function flatten(blocks: readonly RichNode[]): FlatRich {
   function readBlock(block: RichNode) {
     const content = block.content ?? [];
     if (block.type === 'taskItem') {
-      scan.tasks.push({ at, done: block.attrs?.checked === true });
+      scan.tasks.push({ done: block.attrs?.checked === true });
     }
     if (content.some(isInline)) readLine(block, content);
     else if (content.length) content.forEach(readBlock);

@@ -190,8 +190,7 @@ class BlockScanner {
         this.margin = isFar ? column + length + 1 : this.column;
         this.containers.push(this.margin - margin);
         label = this.sees(TASK);
-        if (label)
-          this.scan.tasks.push({ at: this.at + 1, done: label !== '[ ]' });
+        if (label) this.scan.tasks.push({ done: label !== '[ ]' });
       }
       if (label) {
         this.pass(label.length);

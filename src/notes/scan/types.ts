@@ -7,12 +7,6 @@ import type {
   TextEdit,
 } from '../types';
 
-export interface TaskMark {
-  /** The position of the sign between the brackets. */
-  at: number;
-  done: boolean;
-}
-
 /** The marks on either side of bold, italic, struck or highlighted text. */
 export interface MarkPair {
   opening: Span;
@@ -28,7 +22,7 @@ export interface BodyScan {
   tags: TagUse[];
   headings: Heading[];
   blockIds: BlockId[];
-  tasks: TaskMark[];
+  tasks: { done: boolean }[];
   /** `%% comments %%` and HTML comments, with their marks, in order. */
   comments: Span[];
   tables: Span[];
