@@ -150,7 +150,7 @@ export function outsiderOf(tree: Tree) {
       const parent = tree.makeFolders(folderOf(to)).id;
       tree.change(tree.at(from)!, { parent, name: fileNameOf(to) });
     },
-    remove: (path: string) =>
+    remove: (path: string): void =>
       void tree.change(tree.at(path)!, { trashed: true }),
   };
 }

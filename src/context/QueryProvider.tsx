@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import {
   focusManager,
+  notifyManager,
   onlineManager,
   QueryClient,
   QueryClientProvider,
@@ -20,6 +21,8 @@ function makeQueryClient(): QueryClient {
     );
     return () => watch.remove();
   });
+  // By default a result waits for a timer, and so often for a frame that is drawn without it.
+  notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
   // A change is tried when it is asked for, and fails then if it must: none waits unseen for the network.
   return new QueryClient({
     defaultOptions: { mutations: { networkMode: 'always' } },

@@ -69,13 +69,21 @@ function waysToMatch(ws: WorkspaceStore, query: string) {
   return { quick: [lately, byStart, byWords], slow: [byLetters] };
 }
 
-const notesFound = (ws: WorkspaceStore, ways: readonly Condition[]) =>
-  linkedNotes(
+/** The slow way has a limit of 0, and so costs nothing, where the quick ones find enough. */
+function notesFound(ws: WorkspaceStore, query: string, enough: number) {
+  const { quick, slow } = waysToMatch(ws, query);
+  const upTo = (limit: number | string) => (way: Condition) =>
+    `SELECT * FROM (${way.sql} LIMIT ${limit})`;
+  const ifNeeded = `iif((SELECT count(DISTINCT key) FROM quick) < ${enough}, ${EACH_WAY}, 0)`;
+  return linkedNotes(
     ws.store,
-    `WHERE key IN (${ways.map(way => `SELECT * FROM (${way.sql} LIMIT ${EACH_WAY})`).join(' UNION ALL ')})
-     ORDER BY touched_at DESC`,
-    ways.flatMap(way => way.params),
+    `WHERE key IN (
+       WITH quick AS MATERIALIZED (${quick.map(upTo(EACH_WAY)).join(' UNION ALL ')})
+       ${['SELECT * FROM quick', ...slow.map(upTo(ifNeeded))].join(' UNION ALL ')}
+     ) ORDER BY touched_at DESC`,
+    [...quick, ...slow].flatMap(way => way.params),
   );
+}
 
 function matchLabel(query: string, label: string) {
   // Prepared here, or fuzzysort would keep every label that it has seen.
@@ -112,11 +120,7 @@ export async function matchTitles(
       score: 0,
     }));
   }
-  const { quick, slow } = waysToMatch(ws, query);
-  let notes = await notesFound(ws, quick);
-  if (notes.length < limit && slow.length > 0)
-    notes = await notesFound(ws, [...quick, ...slow]);
-  return notes
+  return (await notesFound(ws, query, limit))
     .map((note, age) => rate(query, note, age))
     .sort((a, b) => b.score - a.score)
     .slice(0, limit);
