@@ -18,13 +18,13 @@ export default function NoteDate({ note }: { note: Note }) {
   const edit = useNoteEdit(note.id);
   const { day, ambiguousDays, properties } = parsedOf(note);
   const written = shownValue(propertyOf(properties, 'date') ?? null);
-  const timeOfDay =
+  const writtenTime =
     day && written.startsWith(day) ? written.slice(day.length) : '';
 
   const setDay = (next: string | null) =>
     void edit(now =>
       next
-        ? setProperty(now, 'date', next + timeOfDay)
+        ? setProperty(now, 'date', next + writtenTime)
         : removeProperty(now, 'date'),
     );
 
