@@ -53,11 +53,15 @@ export const conflictCopyOf = (read: ReadFile, beside: string) =>
     conflictPath(beside, read.file.path, new Date().toISOString().slice(0, 10)),
   );
 
-const hasFileAt = ({ remote }: ItemHead, key: string) =>
-  remote !== null && nameKey(remote.path) === key;
-
-/** Takes what was seen on the remote into the items, in one transaction. It writes nothing to the remote. */
-export const absorb = (pass: Pass, sightings: Sighting[]) =>
+/**
+ * Takes what was seen on the remote into the items, in one transaction. It writes nothing to the remote. `listedAt`
+ * has, by an item's id, the path at which the listing shows its file, and gains the items that are made here.
+ */
+export const absorb = (
+  pass: Pass,
+  sightings: Sighting[],
+  listedAt?: Map<string, string>,
+) =>
   holding(pass.db, pass.workspace, async (tx, workspace) => {
     const ids = sightings.flatMap(({ id }) => id ?? []);
     const keys = sightings.flatMap(({ read }) =>
@@ -127,15 +131,27 @@ export const absorb = (pass: Pass, sightings: Sighting[]) =>
       there.flatMap(({ path, trashed }) => (trashed ? [] : nameKey(path))),
     );
     const changes = new Map([...there, ...others].map(one => [one.id, one]));
+    const numberedOnly = there.map(({ id }) => id);
     for (const row of holders) {
       if (row.trashed || !claimed.has(row.path_key)) continue;
-      if (hasFileAt({ ...row, ...mirrors.get(row.id) }, row.path_key)) continue;
+      const filePath =
+        mirrors.get(row.id)?.remote?.path ?? listedAt?.get(row.id);
+      if (filePath && nameKey(filePath) === row.path_key) continue;
+      // Its file has moved or gone, which is yet to be taken in. It was not renamed here.
+      if (!mirrors.has(row.id) && row.path === row.mirrored_path) {
+        mirrors.set(row.id, row);
+        numberedOnly.push(row.id);
+      }
       const change = changes.get(row.id) ?? changeOf(row);
       changes.set(row.id, { ...change, givesWay: true });
     }
 
     const paths = await saveItems(tx, workspace, [...changes.values()]);
     // Of two files with one name, the second's item is numbered, and its file is left as it is.
-    for (const { id } of there) mirrors.get(id)!.mirrored_path = paths.get(id)!;
+    for (const id of numberedOnly)
+      mirrors.get(id)!.mirrored_path = paths.get(id)!;
     await saveMirrors(tx, workspace.id, [...mirrors.values()]);
+    for (const { id, remote } of mirrors.values()) {
+      if (remote) listedAt?.set(id, remote.path);
+    }
   });

@@ -117,10 +117,14 @@ async function takeInFiles(pass: Pass, listing: Listing): Promise<boolean> {
   if (unread.length > 0) await checkMarker(pass.connector, pass.workspace);
   const titleFor = namesakeNumbering(unread.length > 0 ? rows : []);
 
+  const listedAt = new Map(
+    Array.from(match.rowOf, ([file, row]) => [row.id, file.path]),
+  );
   let complete = true;
   let batch = { sightings: [] as Sighting[], bytes: 0, since: Date.now() };
   async function takeBatch() {
-    if (batch.sightings.length > 0) await absorb(pass, batch.sightings);
+    if (batch.sightings.length > 0)
+      await absorb(pass, batch.sightings, listedAt);
     batch = { sightings: [], bytes: 0, since: Date.now() };
   }
 

@@ -83,7 +83,7 @@ export function planFor(
     : { ...(sending ?? ours), trashed: !file };
   if (!file) {
     base.trashed ||= Boolean(sending?.trashed);
-    const theirs = { ...base, trashed: true };
+    const theirs = { ...base, path: remote?.path ?? base.path, trashed: true };
     return { ...reconcile(base, ours, theirs), theirs };
   }
 

@@ -105,6 +105,18 @@ for (const kind of REMOTE_KINDS) {
   });
 }
 
+test('a file that another program moves over a deleted one takes its name', async () => {
+  const { phone, remote, agreed } = await syncedPair(
+    server,
+    { 'Plan.md': 'Old', 'Draft.md': 'New' },
+    'drive_b',
+  );
+  remote.remove('Plan.md');
+  remote.move('Draft.md', 'Plan.md');
+  expect(await agreed()).toEqual({ 'Plan.md': 'New' });
+  expect(await phone.inTrash()).toEqual({ 'Plan.md': 'Old' });
+});
+
 test('rule 14: files whose names collide stay two notes, each written as the remote spells it', async () => {
   const files = {
     'Caf\u00e9.md': 'NFC',
