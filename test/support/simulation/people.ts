@@ -118,7 +118,9 @@ export function outsiderActs(
   ledger: Ledger,
 ) {
   const files = remote.all();
-  const paths = Object.keys(files).filter(formatOf);
+  const paths = Object.keys(files).filter(
+    path => formatOf(path) && files[path],
+  );
   const path = dice.pick(paths);
   const folder = dice.pick(['', 'Inbox', folderOf(dice.pick(paths) ?? '')]);
   const to = joinPath(folder, `${dice.pick(TITLES)}.md`);
@@ -133,6 +135,8 @@ export function outsiderActs(
       edit &&
       (() => {
         remote.remove(path);
+        // Where two files had that name, the save lands on the other one.
+        ledger.waive(remote.all()[path] ?? '');
         edit();
       }),
     [`moves ${path} to ${to}`]:

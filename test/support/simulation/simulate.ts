@@ -1,5 +1,6 @@
 import { deepStrictEqual } from 'node:assert';
 import { lookAtRemote, settleVanished } from '../../../contract/workspaces';
+import { headOf } from '../../../dev/remotes/tree';
 import { formatOf } from '../../../src/notes/formats';
 import { nameKey } from '../../../src/notes/names';
 import {
@@ -7,7 +8,6 @@ import {
   settleDeletions,
 } from '../../../src/store/sync/deletions';
 import { removeWorkspace } from '../../../src/store/workspaces';
-import type { Texts } from '../syncDevice';
 import {
   connectionFor,
   linkedDevice,
@@ -54,11 +54,27 @@ async function everythingOn(device: LinkedDevice) {
   };
 }
 
-/** A remote may spell a folder in the case that it was first made in. */
-const folded = (texts: Texts) =>
-  Object.entries(texts)
+/** Google Drive lets two programs make one name at the same moment, so its files are read by id. */
+function filesOf(rig: Rig, world: World, hasTwins: boolean): string[][] {
+  if (!hasTwins) return Object.entries(world.remote.all());
+  const tree = rig.server.remotes.drives.drive_a.treeOf(world.user);
+  return tree
+    .below(tree.at('Notes')!.id)
+    .filter(headOf)
+    .map(item => [
+      tree.pathOf(item).slice('Notes/'.length),
+      `${headOf(item)!.bytes}`,
+    ]);
+}
+
+/** A remote may spell a folder in the case that it was first made in, and a twin's note is numbered while its file is not. */
+const folded = (files: string[][], hasTwins: boolean) =>
+  files
     .filter(([path]) => formatOf(path))
-    .map(([path, text]) => [nameKey(path), text])
+    .map(([path, text]) => [
+      nameKey(hasTwins ? path.replace(/ \(\d+\)/g, '') : path),
+      text,
+    ])
     .sort();
 
 /**
@@ -181,15 +197,19 @@ export async function simulate(
     const [first, ...others] = await Promise.all(devices.map(everythingOn));
     const lost = ledger.missingFrom(Object.values(first.notes));
     if (lost.length > 0) throw new Error(`Lost: ${lost.join(' ')}`);
-    const files = world.remote.all();
-    deepStrictEqual(folded(files), folded(first.notes));
+    const hasTwins = kind === 'drive_a';
+    const files = filesOf(rig, world, hasTwins);
+    deepStrictEqual(
+      folded(files, hasTwins),
+      folded(Object.entries(first.notes), hasTwins),
+    );
     for (const { notes, folders, attachments } of [first, ...others]) {
       deepStrictEqual([notes, folders], [first.notes, first.folders]);
       // A device also keeps those that only a note in its Trash shows.
       const held = Object.values(attachments);
-      const stored = Object.keys(files).filter(path => path.endsWith('.png'));
+      const stored = files.filter(([path]) => path.endsWith('.png'));
       deepStrictEqual(
-        stored.filter(path => !held.includes(files[path])),
+        stored.filter(([, bytes]) => !held.includes(bytes)),
         [],
       );
     }
