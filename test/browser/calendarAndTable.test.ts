@@ -20,7 +20,7 @@ const app = appUnderTest();
 
 /** Such as "8 March 2026, 1 note". */
 const day = (page: Page, name: string) =>
-  button(page, new RegExp(`^\\w+,? ${name}$`));
+  button(page, new RegExp(`^\\w+,? ${name}(;|$)`));
 const cards = (page: Page) => page.getByTestId(/^(note-tile|card)$/);
 const titles = (page: Page) => page.getByRole('rowheader');
 

@@ -100,11 +100,13 @@ test('a server database of 1.0.0 opens whole', async t => {
   const { body } = await send<{ workspaces: { id: string }[] }>(
     'GET /workspaces',
   );
-  const page = await send<{ notes: { path: string; text: string }[] }>(
+  const page = await send<{ notes: { path: string; content: string }[] }>(
     `GET /workspaces/${body.workspaces[0].id}/notes`,
   );
   expect(
-    Object.fromEntries(page.body.notes.map(({ path, text }) => [path, text])),
+    Object.fromEntries(
+      page.body.notes.map(({ path, content }) => [path, content]),
+    ),
   ).toEqual({
     'Kitchen/Bread.md': '\ufeffRye\r\n',
     'List.txt': 'Salt',

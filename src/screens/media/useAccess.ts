@@ -45,7 +45,7 @@ export function useObtain() {
       const access = known ?? (await permissions.request(sensor));
       client.setQueryData(accessKey(sensor), access);
       if (access === 'granted') return true;
-      const openSettings =
+      const openSettings: (() => unknown) | null =
         permissions.openSettings ??
         (sensor === 'camera' ? null : () => goTo('Dictation'));
       const wanted = await confirm({
