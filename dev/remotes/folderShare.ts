@@ -24,10 +24,10 @@ const kinds: Partial<Record<string, RemoteErrorKind>> = {
   ENAMETOOLONG: 'refused',
 };
 
-function entryAt(place: string): ShareEntry {
+function entryAt(place: string, name = basename(place)): ShareEntry {
   const facts = fs.statSync(place);
   return {
-    name: basename(place),
+    name,
     isFolder: facts.isDirectory(),
     size: facts.isDirectory() ? 0 : facts.size,
     modifiedAt: Math.floor(facts.mtimeMs / 1000) * 1000,
@@ -64,7 +64,7 @@ export function folderShare(top: string, beforeEach?: () => void): Share {
         fs
           .readdirSync(place)
           .filter(isShareName)
-          .map(name => entryAt(join(place, name))),
+          .map(name => entryAt(`${place}/${name}`, name)),
       ),
     stat: path => at(path, entryAt),
     get: path =>

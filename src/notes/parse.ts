@@ -60,7 +60,7 @@ function snippetOf(plainText: string, { headings }: BodyScan): string {
   const words = (text.slice(skipped).trimStart() || text)
     .slice(0, SNIPPET_LENGTH * 4)
     .replace(/!?\[\[(?:[^[\]|\n]*\|)?([^[\]\n]+)\]\]/g, '$1')
-    .replace(/\s+/g, ' ');
+    .replace(/\s{2,}|[^\S ]/g, ' ');
   return words.slice(0, wholeCharacter(words, SNIPPET_LENGTH)).trim();
 }
 

@@ -24,7 +24,7 @@ export function insertRows(
     for (; rows.length - done >= size; done += size) {
       tx.run(
         `${head} VALUES ${slots}${`,${slots}`.repeat(size - 1)} ${tail}`,
-        rows.slice(done, done + size).flat(),
+        ([] as SqlValue[]).concat(...rows.slice(done, done + size)),
       );
     }
   }

@@ -4,6 +4,7 @@ import { nameKey } from '../notes/names';
 import { parseNote } from '../notes/parse';
 import { folderOf } from '../notes/paths';
 import type { NoteText, ParsedNote } from '../notes/types';
+import type { SqlValue } from '../platform/ports/database';
 import { ensureFolders } from './folderRows';
 import { indexLinks } from './linkIndex';
 import { indexMedia } from './mediaUses';
@@ -86,11 +87,11 @@ function writeRows(
   ws: WorkspaceStore,
   written: readonly Written[],
 ): void {
-  const added = [];
+  const added: Record<string, SqlValue>[][] = [];
   for (const one of written) {
     const { fixed, naming, content } = columnsOf(ws, one);
     if (!one.before) {
-      added.push({ ...fixed, ...naming, ...content });
+      added.push([fixed, naming, content]);
       continue;
     }
     // An ordinary save leaves the indexes on names alone.
@@ -105,8 +106,10 @@ function writeRows(
   }
   insertRows(
     tx,
-    `INSERT INTO notes (${Object.keys(added[0] ?? {}).join()})`,
-    added.map(row => Object.values(row)),
+    `INSERT INTO notes (${added[0]?.flatMap(Object.keys).join()})`,
+    added.map(parts =>
+      ([] as SqlValue[]).concat(...parts.map(part => Object.values(part))),
+    ),
   );
   // A draft that is only splices takes a copy of the text that they apply to.
   tx.run(
