@@ -1,3 +1,4 @@
+import './arrowKeys';
 import './gaps';
 import './page.css';
 import { createRoot } from 'react-dom/client';

@@ -247,3 +247,17 @@ test('the palette opens from the editor, finds titles loosely and runs commands'
   await page.keyboard.press('Enter');
   await showing(/^Sourdough$/);
 });
+
+test('a menu is worked by keys alone, and gives the focus back', async () => {
+  const page = await app.open('desktop');
+  const focusIsOn = (name: string) =>
+    page.waitForFunction(
+      label => document.activeElement?.ariaLabel?.startsWith(label),
+      name,
+    );
+  await button(page, 'Library options').press('Enter');
+  await menuItem(page, 'Sort by last change').press('ArrowDown');
+  await focusIsOn('Sort by date created');
+  await page.keyboard.press('Escape');
+  await focusIsOn('Library options');
+});
