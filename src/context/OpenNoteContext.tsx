@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { EditorSession, type PageRequests } from '../editing/session';
 import { useObserved } from '../hooks/useObserved';
 import { useAdapters } from './AdaptersContext';
+import { keepLastWords } from './lastWords';
 import { requiredContext } from './required';
 
 const [SessionContext, useEditorSession] =
@@ -34,15 +35,21 @@ export function OpenNoteProvider({ children }: { children: ReactNode }) {
     return () => watch.remove();
   }, [session]);
 
-  // A closing page ends the database's worker. The browser's question gives it the time to store the draft.
   const { warnBeforeClosing } = useAdapters();
   useEffect(
     () =>
       warnBeforeClosing?.(() => {
         void session.suspend();
-        return (
-          session.saveState.get() !== 'saved' || session.failure.get() !== null
-        );
+        const texts = session.unsavedTexts();
+        if (session.saveState.get() === 'saved' && !texts.length) return false;
+        keepLastWords(texts);
+        // If the user stays, what was kept must never be older than what has been saved since.
+        const unwatch = session.saveState.subscribe(() => {
+          const left = session.unsavedTexts();
+          keepLastWords(left);
+          if (!left.length) unwatch();
+        });
+        return true;
       }),
     [session, warnBeforeClosing],
   );

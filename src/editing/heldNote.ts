@@ -18,6 +18,11 @@ const OFFER_AGAIN_MS = 200;
 
 const ignore = () => {};
 
+export interface UnsavedText extends Pick<Note, 'format' | 'text'> {
+  workspace: Pick<WorkspaceStore, 'id' | 'key'>;
+  noteId: string;
+}
+
 /**
  * A note that the editor shows, or has left with typing still to save. It keeps the host's copy of the body in step
  * with the page on one side and the store on the other. No write waits on the page.
@@ -64,6 +69,13 @@ export class HeldNote {
 
   get unsaved(): boolean {
     return this.number !== this.savedNumber;
+  }
+
+  unsavedText(): UnsavedText | null {
+    if (!this.unsaved || this.gone) return null;
+    const { id, key } = this.ws;
+    const { id: noteId, format } = this.note;
+    return { workspace: { id, key }, noteId, format, text: this.text() };
   }
 
   /** The file as it would be saved now. */

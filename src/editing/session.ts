@@ -161,6 +161,9 @@ export class EditorSession {
     return this.flush();
   }
 
+  unsavedTexts = () =>
+    [...this.held.values()].flatMap(held => held.unsavedText() ?? []);
+
   /** Call it before changing the open note's header, so that History treats that like typing. */
   touch(): void {
     this.shown?.held.touch();

@@ -112,6 +112,27 @@ test('a reload straight after a key asks first, and keeps that key', async () =>
   await bodyIs(page, 'last!');
 });
 
+test('a page that closes while its database is busy keeps every key, and one that stays keeps the later ones', async () => {
+  const page = await start('desktop');
+  await writeNote(page, 'Markdown', 'Hasty', 'one');
+  await stallStorage(page);
+  await page.keyboard.type(' two');
+  page.once('dialog', question => void question.accept());
+  await page.reload();
+  await bodyIs(page, 'one two');
+
+  const resume = await stallStorage(page);
+  await typeAtEnd(page, ' three');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate('void setTimeout(() => location.reload())');
+  await (await asked).dismiss();
+  await resume();
+  await typeAtEnd(page, ' four');
+  await saved(page);
+  await page.reload();
+  await bodyIs(page, 'one two three four');
+});
+
 test('a killed editor comes back with all that was typed', async () => {
   const page = await start('desktop');
   await writeNote(page, 'Markdown', 'Sturdy', 'saved');

@@ -84,7 +84,7 @@ export async function openView(page: Page, name: string) {
 
 export async function saved(page: Page) {
   await page
-    .getByText(/\bSaved\b/)
+    .getByText('Saved', { exact: true })
     .filter({ visible: true })
     .waitFor();
 }

@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Pending from '../../components/Pending';
 import { useAdapters } from '../../context/AdaptersContext';
+import { recoverLastWords } from '../../context/lastWords';
 import { WorkspaceProvider } from '../../context/WorkspaceContext';
 import { openStore, type Opening } from '../../store/open';
 
@@ -20,7 +21,12 @@ export default function StoreGate({ children }: { children: ReactNode }) {
     void openStore(adapters, {
       ...attempt,
       onTakenOver: () => setState({ status: 'takenOver' }),
-    }).then(setState);
+    }).then(async opening => {
+      // On a full disk this is left for the next launch.
+      if (opening.status === 'open')
+        await Promise.allSettled([recoverLastWords(opening.store)]);
+      setState(opening);
+    });
   }, [adapters, attempt]);
 
   if (state.status === 'open') {
