@@ -43,7 +43,8 @@ export default function RelatedNotes({ noteId, ground }: Props) {
     },
     { ...whenOthersChange(noteId), keepPrevious: true, gcTime: 0 },
   );
-  const found = query.data?.noteId === noteId ? query.data.notes : [];
+  const found =
+    note?.wordCount && query.data?.noteId === noteId ? query.data.notes : [];
   // One that was just linked goes at once, before the list is made again.
   const notes = found.filter(
     ({ title }) => !note?.text.includes(linkText(title)),
