@@ -185,14 +185,15 @@ export async function searchNotes(
     conditionsOf(ws, query, filter),
     end + 1,
   );
+  // SQLite compiles a statement again for each value bound to its LIMIT, which here takes as long as running it.
   const rows = await ws.store.all<SummaryRow & { plain: string }>(
     `WITH hits (key, tier, score, time) AS (${sql})
      SELECT ${SUMMARY}, t.plain FROM (
        SELECT key, min(tier) AS best, score, time FROM hits GROUP BY key
-       ORDER BY best, score, time DESC, key DESC LIMIT ? OFFSET ?
+       ORDER BY best, score, time DESC, key DESC LIMIT ${limit + 1} OFFSET ${start}
      ) page CROSS JOIN notes n ON n.key = page.key CROSS JOIN note_texts t ON t.note = n.key
      ORDER BY best, score, ${NEWEST}`,
-    [...params, limit + 1, start],
+    params,
   );
   const { items, next } = pageOf(rows, limit, () => [end]);
   return { items: items.map(row => hitOf(row, query.terms)), next };
