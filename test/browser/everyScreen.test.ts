@@ -88,6 +88,7 @@ for (const { device, ...look } of looks) {
         ...(await seriousFaults(page)).map(fault => `${screen}: ${fault}`),
       );
       if (process.env.SCREENSHOTS) {
+        await page.mouse.move(0, 0);
         await page.screenshot({
           path: `${process.env.SCREENSHOTS}/${device}-${screen.replace(/\W+/g, '-')}.png`,
         });
