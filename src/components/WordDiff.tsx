@@ -1,15 +1,12 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as Span, StyleSheet, View } from 'react-native';
 import { useStyles, type Look } from '../theme/look';
 import { radius, space, type TextVariant } from '../theme/tokens';
 import type { Difference } from '../utils/difference';
-import { passagesOf } from '../utils/diffPassages';
-import Button from './Button';
-import Icon from './Icon';
+import Passages from './Passages';
 import Text from './Text';
 
-/** Characters drawn at first, and again for each "Show more". */
 const PAGE = 12_000;
 
 interface Props {
@@ -35,8 +32,6 @@ export default function WordDiff({
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
-  const [budget, setBudget] = useState(PAGE);
-  const { passages, more } = passagesOf(before, changes, budget);
 
   const toggle = (index: number, removed: string, added: string) =>
     onToggle && {
@@ -57,10 +52,12 @@ export default function WordDiff({
 
   return (
     <View style={styles.box}>
-      {passages.map((pieces, place) => (
-        <Fragment key={place}>
-          {place > 0 && <Icon name="ellipsis" size={18} color="muted" />}
-          {pieces.length > 0 && (
+      <Passages
+        before={before}
+        changes={changes}
+        page={PAGE}
+        draw={pieces =>
+          pieces.length > 0 && (
             <Text variant={variant} selectable={!onToggle}>
               {pieces.map((piece, at) => {
                 if (typeof piece === 'string')
@@ -84,16 +81,9 @@ export default function WordDiff({
                 );
               })}
             </Text>
-          )}
-        </Fragment>
-      ))}
-      {more && (
-        <Button
-          kind="text"
-          label={t('history.diff.more')}
-          onPress={() => setBudget(budget + PAGE)}
-        />
-      )}
+          )
+        }
+      />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { Difference } from './difference';
 
 /** Unchanged text, or one change with its index among the changes. */
-type Piece = string | { index: number; removed: string; added: string };
+export type Piece = string | { index: number; removed: string; added: string };
 
 /** Characters of unchanged text kept on each side of a change. */
 const CONTEXT = 140;

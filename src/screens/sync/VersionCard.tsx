@@ -1,4 +1,3 @@
-import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Text as Span,
@@ -8,17 +7,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Button from '../../components/Button';
-import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
+import Passages from '../../components/Passages';
 import Text from '../../components/Text';
 import { clockTime, nearDay } from '../../locales/dates';
 import type { Note } from '../../store/types';
 import { useStyles, type Look } from '../../theme/look';
 import { radius, space } from '../../theme/tokens';
 import type { Difference } from '../../utils/difference';
-import { passagesOf } from '../../utils/diffPassages';
 
-/** Characters drawn at first, and again for each "Show more". */
 const PAGE = 3000;
 
 interface Props {
@@ -44,8 +41,6 @@ export default function VersionCard({
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
-  const [budget, setBudget] = useState(PAGE);
-  const { passages, more } = passagesOf(text, changes, budget);
   const { title, updatedAt } = note;
   return (
     <View role="group" aria-label={title} style={[styles.card, style]}>
@@ -70,9 +65,11 @@ export default function VersionCard({
         />
       </View>
       <View style={styles.text}>
-        {passages.map((pieces, place) => (
-          <Fragment key={place}>
-            {place > 0 && <Icon name="ellipsis" size={18} color="muted" />}
+        <Passages
+          before={text}
+          changes={changes}
+          page={PAGE}
+          draw={pieces => (
             <Text selectable>
               {pieces.map(piece =>
                 typeof piece === 'string'
@@ -84,15 +81,8 @@ export default function VersionCard({
                     ),
               )}
             </Text>
-          </Fragment>
-        ))}
-        {more && (
-          <Button
-            kind="text"
-            label={t('history.diff.more')}
-            onPress={() => setBudget(budget + PAGE)}
-          />
-        )}
+          )}
+        />
       </View>
       <Button
         kind="tonal"
