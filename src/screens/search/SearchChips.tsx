@@ -11,6 +11,7 @@ import { useOverlay } from '../../context/OverlayContext';
 import { shortDay } from '../../locales/dates';
 import { NOTE_FORMATS } from '../../notes/formats';
 import type { NoteFilter } from '../../store/types';
+import { localDay } from '../../store/calendar';
 import DateRangeSheet from './DateRangeSheet';
 
 export type Narrowing = Pick<NoteFilter, 'format' | 'from' | 'to'>;
@@ -20,8 +21,7 @@ interface Props {
   onNarrow: (narrowing: Narrowing) => void;
 }
 
-const daysAgo = (days: number) =>
-  moment().subtract(days, 'days').format('YYYY-MM-DD');
+const daysAgo = (days: number) => localDay(moment().subtract(days, 'days'));
 
 const spelled = (day: string) => shortDay(moment(day).valueOf());
 

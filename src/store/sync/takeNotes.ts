@@ -1,7 +1,7 @@
-import moment from 'moment';
 import type { Item } from '../../../contract/items';
 import { nameKey } from '../../notes/names';
 import { conflictPath, reconcile, type Version } from '../../sync/plan';
+import { localDay } from '../calendar';
 import { loadNotes } from '../noteRows';
 import { LIST, list } from '../sql';
 import type { Note, Transaction, WorkspaceStore } from '../types';
@@ -103,7 +103,7 @@ export async function takeNotes(
     arrivals.push(arrival);
     outcomes.push({ id, kind, etag, theirs, arrival });
     if (!copy) continue;
-    const day = moment().format('YYYY-MM-DD');
+    const day = localDay(Date.now());
     const path = conflictPath(result.path, theirs.path, day);
     arrivals.push({
       before: null,
