@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../context/AdaptersContext';
 import { useLook, useStyles, type Look } from '../theme/look';
+import { scalable } from '../theme/scalable';
 import { fonts, radius, space } from '../theme/tokens';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -33,7 +34,7 @@ export default function DateField({ label, day, onChange }: Props) {
             font={{
               color: day ? colors.text : colors.muted,
               fontFamily: fonts.sans,
-              fontSize: 16,
+              ...scalable({ fontSize: 16 }),
             }}
             accent={colors.accent}
             dark={dark}

@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useLook, useStyles, type Look } from '../theme/look';
+import { scalable } from '../theme/scalable';
 import { fonts, radius, space } from '../theme/tokens';
 import Text from './Text';
 
@@ -72,7 +73,7 @@ const styleSheet = ({ colors }: Look) =>
       backgroundColor: colors.card,
       color: colors.text,
       fontFamily: fonts.sans,
-      fontSize: 16,
+      ...scalable({ fontSize: 16 }),
     },
     multiline: { minHeight: 140, textAlignVertical: 'top' },
     focused: {

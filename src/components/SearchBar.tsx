@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useLook, useStyles, type Look } from '../theme/look';
+import { scalable } from '../theme/scalable';
 import { fonts, radius, space } from '../theme/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -78,6 +79,6 @@ const styleSheet = ({ colors }: Look) =>
       paddingHorizontal: 12,
       color: colors.text,
       fontFamily: fonts.sans,
-      fontSize: 16,
+      ...scalable({ fontSize: 16 }),
     },
   });

@@ -1,8 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import type { AxeResults } from 'axe-core';
 import { expect } from 'expect';
-import type { Page } from 'playwright-core';
+import { seriousFaults } from '../support/access';
 import { agreeToAiNotice, field, says, signInAsPro } from '../support/account';
 import { appUnderTest } from '../support/app';
 import { importNotes } from '../support/importing';
@@ -20,8 +18,6 @@ import { startTestServer } from '../support/testServer';
 const app = appUnderTest({
   serve: root => startTestServer({ env: { WEB_ROOT: root } }),
 });
-
-const AXE = readFileSync('node_modules/axe-core/axe.min.js', 'utf8');
 
 const looks = [
   { device: 'phone', mode: 'dark', tone: 'chic', themeColor: 'glacier' },
@@ -45,25 +41,6 @@ const pages = {
   'settings/support': 'Send',
 };
 
-async function seriousFaults(page: Page) {
-  const faults: string[] = [];
-  for (const frame of page.frames()) {
-    if (!(await frame.evaluate('Boolean(window.axe)')))
-      await frame.evaluate(AXE);
-    const { violations } = await frame.evaluate<AxeResults>(
-      `axe.run({ iframes: false, preload: false, resultTypes: ['violations'] })`,
-    );
-    for (const { id, impact, nodes } of violations) {
-      if (impact === 'serious' || impact === 'critical') {
-        faults.push(
-          `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,
-        );
-      }
-    }
-  }
-  return faults;
-}
-
 for (const { device, ...look } of looks) {
   test(`axe finds nothing serious on any screen (${device})`, async () => {
     const page = await app.install(device, {
@@ -80,10 +57,6 @@ for (const { device, ...look } of looks) {
         .first()
         .waitFor()
         .catch(() => faults.push(`${screen}: never said “${words}”`));
-      // Contrast is judged once a dialog has faded in.
-      await page.waitForFunction(
-        () => !document.querySelector('[aria-modal] [style*="opacity: 0."]'),
-      );
       faults.push(
         ...(await seriousFaults(page)).map(fault => `${screen}: ${fault}`),
       );

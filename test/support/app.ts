@@ -1,6 +1,7 @@
 import { after, afterEach, before } from 'node:test';
 import { expect } from 'expect';
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
+import { setTextScale } from './access';
 import { launchChromium } from './chromium';
 import { serveSite, SITE } from './site';
 import { createWorkspace, devices, type Device } from './steps';
@@ -19,6 +20,7 @@ interface Setup<Served> {
 interface Visit extends BrowserContextOptions {
   /** Runs before the app loads: for a clock, an init script or a listener. */
   prepare?: (page: Page) => unknown;
+  textScale?: number;
 }
 
 /** Starts the site and Chromium for one test file. Each page has its own storage, and an uncaught error in it fails the test. */
@@ -45,7 +47,10 @@ export function appUnderTest<Served extends Site>({
   });
 
   /** A fresh install, at its first screen. */
-  async function install(device: Device, { prepare, ...options }: Visit = {}) {
+  async function install(
+    device: Device,
+    { prepare, textScale, ...options }: Visit = {},
+  ) {
     const context = await browser.newContext({
       baseURL: site.url,
       reducedMotion: 'reduce',
@@ -55,6 +60,7 @@ export function appUnderTest<Served extends Site>({
     context.setDefaultTimeout(Number(process.env.STEP_TIMEOUT ?? 30_000));
     context.on('weberror', event => uncaught.push(String(event.error().stack)));
     const page = await context.newPage();
+    if (textScale) await setTextScale(page, textScale);
     await prepare?.(page);
     await page.goto('/');
     return page;

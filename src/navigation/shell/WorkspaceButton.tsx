@@ -11,6 +11,7 @@ import {
 } from '../../context/WorkspaceContext';
 import { kindIcons } from '../../screens/workspaces/places';
 import { useWorkspaceActions } from '../../screens/workspaces/useWorkspaceActions';
+import { scalable } from '../../theme/scalable';
 import { radius, TOUCH } from '../../theme/tokens';
 import { goTo } from '../go';
 
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: radius.input,
   },
-  name: { flexShrink: 1, fontSize: 18 },
+  name: scalable({ flexShrink: 1, fontSize: 18 }),
 });

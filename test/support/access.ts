@@ -1,0 +1,38 @@
+import { readFileSync } from 'node:fs';
+import type { AxeResults } from 'axe-core';
+import type { Page } from 'playwright-core';
+
+const AXE = readFileSync('node_modules/axe-core/axe.min.js', 'utf8');
+
+/** What axe finds serious or critical on the page and in the editor. */
+export async function seriousFaults(page: Page) {
+  // Contrast is judged once a dialog has faded in.
+  await page.waitForFunction(
+    () => !document.querySelector('[aria-modal] [style*="opacity: 0."]'),
+  );
+  const faults: string[] = [];
+  for (const frame of page.frames()) {
+    if (!(await frame.evaluate('Boolean(window.axe)')))
+      await frame.evaluate(AXE);
+    const { violations } = await frame.evaluate<AxeResults>(
+      `axe.run({ iframes: false, preload: false, resultTypes: ['violations'] })`,
+    );
+    for (const { id, impact, nodes } of violations) {
+      if (impact === 'serious' || impact === 'critical') {
+        faults.push(
+          `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,
+        );
+      }
+    }
+  }
+  return faults;
+}
+
+/** Sets the browser's font size, as its settings do. Call it before the app loads. */
+export async function setTextScale(page: Page, scale: number) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.enable');
+  await browser.send('Page.setFontSizes', {
+    fontSizes: { standard: 16 * scale },
+  });
+}
