@@ -20,10 +20,9 @@ export default function Text({
   ...rest
 }: Props) {
   const { colors } = useLook();
+  const most = rest.allowFontScaling === false ? 1 : rest.maxFontSizeMultiplier;
+  const face = most ? scalable(typography[variant], most) : variants[variant];
   return (
-    <NativeText
-      {...rest}
-      style={[variants[variant], { color: colors[color] }, style]}
-    />
+    <NativeText {...rest} style={[face, { color: colors[color] }, style]} />
   );
 }
