@@ -17,6 +17,10 @@ export const isNotePath = (path: string) =>
     /(?:^|\/)\.{0,2}$/.test(path) || /^\.\d?[a-z]\w*$/i.test(extensionOf(path))
   );
 
+/** Without the backslashes that Markdown puts before signs. */
+export const unescaped = (text: string) =>
+  text.replace(/\\([!-/:-@[-`{-~])/g, '$1');
+
 /** Reads the address of a Markdown link or a `src`. Null if it leads outside the workspace. */
 export function readAddress(written: string): Address | null {
   if (isExternal(written)) return null;
@@ -24,9 +28,7 @@ export function readAddress(written: string): Address | null {
   const beforeHash = hash < 0 ? written : written.slice(0, hash);
   // "photo.png?raw=true" has a query, and "Why?.md" has none.
   const path = beforeHash.replace(/(\.\w{1,8})\?.*$/s, '$1');
-  const target = decodePath(
-    path.replaceAll('&amp;', '&').replace(/\\([!-/:-@[-`{-~])/g, '$1'),
-  ).trim();
+  const target = decodePath(unescaped(path.replaceAll('&amp;', '&'))).trim();
   const anchor = (hash >= 0 && decodePath(written.slice(hash + 1))) || null;
   return { target, anchor, isNote: isNotePath(target), length: path.length };
 }

@@ -1,7 +1,7 @@
 import { isKnownFile } from '../formats';
 import type { WikiLink } from '../syntax';
 import type { LinkTarget, NoteLink, Span } from '../types';
-import { isNotePath, readAddress } from './address';
+import { isNotePath, readAddress, unescaped } from './address';
 
 /** Whether a reference means a note rather than a file of another kind. */
 export const meansNote = ({ kind, target }: LinkTarget) =>
@@ -43,3 +43,7 @@ export function pathReference(
     }
   );
 }
+
+/** What stands in the first brackets of a Markdown link or picture. */
+export const linkWords = (written: string) =>
+  unescaped(/^!?\[(.*?)(?<!\\)\]/s.exec(written)?.[1] ?? '');

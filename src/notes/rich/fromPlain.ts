@@ -1,4 +1,5 @@
 import { mediaKindOf } from '../formats';
+import { linkWords } from '../links/references';
 import { encodePath } from '../paths';
 import { scanText } from '../scan/blocks';
 import { byPosition } from '../splice';
@@ -12,9 +13,9 @@ function referenceNodes(
   { target, anchor, embed }: NoteLink,
 ): RichNode[] {
   const address = encodePath(target) + (anchor ? `#${encodePath(anchor)}` : '');
-  const words = /^!?\[([^\]]*)/.exec(written)?.[1];
+  const words = linkWords(written);
   const type = embed && mediaKindOf(target);
-  if (type) return [{ type, attrs: { src: address, alt: words ?? '' } }];
+  if (type) return [{ type, attrs: { src: address, alt: words } }];
   return textNodes(words || written, [
     { type: 'link', attrs: { href: address } },
   ]);
