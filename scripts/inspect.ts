@@ -2,6 +2,7 @@ import { basename, join, resolve } from 'node:path';
 import { explain } from '../src/locales/explain';
 import i18n from '../src/locales/i18n';
 import { createFileAt, filesAt } from '../src/platform/node/files';
+import { redrawWithSharp } from '../src/platform/node/redraw';
 import { writeAll } from '../src/platform/ports/fileStreams';
 import { noteFacts } from '../src/store/inspect';
 import { searchNotes } from '../src/store/search';
@@ -47,7 +48,7 @@ async function inspect(folder: string) {
       createFileAt(join(exportTo, basename(resolve(folder)), path));
     if (as === 'html' || as === 'docx') {
       const documents = await import('../src/store/transfer/exportDocument');
-      await documents.exportEveryNote(ws, as, create);
+      await documents.exportEveryNote(ws, as, create, redrawWithSharp);
     } else {
       await eachFile(ws, async file =>
         writeAll(await create(file.path), file.chunks),

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { designOf } from '../../src/export/design';
 import {
   childAt,
@@ -12,22 +12,17 @@ import { writeHtml } from '../../src/export/html/page';
 import { convertNote } from '../../src/notes/convert';
 import { MEGABYTE } from '../../src/notes/limits';
 import { createFileAt } from '../../src/platform/node/files';
+import { redrawWithSharp } from '../../src/platform/node/redraw';
 import { readDocument } from '../../src/store/documents';
 import { addNote, saveNote } from '../../src/store/notes';
 import {
   exportDocument,
   exportEveryNote,
 } from '../../src/store/transfer/exportDocument';
-import { importFiles } from '../../src/store/transfer/importFiles';
-import { filesOfDocx, pickedFiles, pngOf } from '../../test/support/documents';
+import { filesOfDocx, pngOf } from '../../test/support/documents';
 import { exported, exportedPieces } from '../../test/support/exporting';
+import { workspaceOf } from '../support/imported';
 import { freshWorkspace, noteTitled, scratchPath } from '../support/store';
-
-async function workspaceOf(files: Record<string, string | Uint8Array>) {
-  const ws = await freshWorkspace();
-  await importFiles(ws, pickedFiles(files));
-  return ws;
-}
 
 async function wordBody(text: string, files = {}) {
   const parts = filesOfDocx(
@@ -294,14 +289,23 @@ test.each(['html', 'docx'] as const)(
   },
 );
 
-test('notes whose files differ only by extension each get a file', async () => {
-  const create = jest.fn((_path: string) => createFileAt(scratchPath()));
+test('notes whose names differ only by extension, or leave no room for another, each get a file', async () => {
+  const folder = scratchPath();
   await exportEveryNote(
-    await workspaceOf({ 'A.md': '', 'a.txt': '' }),
+    await workspaceOf({
+      'A.md': '',
+      'a.txt': '',
+      [`${'书'.repeat(84)}.md`]: '',
+    }),
     'html',
-    create,
+    path => createFileAt(`${folder}/${path}`),
+    redrawWithSharp,
   );
-  expect(create.mock.calls.flat()).toEqual(['A.html', 'a (2).html']);
+  expect(readdirSync(folder)).toEqual([
+    'A.html',
+    'a (2).html',
+    `${'书'.repeat(63)}.html`,
+  ]);
 });
 
 test('the paper is Letter where that is sold, and otherwise A4', () => {

@@ -18,6 +18,10 @@ export interface DocumentFile {
   mime: string;
   size: number;
   read: (offset: number, length: number) => Promise<Uint8Array>;
+  /** Where a phone keeps it. */
+  uri?: string;
+  /** In pixels, the longer side of a picture that was drawn finer than it is to be shown. */
+  shownSide?: number;
 }
 
 /** A note with all that it shows, ready to be written in any format. */

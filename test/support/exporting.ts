@@ -1,4 +1,6 @@
 import { designOf } from '../../src/export/design';
+import { fitPictures, PICTURE_NEEDS } from '../../src/export/fitPictures';
+import { redrawWithSharp } from '../../src/platform/node/redraw';
 import { currentNote, readDocument } from '../../src/store/documents';
 import { findByTitle } from '../../src/store/notes';
 import { exportDocument } from '../../src/store/transfer/exportDocument';
@@ -15,7 +17,12 @@ export async function exportedPieces(
   const note = await currentNote(ws, (await findByTitle(ws, title))!.id);
   const pieces: Uint8Array[] = [];
   const done = () => Promise.resolve();
-  await exportDocument(await readDocument(ws, note), format, design, {
+  const document = await fitPictures(
+    await readDocument(ws, note),
+    PICTURE_NEEDS[format],
+    redrawWithSharp,
+  );
+  await exportDocument(document, format, design, {
     write: bytes => Promise.resolve(void pieces.push(bytes)),
     close: done,
     discard: done,

@@ -73,7 +73,7 @@ const media: MediaFiles = {
 };
 
 /** Opened in a tab of its own, an SVG at a `blob:` address would run its scripts as the app. A `data:` one has no origin. */
-function addressOf(blob: Blob): Promise<string> | string {
+export function addressOf(blob: Blob): Promise<string> | string {
   if (blob.type !== 'image/svg+xml') return URL.createObjectURL(blob);
   return new Promise((resolve, reject) => {
     const reader = new FileReader();

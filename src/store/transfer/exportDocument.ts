@@ -1,10 +1,16 @@
 import { designOf, type DocumentDesign } from '../../export/design';
 import type { NoteDocument, Sink } from '../../export/document';
 import { writeDocx } from '../../export/docx/write/package';
+import {
+  fitPictures,
+  PICTURE_NEEDS,
+  type Redraw,
+} from '../../export/fitPictures';
 import { writeHtml } from '../../export/html/page';
-import { encodeText } from '../../notes/encoding';
+import { encodeText, exceedsBytes } from '../../notes/encoding';
 import { withoutNoteExtension } from '../../notes/formats';
-import { nameKey } from '../../notes/names';
+import { nameKey, noteFileName } from '../../notes/names';
+import { fileNameOf, folderOf, joinPath } from '../../notes/paths';
 import type { FileWriter } from '../../platform/ports/files';
 import { joinBytes, writeAll } from '../../platform/ports/fileStreams';
 import { currentNote, readDocument } from '../documents';
@@ -12,6 +18,7 @@ import type { WorkspaceStore } from '../types';
 
 // On a phone every write opens the file again, so small pieces wait for each other.
 const LEAST_WRITE = 512 * 1024;
+const LONGEST_FILE_NAME = 255;
 
 /** Writes a document and closes the file. If `onProgress` throws, it stops and leaves nothing behind. */
 export const exportDocument = (
@@ -40,11 +47,24 @@ export const exportDocument = (
     await give(joinBytes(waiting));
   });
 
+/** A name that the longer extension takes past what a disk allows is shortened. */
+function documentPath(notePath: string, format: string, n: number): string {
+  const stem = withoutNoteExtension(fileNameOf(notePath));
+  const name = `${stem}${n > 1 ? ` (${n})` : ''}.${format}`;
+  return joinPath(
+    folderOf(notePath),
+    exceedsBytes(name, LONGEST_FILE_NAME)
+      ? noteFileName(stem, `.${format}`, n)
+      : name,
+  );
+}
+
 /** Writes each note at its own path, under the format's extension. Notes whose files differ only by theirs are numbered. */
 export async function exportEveryNote(
   ws: WorkspaceStore,
   format: 'html' | 'docx',
   create: (path: string) => Promise<FileWriter>,
+  redraw: Redraw,
 ) {
   const design = designOf();
   const taken = new Set<string>();
@@ -54,16 +74,15 @@ export async function exportEveryNote(
   );
   for (const { id } of notes) {
     const note = await currentNote(ws, id);
-    const stem = withoutNoteExtension(note.path);
-    let path = stem;
-    for (let n = 2; taken.has(nameKey(path)); n++) path = `${stem} (${n})`;
+    let n = 1;
+    while (taken.has(nameKey(documentPath(note.path, format, n)))) n++;
+    const path = documentPath(note.path, format, n);
     taken.add(nameKey(path));
-    const document = await readDocument(ws, note);
-    await exportDocument(
-      document,
-      format,
-      design,
-      await create(`${path}.${format}`),
+    const document = await fitPictures(
+      await readDocument(ws, note),
+      PICTURE_NEEDS[format],
+      redraw,
     );
+    await exportDocument(document, format, design, await create(path));
   }
 }

@@ -2,7 +2,6 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 import { imageMeta } from 'image-meta';
 import { encodeText } from '../../../notes/encoding';
 import { mediaTypeOf } from '../../../notes/formats';
-import { LIMITS } from '../../../notes/limits';
 import { decodePath } from '../../../notes/paths';
 import {
   checkPictureBytes,
@@ -11,10 +10,11 @@ import {
   type NoteDocument,
 } from '../../document';
 import { tag } from '../../escape';
+import { PICTURE_NEEDS } from '../../fitPictures';
 import type { MediaPart } from '../../tree/parts';
 import { SCHEMAS } from './ooxml';
 
-export interface Picture {
+export interface Picture extends Pick<DocumentFile, 'shownSide'> {
   /** Inside the package's folder `word`. */
   path: string;
   mime: string;
@@ -86,14 +86,16 @@ export async function readPictures({ tree, fileOf }: NoteDocument) {
   ];
   checkPictureBytes(
     sources.filter(source => typeof source !== 'string'),
-    2 * LIMITS.attachmentBytes,
+    PICTURE_NEEDS.docx.mostBytes,
   );
   const pictures = new Map<DocumentFile | string | undefined, Picture>();
   for (const source of sources) {
-    const content =
-      typeof source === 'string' ? source : await source.read(0, source.size);
+    const [content, shownSide] =
+      typeof source === 'string'
+        ? [source]
+        : [await source.read(0, source.size), source.shownSide];
     const picture = pictureOf(content, pictures.size + 1);
-    if (picture) pictures.set(source, picture);
+    if (picture) pictures.set(source, { ...picture, shownSide });
   }
   return {
     all: [...pictures.values()],
@@ -103,15 +105,16 @@ export async function readPictures({ tree, fileOf }: NoteDocument) {
 
 /** A picture in a line of text, at its own proportions and no larger than the room, which is in twips. */
 export function drawingXml(
-  { width, height, orientation, mime }: Picture,
+  { width, height, orientation, mime, shownSide }: Picture,
   part: MediaPart,
   room: { width: number; height: number },
   ids: { drawing: number; relationship: string },
 ): string {
   const turns = TURNS[orientation - 1];
   const [across, down] = turns % 2 ? [height, width] : [width, height];
+  const usual = shownSide ? shownSide / Math.max(width, height) : 1;
   const scale = Math.min(
-    ((part.width ?? across) / across) * EMU_PER_PIXEL,
+    (part.width ? part.width / across : usual) * EMU_PER_PIXEL,
     (room.width * EMU_PER_TWIP) / across,
     (room.height * EMU_PER_TWIP) / down,
   );
