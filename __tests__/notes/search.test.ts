@@ -58,7 +58,7 @@ test('whatever the index finds can be highlighted', () => {
 
 test('an excerpt starts near the first match and marks each one as it is written', () => {
   const text = `${'filler '.repeat(50)}the Cafés\nof C++ fans, C too, 去图书馆`;
-  const excerpt = searchExcerpt(text, parseQuery('cafe c++ 图书').terms);
+  const excerpt = searchExcerpt(text, parseQuery('cafe c++ 图书').terms)!;
   expect(excerpt.text).toMatch(/^…filler /);
   expect(
     excerpt.marks.map(({ from, to }) => excerpt.text.slice(from, to)),

@@ -11,6 +11,7 @@ import {
   type SearchTerm,
 } from '../notes/search/query';
 import type { Span } from '../notes/types';
+import { Refusal } from '../utils/refusal';
 import {
   allOf,
   type Condition,
@@ -19,7 +20,7 @@ import {
   underFolders,
 } from './filter';
 import { SUMMARY, type SummaryRow, toSummary } from './noteRows';
-import { pageOf } from './sql';
+import { LIST, list } from './sql';
 import type {
   NoteFilter,
   NoteSummary,
@@ -38,17 +39,11 @@ export interface SearchRequest extends PageRequest {
 }
 
 export const HITS_A_PAGE = 20;
+export const LONGEST_QUERY = 500;
 
 /** Beyond this many matches the words say little about a note, and the most recently changed come first. */
 const MOST_RANKED = 500;
-const BEFORE_EXCERPT = 60;
 const NEWEST = 'n.updated_at DESC, n.key DESC';
-
-interface Ranking {
-  match: string;
-  where: Condition;
-  count: number;
-}
 
 const inFolderNamed = (ws: WorkspaceStore, name: string) =>
   underFolders({
@@ -82,84 +77,61 @@ function conditionsOf(
   return allOf(conditions);
 }
 
-/**
- * Selects the first `count` notes that one index finds. Of its two ways to order them, the one that is not needed has a
- * limit of 0, and so costs nothing; both have where `needed` is false.
- */
-function foundIn(
-  table: string,
-  tier: number,
-  needed: string,
-  { match, where, count }: Ranking,
-): Condition {
-  const limitWhen = (size: string) =>
-    `LIMIT CASE WHEN ${needed} THEN iif((SELECT count(*) FROM found) ${size}, ${count}, 0) ELSE 0 END`;
-  return {
-    sql: `WITH found AS MATERIALIZED (SELECT rowid FROM ${table}(?))
-      SELECT * FROM (
-        SELECT n.key, ${tier}, s.rank, n.updated_at FROM ${table}(?) s CROSS JOIN notes n ON n.key = s.rowid
-        WHERE ${where.sql} ORDER BY s.rank, ${NEWEST} ${limitWhen(`BETWEEN 1 AND ${MOST_RANKED}`)})
-      UNION ALL SELECT * FROM (
-        SELECT n.key, ${tier}, 0, n.updated_at FROM notes n INDEXED BY notes_updated
-        WHERE +n.key IN found AND ${where.sql} ORDER BY ${NEWEST} ${limitWhen(`> ${MOST_RANKED}`)})`,
-    params: [match, match, ...where.params, ...where.params],
-  };
-}
-
-/** The note with that very title, then those with the words in their title, then the rest: as key, tier, rank and time. */
-function ranked(
+/** The keys of the first `count` notes or more: the one with that very title, those with the words in their title, then the rest. */
+async function ranked(
+  { store }: WorkspaceStore,
   typed: string,
   terms: SearchTerm[],
   where: Condition,
   count: number,
-): Condition {
-  const passing = `SELECT n.key, 0, 0, n.updated_at FROM notes n WHERE ${where.sql}`;
-  if (terms.length === 0)
-    return {
-      sql: `${passing} ORDER BY ${NEWEST} LIMIT ${count}`,
-      params: where.params,
-    };
+): Promise<number[]> {
+  const keys = new Set<number>();
+  async function take(from: string, order: string, ...params: string[]) {
+    // SQLite compiles a statement again for each value that is bound to its LIMIT.
+    const rows = await store.all<{ key: number }>(
+      `SELECT n.key FROM ${from} AND ${where.sql} ORDER BY ${order} LIMIT ${count}`,
+      [...params, ...where.params],
+    );
+    for (const { key } of rows) keys.add(key);
+  }
 
-  const ranking = { match: matchExpression(terms, 'AND'), where, count };
-  const titled = foundIn('search_titles', 1, 'true', ranking);
-  const rest = foundIn(
-    'search_text',
-    2,
-    `(SELECT count(*) FROM titled) < ${count}`,
-    ranking,
-  );
-  return {
-    sql: `WITH titled AS MATERIALIZED (${titled.sql})
-      ${passing} AND n.title_key = ? UNION ALL SELECT * FROM titled UNION ALL SELECT * FROM (${rest.sql})`,
-    params: [
-      ...titled.params,
-      ...where.params,
-      nameKey(typed.trim()),
-      ...rest.params,
-    ],
-  };
-}
-
-/** Reading a note word by word is slow, so it starts shortly before the first place where a term stands as typed. */
-function excerptOf(plain: string, terms: SearchTerm[]): SearchExcerpt {
-  const asTyped = new RegExp(
-    terms.map(({ tokens }) => tokens.join(' ?')).join('|'),
-    'i',
-  );
-  const start = plain.search(asTyped) - BEFORE_EXCERPT;
-  const near = start > 0 && searchExcerpt(plain.slice(start), terms);
-  return near && near.marks.length > 0 ? near : searchExcerpt(plain, terms);
+  if (terms.length === 0) {
+    await take('notes n WHERE true', NEWEST);
+    return [...keys];
+  }
+  const match = matchExpression(terms, 'AND');
+  await take('notes n WHERE n.title_key = ?', 'n.key', nameKey(typed.trim()));
+  for (const table of ['search_titles', 'search_text']) {
+    if (keys.size >= count) break;
+    const [found] = await store.all<{ count: number; keys: string }>(
+      `SELECT count(*) AS count, json_group_array(rowid) AS keys FROM ${table}(?)`,
+      [match],
+    );
+    if (found.count > MOST_RANKED) {
+      await take(
+        `notes n INDEXED BY notes_updated WHERE +n.key IN ${LIST}`,
+        NEWEST,
+        found.keys,
+      );
+    } else if (found.count > 0) {
+      await take(
+        `${table}(?) s CROSS JOIN notes n WHERE n.key = s.rowid`,
+        `s.rank, ${NEWEST}`,
+        match,
+      );
+    }
+  }
+  return [...keys];
 }
 
 function hitOf(
   { plain, ...row }: SummaryRow & { plain: string },
   terms: SearchTerm[],
 ): SearchHit {
-  const found = excerptOf(plain, terms);
   return {
     ...toSummary(row),
     titleMarks: findTerms(row.title, terms),
-    excerpt: found.marks.length > 0 ? found : { text: row.snippet, marks: [] },
+    excerpt: searchExcerpt(plain, terms) ?? { text: row.snippet, marks: [] },
   };
 }
 
@@ -169,6 +141,8 @@ export async function searchNotes(
   typed: string,
   { filter, after, limit = HITS_A_PAGE }: SearchRequest = {},
 ): Promise<Page<SearchHit>> {
+  if (typed.length > LONGEST_QUERY)
+    throw new Refusal('search.tooLong', { limit: LONGEST_QUERY });
   const query = parseQuery(typed);
   // Signs alone, which the index does not hold, find nothing rather than everything.
   if (
@@ -179,22 +153,15 @@ export async function searchNotes(
   }
   const start = Number(after?.[0] ?? 0);
   const end = start + limit;
-  const { sql, params } = ranked(
-    typed,
-    query.terms,
-    conditionsOf(ws, query, filter),
-    end + 1,
-  );
-  // SQLite compiles a statement again for each value bound to its LIMIT, which here takes as long as running it.
+  const where = conditionsOf(ws, query, filter);
+  const keys = await ranked(ws, typed, query.terms, where, end + 1);
   const rows = await ws.store.all<SummaryRow & { plain: string }>(
-    `WITH hits (key, tier, score, time) AS (${sql})
-     SELECT ${SUMMARY}, t.plain FROM (
-       SELECT key, min(tier) AS best, score, time FROM hits GROUP BY key
-       ORDER BY best, score, time DESC, key DESC LIMIT ${limit + 1} OFFSET ${start}
-     ) page CROSS JOIN notes n ON n.key = page.key CROSS JOIN note_texts t ON t.note = n.key
-     ORDER BY best, score, ${NEWEST}`,
-    params,
+    `SELECT ${SUMMARY}, t.plain FROM ${LIST} wanted
+     CROSS JOIN notes n ON n.key = wanted.value CROSS JOIN note_texts t ON t.note = n.key`,
+    [list(keys.slice(start, end))],
   );
-  const { items, next } = pageOf(rows, limit, () => [end]);
-  return { items: items.map(row => hitOf(row, query.terms)), next };
+  return {
+    items: rows.map(row => hitOf(row, query.terms)),
+    next: keys.length > end ? [end] : null,
+  };
 }

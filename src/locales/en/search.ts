@@ -1,4 +1,5 @@
 export default {
+  tooLong: 'A search can have at most {{limit}} characters.',
   field: 'Search notes',
   best: 'Best matches',
   format: { title: 'Format', any: 'Any format' },

@@ -19,6 +19,33 @@ const WORD = new RegExp(
 const LEAD = 40;
 const LENGTH = 180;
 
+function makePatterns(terms: readonly SearchTerm[]) {
+  const spelled = terms.map(
+    ({ tokens, prefix }) =>
+      tokens.join('[ -/:-@]?') + (prefix ? '' : '(?![a-z])'),
+  );
+  const starts = terms.flatMap(
+    ({ tokens }) => /^[a-z\d]+/.exec(tokens[0]) ?? [],
+  );
+  return {
+    terms,
+    longest: Math.max(...terms.map(term => term.tokens.length)),
+    /** Most matches are spelled just as their tokens are. */
+    asSpelled: new RegExp(`(?<![a-z\\d])(?:${spelled.join('|')})`, 'i'),
+    /** A word that starts as a term does, or that folding may change. */
+    mayStart: new RegExp(
+      `(?<![a-z\\d])(?:${[...starts, '[a-z\\d]{1,500}[^\\0-\\x7f]'].join('|')})|[^\\0-\\x7f]`,
+      'gi',
+    ),
+  };
+}
+
+// Every title and excerpt of a page is asked about the same terms.
+let latest: ReturnType<typeof makePatterns> | undefined;
+
+const patternsOf = (terms: readonly SearchTerm[]) =>
+  latest?.terms === terms ? latest : (latest = makePatterns(terms));
+
 function endsWithTerm(recent: Token[], { tokens, prefix }: SearchTerm) {
   const start = recent.length - tokens.length;
   return (
@@ -38,15 +65,29 @@ export function findTerms(
   limit = Infinity,
 ): Span[] {
   if (!terms.length) return [];
-  const longest = Math.max(...terms.map(term => term.tokens.length));
+  const { longest, mayStart } = patternsOf(terms);
   const recent: Token[] = [];
   const found: Span[] = [];
+  // Reading word by word is slow, so it is done only for as long as a term may go on from where one may start.
+  let start = -1;
+  let tokensToRead = 0;
   WORD.lastIndex = 0;
-  for (let word; found.length < limit && (word = WORD.exec(text));) {
+  while (found.length < limit) {
+    if (start < WORD.lastIndex) {
+      mayStart.lastIndex = WORD.lastIndex;
+      start = mayStart.exec(text)?.index ?? text.length;
+    }
+    if (tokensToRead <= 0) {
+      WORD.lastIndex = start;
+      recent.length = 0;
+    }
+    const word = WORD.exec(text);
+    if (!word) break;
     const to = word.index + word[0].length;
     for (const token of word[1]
       ? [word[1].toLowerCase()]
       : searchTokens(word[0])) {
+      tokensToRead = (start < to ? longest : tokensToRead) - 1;
       if (recent.push({ from: word.index, to, text: token }) > longest) {
         recent.shift();
       }
@@ -62,32 +103,28 @@ export function findTerms(
   return merged(found);
 }
 
-/** Most matches are spelled just as their tokens are, and one pattern finds those without reading word by word. */
-function placeOfMatch(text: string, terms: readonly SearchTerm[]): number {
-  const spellings = terms.map(
-    ({ tokens, prefix }) =>
-      tokens.join('[ -/:-@]?') + (prefix ? '' : '(?![a-z])'),
-  );
-  const at = text.search(
-    new RegExp(`(?<![a-z\\d])(?:${spellings.join('|')})`, 'i'),
-  );
-  const isMatch =
-    at >= 0 &&
-    findTerms(text.slice(Math.max(0, at - 1), at + LENGTH - LEAD), terms, 1)
-      .length > 0;
-  return isMatch ? at : (findTerms(text, terms, 1).at(0)?.from ?? 0);
-}
-
-/** One line of a text from just before a match, or from its start if there is none. */
-export function searchExcerpt(
+function lineAt(
   text: string,
+  first: number,
   terms: readonly SearchTerm[],
 ): SearchExcerpt {
-  const first = placeOfMatch(text, terms);
   let from = wholeCharacter(text, Math.max(0, first - LEAD));
   if (from > 0) from += text.slice(from, first).search(/\s/) + 1;
   const to = wholeCharacter(text, from + LENGTH);
   const words = text.slice(from, to).replace(/\s+/g, ' ').trim();
   const line = `${from > 0 ? '…' : ''}${words}${to < text.length ? '…' : ''}`;
   return { text: line, marks: findTerms(line, terms) };
+}
+
+/** One line of a text from just before a match, or null if there is none. */
+export function searchExcerpt(
+  text: string,
+  terms: readonly SearchTerm[],
+): SearchExcerpt | null {
+  if (!terms.length) return null;
+  const at = text.search(patternsOf(terms).asSpelled);
+  const quick = at >= 0 && lineAt(text, at, terms);
+  if (quick && quick.marks.length > 0) return quick;
+  const [first] = findTerms(text, terms, 1);
+  return first ? lineAt(text, first.from, terms) : null;
 }

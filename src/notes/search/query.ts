@@ -57,6 +57,10 @@ export const matchExpression = (
   terms: readonly SearchTerm[],
   operator: 'AND' | 'OR',
 ) =>
-  terms
-    .map(({ tokens, prefix }) => `"${tokens.join(' ')}"${prefix ? '*' : ''}`)
-    .join(` ${operator} `);
+  Array.from(
+    new Set(
+      terms.map(
+        ({ tokens, prefix }) => `"${tokens.join(' ')}"${prefix ? '*' : ''}`,
+      ),
+    ),
+  ).join(` ${operator} `);

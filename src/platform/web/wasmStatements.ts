@@ -12,6 +12,8 @@ type CFunction =
   | `bind_${'int' | 'double' | 'text'}`
   | `column_${'type' | 'double' | 'blob' | 'bytes'}`;
 
+type Prepared = PreparedStatement & { names?: string[] };
+
 const KEPT_STATEMENTS = 200;
 
 const encoder = new TextEncoder();
@@ -27,9 +29,9 @@ export function statementRunner(sqlite: Sqlite3Static, db: WasmDatabase) {
     `sqlite3_${CFunction}`,
     (...values: number[]) => number
   >;
-  const kept = new Map<string, PreparedStatement>();
+  const kept = new Map<string, Prepared>();
 
-  function prepared(sql: string): PreparedStatement {
+  function prepared(sql: string): Prepared {
     const statement = kept.get(sql) ?? db.prepare(sql);
     kept.delete(sql);
     kept.set(sql, statement);
@@ -90,14 +92,15 @@ export function statementRunner(sqlite: Sqlite3Static, db: WasmDatabase) {
     const statement = prepared(sql);
     const at = statement.pointer!;
     const rows: SqlRow[] = [];
-    let names: string[] | undefined;
     try {
       params.forEach((value, index) => bind(statement, at, index + 1, value));
       let code;
       while ((code = c.sqlite3_step(at)) === capi.SQLITE_ROW) {
         const row: SqlRow = {};
-        names ??= statement.getColumnNames();
-        names.forEach((name, index) => (row[name] = column(at, index)));
+        statement.names ??= statement.getColumnNames();
+        statement.names.forEach(
+          (name, index) => (row[name] = column(at, index)),
+        );
         rows.push(row);
       }
       if (code !== capi.SQLITE_DONE) db.checkRc(code);

@@ -19,11 +19,12 @@ import IconButton from '../../components/IconButton';
 import Pending from '../../components/Pending';
 import SearchBar from '../../components/SearchBar';
 import { useFilter } from '../../context/FilterContext';
+import { useAction } from '../../hooks/useAction';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePreference } from '../../hooks/usePreference';
 import { useStorePages } from '../../hooks/useStoreQuery';
 import { goBack, showNote } from '../../navigation/go';
-import { type SearchHit, searchNotes } from '../../store/search';
+import { LONGEST_QUERY, type SearchHit, searchNotes } from '../../store/search';
 import { useSize } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import HitList from './HitList';
@@ -54,6 +55,7 @@ export default function Finder({ asked }: Props) {
   const navigation = useNavigation<{
     setParams: (params: { query: string }) => void;
   }>();
+  const act = useAction();
   const paddingBottom = useBottomInset();
   const desktop = useSize() === 'desktop';
   const field = useRef<TextInput>(null);
@@ -125,8 +127,14 @@ export default function Finder({ asked }: Props) {
 
   /** On a touch keyboard, Search only puts the keyboard away. */
   function submit() {
-    const hit = searching && hits?.[desktop ? Math.max(0, picked) : picked];
-    if (hit) open(hit);
+    if (!searching) return;
+    if (hits?.[picked]) return open(hits[picked]);
+    if (!desktop) return;
+    // The cards may still be those of the key before.
+    void act(async ws => {
+      const { items } = await searchNotes(ws, query, { filter, limit: 1 });
+      if (items.length > 0) open(items[0]);
+    });
   }
 
   function found() {
@@ -164,7 +172,7 @@ export default function Finder({ asked }: Props) {
           autoFocus={!asked}
           label={t('search.field')}
           value={typed}
-          maxLength={500}
+          maxLength={LONGEST_QUERY}
           onChangeText={type}
           onKeyPress={moveWithArrows}
           onSubmitEditing={submit}
