@@ -63,3 +63,10 @@ export async function noteTitled(
   if (!found) throw new Error(`No note is titled ${title}`);
   return (await readNote(ws, found.id))!;
 }
+
+/** Presses Cancel on each long change that has come this far. Gives the function that stops doing so. */
+export const cancelAt = ({ store }: WorkspaceStore, share: number) =>
+  store.longChange.subscribe(() => {
+    const change = store.longChange.get();
+    if (change && change.share >= share) change.cancel();
+  });

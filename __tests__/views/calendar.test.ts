@@ -1,5 +1,6 @@
 import { dayAfter, weeksAround } from '../../src/screens/calendar/months';
-import { busyDays, pageDay } from '../../src/store/calendar';
+import { busyDays } from '../../src/store/calendar';
+import { pageNotes } from '../../src/store/lists';
 import { addFiles } from '../../src/store/takeFiles';
 import { freshWorkspace } from '../support/store';
 
@@ -32,7 +33,7 @@ test('a note is on the day it is dated, and on the day it was last changed', asy
     { path: 'Late.md', text: '', modifiedAt: at(10, 23, 59, 59, 999) },
     { path: 'Early.md', text: '', modifiedAt: at(11) },
   ]);
-  const may = { from: '2026-05-01', to: '2026-05-31' };
+  const may = weeksAround('2026-05-01', 'en-GB').flat();
   const days = await busyDays(ws, may);
   const expected = {
     '2026-05-03': ['2026-05-03 Walk', 'Dated'],
@@ -41,7 +42,8 @@ test('a note is on the day it is dated, and on the day it was last changed', asy
   };
   expect(Object.keys(days).sort()).toEqual(Object.keys(expected));
   for (const [day, titles] of Object.entries(expected)) {
-    const { items } = await pageDay(ws, day, {
+    const { items } = await pageNotes(ws, {
+      filter: { from: day, to: day },
       sort: 'title',
     });
     expect(items.map(note => note.title)).toEqual(titles);
@@ -50,7 +52,7 @@ test('a note is on the day it is dated, and on the day it was last changed', asy
       titles: expect.arrayContaining(titles),
     });
   }
-  expect(await busyDays(ws, { ...may, tags: ['trip'] })).toEqual({
+  expect(await busyDays(ws, may, { tags: ['trip'] })).toEqual({
     '2026-05-03': { count: 1, titles: ['Dated'] },
     '2026-05-10': { count: 1, titles: ['Dated'] },
   });

@@ -15,7 +15,7 @@ import {
 import { listSnapshots } from '../../src/store/snapshots';
 import { trashNotes } from '../../src/store/trash';
 import type { WorkspaceStore } from '../../src/store/types';
-import { freshWorkspace, noteTitled } from '../support/store';
+import { cancelAt, freshWorkspace, noteTitled } from '../support/store';
 
 const searchFor = (query: string, matchCase = false) => ({ query, matchCase });
 const teh = searchFor('teh');
@@ -28,7 +28,7 @@ async function replaceAll(
   ws: WorkspaceStore,
   query: string,
   replacement: string,
-  options = {},
+  isTicked?: (id: string, nth: number) => boolean,
 ) {
   const { search, notes } = await surveyMatches(ws, searchFor(query));
   return replaceEverywhere(
@@ -36,7 +36,7 @@ async function replaceAll(
     search,
     replacement,
     notes.map(note => note.id),
-    options,
+    isTicked,
   );
 }
 
@@ -125,12 +125,10 @@ test.each([
 
 test('a link is left alone unless it is ticked', async () => {
   const ws = await freshWorkspace({ 'A.md': '[[teh one]] teh [[teh two]]' });
-  await (await replaceAll(ws, 'teh', 'the', { isTicked: () => true })).undo();
+  await (await replaceAll(ws, 'teh', 'the', () => true)).undo();
   await replaceAll(ws, 'teh', 'the');
   expect(await textOf(ws, 'A')).toBe('[[teh one]] the [[teh two]]');
-  await replaceAll(ws, 'teh', 'the', {
-    isTicked: (_: string, nth: number) => nth === 1,
-  });
+  await replaceAll(ws, 'teh', 'the', (_, nth) => nth === 1);
   expect(await textOf(ws, 'A')).toBe('[[teh one]] the [[the two]]');
 });
 
@@ -192,11 +190,9 @@ describe('replace-all that is cut short', () => {
   test('by Cancel or by a full disk leaves every note wholly old; done, each can be restored from History', async () => {
     const ws = await freshWorkspace(files);
     const ids = await noteIdsIn(ws);
-    const stop = new AbortController();
-    const watch = { signal: stop.signal, onProgress: () => stop.abort() };
-    await expect(replaceEverywhere(ws, teh, 'the', ids, watch)).rejects.toThrow(
-      'cancelled',
-    );
+    const stopCancelling = cancelAt(ws, 0.8);
+    await expect(replaceAll(ws, 'teh', 'the')).rejects.toThrow('cancelled');
+    stopCancelling();
     await ws.store.all('PRAGMA max_page_count = 1');
     await expect(replaceAll(ws, 'teh', 'the '.repeat(50))).rejects.toThrow(
       'diskFull',

@@ -11,10 +11,10 @@ import { pageOf } from './sql';
 import { targetsFor } from './targets';
 import type { Page, PageRequest, WorkspaceStore } from './types';
 
+/** Each is the condition of the index `notes_${flaw}`. */
 const FLAWS = {
-  untagged: `NOT EXISTS (SELECT 1 FROM note_tags WHERE note = n.key)`,
-  unlinked: `NOT EXISTS (SELECT 1 FROM links WHERE source = n.key AND target IS NOT source)
-    AND NOT EXISTS (SELECT 1 FROM links WHERE target = n.key AND target <> source)`,
+  untagged: `n.tags = '[]'`,
+  unlinked: 'n.unlinked',
   unfiled: 'n.folder_id IS NULL',
 };
 
@@ -28,7 +28,7 @@ export const flawed = (flaw: NoteFlaw): { where: Condition } => ({
 });
 
 const UNRESOLVED =
-  'FROM links l INDEXED BY links_target WHERE l.target IS NULL AND l.workspace = ?';
+  'FROM links l INDEXED BY links_unresolved WHERE l.target IS NULL AND l.workspace = ?';
 
 export async function auditCounts(ws: WorkspaceStore) {
   const live = filterSql(ws);
@@ -37,7 +37,7 @@ export async function auditCounts(ws: WorkspaceStore) {
        ${Object.entries(FLAWS)
          .map(
            ([flaw, sql]) =>
-             `(SELECT count(*) FROM notes n WHERE ${live.sql} AND ${sql}) AS ${flaw}`,
+             `(SELECT count(*) FROM notes n INDEXED BY notes_${flaw} WHERE ${live.sql} AND ${sql}) AS ${flaw}`,
          )
          .join()}`,
     [ws.key, ...Object.keys(FLAWS).flatMap(() => live.params)],
@@ -62,10 +62,11 @@ export async function pageMissing(
 ): Promise<Page<MissingNote>> {
   const start = Number(after?.[0] ?? 0);
   const rows = await ws.store.all<MissingNote>(
-    `SELECT leaf, kind, target, noteCount, n.id AS sourceId, n.title AS sourceTitle FROM (
-       SELECT leaf, min(source) AS source, kind, target_title AS target, count(DISTINCT source) AS noteCount
+    `SELECT page.leaf, own.kind, own.target_title AS target, noteCount, n.id AS sourceId, n.title AS sourceTitle FROM (
+       SELECT leaf, min(source) AS source, position, count(DISTINCT source) AS noteCount
        ${UNRESOLVED} GROUP BY leaf ORDER BY noteCount DESC, leaf LIMIT ? OFFSET ?
-     ) CROSS JOIN notes n ON n.key = source ORDER BY noteCount DESC, leaf`,
+     ) page CROSS JOIN links own USING (source, position) CROSS JOIN notes n ON n.key = source
+     ORDER BY noteCount DESC, page.leaf`,
     [ws.key, limit + 1, start],
   );
   return pageOf(rows, limit, () => [start + limit]);

@@ -6,7 +6,7 @@ import {
   withCardMoved,
 } from '../notes/columns';
 import { editNotes } from './edits';
-import { type Condition, filterSql, taggedWith } from './filter';
+import { type Condition, keyPasses, taggedWith } from './filter';
 import { countNotes } from './lists';
 import { LIST, list } from './sql';
 import type { NoteFilter, WorkspaceStore } from './types';
@@ -67,14 +67,7 @@ export async function boardColumns(
   filter: NoteFilter = {},
 ): Promise<BoardColumn[]> {
   const values = valuesSql(ofWorkspace(ws), by);
-  const where = filterSql(ws, filter);
-  const passes: Condition =
-    where.sql === filterSql(ws).sql
-      ? { sql: '1', params: [] }
-      : {
-          ...where,
-          sql: `+note IN (SELECT n.key FROM notes n WHERE ${where.sql})`,
-        };
+  const passes = keyPasses(ws, 'note', filter);
   const [[rows, [{ placed }]], total] = await Promise.all([
     ws.store.batch<[{ value: string; count: number }[], { placed: number }[]]>([
       [

@@ -8,7 +8,7 @@ import { parseNote } from '../notes/parse';
 import { folderOf } from '../notes/paths';
 import { matchExpression } from '../notes/search/query';
 import { searchTokens } from '../notes/search/tokens';
-import type { Condition } from './filter';
+import { type Condition, LIVE } from './filter';
 import { resolveLinks } from './links';
 import {
   type LinkedNote,
@@ -32,7 +32,6 @@ export interface TitleMatch extends LinkedNote {
 const RECENT = 40;
 const RECENT_BONUS = 0.15;
 const EACH_WAY = 40;
-const LIVE = 'workspace = ? AND deleted_at IS NULL';
 
 /** Queries for the keys of notes that may match. Each stops after a few, whatever the library's size. */
 function waysToMatch(ws: WorkspaceStore, query: string) {

@@ -5,8 +5,15 @@ import type {
   Statement,
 } from '../platform/ports/database';
 import type { MediaFiles } from '../platform/ports/files';
+import { observable } from '../utils/observable';
 import { Refusal } from '../utils/refusal';
-import type { Reader, Store, StoreChange, Transaction } from './types';
+import type {
+  LongChange,
+  Reader,
+  Store,
+  StoreChange,
+  Transaction,
+} from './types';
 
 type Execute = (statements: readonly Statement[]) => Promise<SqlRow[][]>;
 
@@ -38,6 +45,7 @@ const ignore = () => {};
 export function storeOn(connection: Connection, media: MediaFiles): Store {
   const listeners = new Set<(change: StoreChange) => void>();
   const flushes = new Set<() => Promise<void>>();
+  const longChange = observable<LongChange | null>(null);
   let lastWrite = Promise.resolve();
   let lastCall = Promise.resolve();
   let closed = false;
@@ -63,10 +71,14 @@ export function storeOn(connection: Connection, media: MediaFiles): Store {
   ): Promise<Result> {
     const changes: StoreChange[] = [];
     let queued: Statement[] = [['BEGIN']];
+    let sent: Promise<SqlRow[][]> | undefined;
+    let cancelled = false;
     const send: Execute = async statements => {
+      if (cancelled) throw new Refusal('store.refused.cancelled');
       const writes = queued;
       queued = [];
-      return (await execute(writes.concat(statements))).slice(writes.length);
+      sent = execute(writes.concat(statements));
+      return (await sent).slice(writes.length);
     };
 
     let result: Result;
@@ -75,12 +87,18 @@ export function storeOn(connection: Connection, media: MediaFiles): Store {
         ...readerOn(send),
         run: (sql, params) => void queued.push([sql, params]),
         announce: change => void changes.push(change),
+        progress: share =>
+          longChange.set({ share, cancel: () => void (cancelled = true) }),
       });
       await send([['COMMIT']]);
     } catch (error) {
+      // A write that ran after the rollback would stay.
+      await sent?.catch(ignore);
       // After some failures, such as a full disk, SQLite has rolled back by itself.
       await execute([['ROLLBACK']]).catch(ignore);
       throw error;
+    } finally {
+      longChange.set(null);
     }
     for (const change of changes) {
       // A listener that throws must not make a committed write look failed.
@@ -98,6 +116,7 @@ export function storeOn(connection: Connection, media: MediaFiles): Store {
       return rows;
     }),
     media,
+    longChange,
     draftsAtLaunch: new Map(),
     transaction: work => alone(() => transact(work)),
     subscribe: listener => enrol(listeners, listener),

@@ -1,4 +1,5 @@
 import { mergeText } from '../editing/merge';
+import { checkNoteSize } from '../notes/encoding';
 import { withoutNoteExtension } from '../notes/formats';
 import { removeProperty, setProperty, withTitle } from '../notes/header/edit';
 import { cleanTitle, noteFileName, noteTitle } from '../notes/names';
@@ -11,6 +12,7 @@ import { loadNotes, requireNote } from './noteRows';
 import { extensionFor, placeAgain } from './placing';
 import { type RelinkOptions, withLinksKept } from './relink';
 import { keepSnapshots, readSnapshot } from './snapshots';
+import { inSteps } from './sql';
 import type { Note, Transaction, Undoable, WorkspaceStore } from './types';
 import { type NoteWrite, rewriteOf, writeNotes } from './write';
 
@@ -39,6 +41,14 @@ export interface Edited extends Undoable {
   notes: Note[];
 }
 
+interface Change {
+  before: Note;
+  after: Note;
+}
+
+/** The share of a change's time that goes to reading the notes and making their new texts. */
+const PLANNING = 0.3;
+
 function writeFor(note: Note, edit: NoteEdit, keepTime: boolean): NoteWrite[] {
   const { format = note.format, folder = folderOf(note.path) } = edit;
   const title =
@@ -55,79 +65,121 @@ function writeFor(note: Note, edit: NoteEdit, keepTime: boolean): NoteWrite[] {
   const path = joinPath(folder, fileName);
   const reworded = text !== note.text || title !== note.title;
   if (!reworded && path === note.path) return [];
+  checkNoteSize(text);
   const updatedAt = reworded && !keepTime ? Date.now() : note.updatedAt;
   return [rewriteOf(note, { title, path, format, text, updatedAt })];
 }
 
-/** Places the notes, keeps their links working and writes them. Gives each written note as it was and as it is. */
+/** Writes notes that exist already. A write that has `keepOld` set first puts the earlier text in the note's history. */
+const rewrite = (
+  tx: Transaction,
+  ws: WorkspaceStore,
+  writes: readonly (NoteWrite & { keepOld?: boolean })[],
+): Promise<Change[]> =>
+  inSteps(
+    tx,
+    writes,
+    async batch => {
+      // The database writes the last step's notes while these are parsed.
+      const [, parsed] = await Promise.all([
+        tx.batch([]),
+        batch.map(write => ({
+          ...write,
+          parsed: write.parsed ?? parseNote(write),
+        })),
+      ]);
+      await keepSnapshots(
+        tx,
+        ws,
+        batch.flatMap(({ before, keepOld }) => (keepOld ? before! : [])),
+      );
+      const notes = await writeNotes(tx, ws, parsed);
+      return notes.map((after, n) => ({ before: batch[n].before!, after }));
+    },
+    { from: PLANNING },
+  );
+
+/** Places the notes, keeps their links working and writes them. */
 export async function applyWrites(
   tx: Transaction,
   ws: WorkspaceStore,
   wanted: readonly NoteWrite[],
   { snapshot = false, ...options }: RelinkOptions & { snapshot?: boolean },
-) {
+): Promise<Change[]> {
   const planned = await withLinksKept(
     tx,
     ws,
     await placeAgain(tx, ws, wanted),
     options,
   );
-  await keepSnapshots(
+  const rewords = ({ before, text, format }: NoteWrite) =>
+    text !== before?.text || format !== before.format;
+  return rewrite(
     tx,
     ws,
-    planned.flatMap(({ write: { before, text, format }, relinked }) =>
-      before &&
-      (relinked ||
-        (snapshot && (text !== before.text || format !== before.format)))
-        ? before
-        : [],
-    ),
+    planned.map(({ write, relinked }) => ({
+      ...write,
+      keepOld: relinked || (snapshot && rewords(write)),
+    })),
   );
-  const notes = await writeNotes(
-    tx,
-    ws,
-    planned.map(({ write }) => write),
-  );
-  return notes.map((after, n) => ({ before: planned[n].write.before!, after }));
 }
 
 /** The text with one change taken back, and whatever was typed since then kept. */
-function textWithout(
-  { before, after }: { before: Note; after: Note },
-  now: Note,
-): string {
+function textWithout({ before, after }: Change, now: Note): string {
   if (now.text === after.text && now.format === after.format)
     return before.text;
   const text = mergeText(after.text, now.text, before.text);
   const formats = new Set([before.format, after.format, now.format]);
   if (formats.size > 1 || parseNote({ format: now.format, text }).readOnly) {
-    throw new Refusal('store.refused.changedSince', { title: now.title });
+    throw new Refusal('store.refused.changedSince');
   }
   return text;
 }
 
-async function revert(
+function takenBack(change: Change, now: Note): NoteWrite {
+  const { before, after } = change;
+  const { path, title } =
+    now.path === after.path && now.title === after.title ? before : now;
+  return rewriteOf(now, {
+    text: textWithout(change, now),
+    format: before.format,
+    title,
+    path: withoutNoteExtension(path) + extensionFor(before, before.format),
+    updatedAt: now.revision === after.revision ? before.updatedAt : Date.now(),
+  });
+}
+
+/** Reads the notes, and gives the writes that `plan` makes for them. Among several notes, a refusal names its own. */
+export const planWrites = (
+  tx: Transaction,
   ws: WorkspaceStore,
-  changes: readonly { before: Note; after: Note }[],
-): Promise<void> {
+  ids: readonly string[],
+  plan: (note: Note) => NoteWrite | NoteWrite[],
+) =>
+  inSteps(
+    tx,
+    [...new Set(ids)],
+    async batch =>
+      (await loadNotes(tx, ws, batch)).flatMap(note => {
+        try {
+          return plan(note);
+        } catch (error) {
+          if (error instanceof Refusal && ids.length > 1)
+            error.values.inNote = note.title;
+          throw error;
+        }
+      }),
+    { to: PLANNING },
+  );
+
+async function revert(ws: WorkspaceStore, changes: readonly Change[]) {
   await ws.store.flush();
   await ws.store.transaction(async tx => {
     const changeOf = new Map(changes.map(change => [change.after.id, change]));
-    const writes = (await loadNotes(tx, ws, changeOf.keys())).map(now => {
-      const change = changeOf.get(now.id)!;
-      const { before, after } = change;
-      const { path, title } =
-        now.path === after.path && now.title === after.title ? before : now;
-      return rewriteOf(now, {
-        text: textWithout(change, now),
-        format: before.format,
-        title,
-        path: withoutNoteExtension(path) + extensionFor(before, before.format),
-        updatedAt:
-          now.revision === after.revision ? before.updatedAt : Date.now(),
-      });
-    });
-    await writeNotes(tx, ws, await placeAgain(tx, ws, writes));
+    const writes = await planWrites(tx, ws, [...changeOf.keys()], now =>
+      takenBack(changeOf.get(now.id)!, now),
+    );
+    await rewrite(tx, ws, await placeAgain(tx, ws, writes));
   });
 }
 
@@ -140,7 +192,7 @@ export async function editNotes(
 ): Promise<Edited> {
   await ws.store.flush();
   return ws.store.transaction(async tx => {
-    const writes = (await loadNotes(tx, ws, ids)).flatMap(note => {
+    const writes = await planWrites(tx, ws, ids, note => {
       if (note.deletedAt !== null) return [];
       const edited = edit(note);
       return writeFor(

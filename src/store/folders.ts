@@ -2,14 +2,13 @@ import { LIMITS } from '../notes/limits';
 import { nameKey, safeName } from '../notes/names';
 import { fileNameOf, folderOf, joinPath } from '../notes/paths';
 import { Refusal } from '../utils/refusal';
-import { applyWrites } from './edits';
+import { applyWrites, planWrites } from './edits';
 import {
   checkFolderDepth,
   depthOf,
   ensureFolders,
   folderPathOf,
 } from './folderRows';
-import { loadNotes } from './noteRows';
 import type { Spot } from './relink';
 import { naturalOrder } from './spelling';
 import { inside } from './sql';
@@ -164,7 +163,7 @@ async function relocate(
     const ids = notes
       .filter(note => moved(note.path) !== note.path)
       .map(note => note.id);
-    const writes = (await loadNotes(tx, ws, ids)).map(note =>
+    const writes = await planWrites(tx, ws, ids, note =>
       rewriteOf(note, { path: moved(note.path) }),
     );
     await applyWrites(tx, ws, writes, { files, leaveUnresolved: true });

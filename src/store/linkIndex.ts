@@ -1,5 +1,6 @@
 import { candidateKeys, linkKey } from '../notes/links/resolve';
 import type { LinkTarget } from '../notes/types';
+import type { SqlValue } from '../platform/ports/database';
 import type { Written } from './noteIndex';
 import { candidatesFor, resolverOver } from './resolver';
 import { insertRows, LIST, list } from './sql';
@@ -11,11 +12,11 @@ interface LinkRow extends LinkTarget {
   fromPath: string;
 }
 
+const spelling = ({ kind, target }: LinkTarget) => `${kind} ${target}`;
+
 function distinctLinks({ note, parsed }: Written): LinkRow[] {
   if (note.deletedAt !== null) return [];
-  const links = new Map(
-    parsed.links.map(link => [`${link.kind} ${link.target}`, link]),
-  );
+  const links = new Map(parsed.links.map(link => [spelling(link), link]));
   return Array.from(links.values(), ({ kind, target }, position) => ({
     source: note.key,
     position,
@@ -50,39 +51,70 @@ async function indexNames(
   );
 }
 
-/** Keeps links resolved. It reads only the links and notes that share a name with the written ones. */
+/** True of a note in `notes n` that has no link in or out, but for links to itself. */
+const UNLINKED = `NOT EXISTS (SELECT 1 FROM links WHERE source = n.key AND target IS NOT source)
+  AND NOT EXISTS (SELECT 1 FROM links WHERE target = n.key AND target <> source)`;
+
+/** The written notes whose names or links are not those in the index, with their links and the notes that the old ones led to. */
+async function outdated(tx: Transaction, written: readonly Written[]) {
+  const known = written.flatMap(({ before }) => before?.key ?? []);
+  const rows =
+    known.length === 0
+      ? []
+      : await tx.all<{ source: number; spelled: string; targets: string }>(
+          `SELECT source, json_group_array(kind || ' ' || target_title) AS spelled, json_group_array(target) AS targets
+           FROM links WHERE source IN ${LIST} GROUP BY source`,
+          [list(known)],
+        );
+  const stored = new Map(rows.map(row => [row.source, row]));
+  return written.flatMap(one => {
+    const { key } = one.note;
+    const { spelled = '[]', targets = '[]' } = stored.get(key) ?? {};
+    const links = distinctLinks(one);
+    return one.renamed || spelled !== list(links.map(spelling))
+      ? { key, links, ledTo: JSON.parse(targets) as (number | null)[] }
+      : [];
+  });
+}
+
+/**
+ * Keeps links resolved, and tells whether any names or links changed. It reads only the links and notes that share a
+ * name with the written ones.
+ */
 export async function indexLinks(
   tx: Transaction,
   ws: WorkspaceStore,
   written: readonly Written[],
-): Promise<void> {
+): Promise<boolean> {
+  const sources = await outdated(tx, written);
+  if (sources.length === 0) return false;
   tx.run(`DELETE FROM links WHERE source IN ${LIST}`, [
-    list(written.map(({ note }) => note.key)),
+    list(sources.map(({ key }) => key)),
   ]);
   const incoming = await indexNames(
     tx,
     ws,
     written.filter(({ renamed }) => renamed),
   );
-  const outgoing = written.flatMap(distinctLinks);
+  const outgoing = sources.flatMap(({ links }) => links);
   const resolve = resolverOver(
     await candidatesFor(tx, ws, outgoing.concat(incoming)),
   );
   const targetOf = (link: LinkRow) => resolve(link, link.fromPath)?.key ?? null;
-  const rowOf = (link: LinkRow, target: number | null) => [
-    link.source,
-    link.position,
-    target,
-    ws.key,
-    link.kind,
-    link.target,
-    linkKey(link.target),
-  ];
+  const ends = new Set(sources.flatMap(({ key, ledTo }) => ledTo.concat(key)));
+  const rows: SqlValue[][] = [];
+  function lead(link: LinkRow, to: number | null) {
+    const { source, position, kind, target } = link;
+    rows.push([source, position, to, ws.key, kind, target, linkKey(target)]);
+    ends.add(to);
+  }
 
-  const rows = outgoing.map(link => rowOf(link, targetOf(link)));
+  for (const link of outgoing) lead(link, targetOf(link));
   for (const link of incoming) {
     const target = targetOf(link);
-    if (target !== link.leadsTo) rows.push(rowOf(link, target));
+    if (target === link.leadsTo) continue;
+    lead(link, target);
+    ends.add(link.leadsTo);
   }
   insertRows(
     tx,
@@ -90,4 +122,9 @@ export async function indexLinks(
     rows,
     'ON CONFLICT DO UPDATE SET target = excluded.target',
   );
+  tx.run(
+    `UPDATE notes AS n SET unlinked = NOT unlinked WHERE key IN ${LIST} AND unlinked <> (${UNLINKED})`,
+    [JSON.stringify([...ends])],
+  );
+  return true;
 }

@@ -1,4 +1,4 @@
-import { filterSql } from './filter';
+import { filterSql, isUnfiltered } from './filter';
 import { SUMMARY, type SummaryRow, toSummary } from './noteRows';
 import { LIST, list, pageOf } from './sql';
 import type {
@@ -52,7 +52,7 @@ export async function countNotes(
 ): Promise<number> {
   const where = filterSql(ws, filter);
   const row = await ws.store.first<{ count: number }>(
-    where.sql === filterSql(ws).sql
+    isUnfiltered(ws, filter)
       ? 'SELECT note_count AS count FROM workspaces WHERE key = ?'
       : `SELECT count(*) AS count FROM notes n WHERE ${where.sql}`,
     where.params,
@@ -72,14 +72,15 @@ export async function summariesOf(
   return rows.map(toSummary);
 }
 
+/** In the order they were taken, which is the quickest to read and write them in. */
 export async function noteIdsIn(
   ws: WorkspaceStore,
   filter?: NoteFilter,
 ): Promise<string[]> {
   const { sql, params } = filterSql(ws, filter);
-  const rows = await ws.store.all<{ id: string }>(
-    `SELECT n.id FROM notes n WHERE ${sql}`,
+  const [{ ids }] = await ws.store.all<{ ids: string }>(
+    `SELECT json_group_array(id) AS ids FROM notes WHERE key IN (SELECT n.key FROM notes n WHERE ${sql})`,
     params,
   );
-  return rows.map(row => row.id);
+  return JSON.parse(ids) as string[];
 }

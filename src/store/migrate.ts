@@ -3,6 +3,7 @@ import graph from './migrations/002-graph';
 import suggest from './migrations/003-suggest';
 import sync from './migrations/004-sync';
 import chat from './migrations/005-chat';
+import views from './migrations/006-views';
 import type { Store } from './types';
 
 /** A migration's number is its place in this list. Only ever add to the end. */
@@ -12,6 +13,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
   suggest,
   sync,
   chat,
+  views,
 ];
 
 /** Brings the database up to date in one transaction. False, with nothing written, if it is from a newer version. */

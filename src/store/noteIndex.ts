@@ -1,5 +1,7 @@
+import { headerOf } from '../notes/parts';
 import { indexText } from '../notes/search/tokens';
 import type { ParsedNote, PropertyValue } from '../notes/types';
+import type { SqlValue } from '../platform/ports/database';
 import { insertRows, LIST, list } from './sql';
 import type { Note, Transaction, WorkspaceStore } from './types';
 
@@ -59,27 +61,42 @@ export const namesOf = (note: Note) => [note.title, ...note.aliases].join('\n');
 
 const isLive = ({ note }: Written) => note.deletedAt === null;
 
+/** Rewrites the tags and the properties that changed. Tells whether any tags did. */
 export function indexFacets(
   tx: Transaction,
   ws: WorkspaceStore,
   written: readonly Written[],
-): void {
-  const known = written.flatMap(({ before }) => (before ? before.key : []));
-  if (known.length > 0) {
-    for (const table of ['note_tags', 'properties']) {
+): boolean {
+  function replace(
+    table: string,
+    rowsOf: (ws: WorkspaceStore, one: Written) => SqlValue[][],
+    isSame: (before: Note, one: Written) => boolean,
+  ) {
+    const changed = written.filter(
+      one => one.renamed || !isSame(one.before!, one),
+    );
+    const known = changed.flatMap(({ before }) => before?.key ?? []);
+    if (known.length > 0)
       tx.run(`DELETE FROM ${table} WHERE note IN ${LIST}`, [list(known)]);
-    }
+    insertRows(
+      tx,
+      `INSERT OR IGNORE INTO ${table}`,
+      changed.filter(isLive).flatMap(one => rowsOf(ws, one)),
+    );
+    return changed.length > 0;
   }
-  const live = written.filter(isLive);
-  insertRows(
-    tx,
-    'INSERT INTO note_tags',
-    live.flatMap(one => tagRows(ws, one)),
+
+  replace(
+    'properties',
+    propertyRows,
+    // Finding a rich note's header costs more than writing these rows again.
+    (before, { parsed }) =>
+      before.format !== 'rich' && headerOf(before) === parsed.header,
   );
-  insertRows(
-    tx,
-    'INSERT OR IGNORE INTO properties',
-    live.flatMap(one => propertyRows(ws, one)),
+  return replace(
+    'note_tags',
+    tagRows,
+    (before, { note }) => list(before.tags) === list(note.tags),
   );
 }
 

@@ -1,10 +1,11 @@
 import { lineAround, type Excerpt } from '../notes/excerpt';
+import { LIMITS } from '../notes/limits';
 import { findMatches, replaceMatches, type TextMatch } from '../notes/replace';
 import type { NoteText } from '../notes/types';
 import { Refusal } from '../utils/refusal';
 import { finishInSlices } from '../utils/work';
 import { editNotes, type Edited } from './edits';
-import type { Condition } from './filter';
+import { type Condition, LIVE } from './filter';
 import { loadNotes } from './noteRows';
 import { inBatches, LIST, list } from './sql';
 import type { WorkspaceStore } from './types';
@@ -89,7 +90,7 @@ function throughNotes<Wanted, Row, Result>(
   wanted: readonly Wanted[],
   read: (batch: Wanted[]) => Promise<Row[]>,
   work: (row: Row) => Result,
-  { signal, onProgress }: Watch,
+  { signal, onProgress }: Watch = {},
 ): Promise<Result[]> {
   function* workThrough(rows: Row[]) {
     const results = [];
@@ -99,13 +100,12 @@ function throughNotes<Wanted, Row, Result>(
     }
     return results;
   }
-  let done = 0;
-  return inBatches(wanted, async batch => {
+  return inBatches(wanted, async (batch, done) => {
+    onProgress?.(done);
     const results = await finishInSlices(workThrough(await read(batch)), {
       cancelled: () => signal?.aborted ?? false,
     });
-    if (!results) throw new Refusal('tools.replace.cancelled');
-    onProgress?.((done += batch.length) / wanted.length);
+    if (!results) throw new Refusal('store.refused.cancelled');
     return results;
   });
 }
@@ -120,7 +120,7 @@ export async function surveyMatches(
   await ws.store.flush();
   const [{ pairs }] = await ws.store.all<{ pairs: string }>(
     `SELECT json_group_array(json_array(key, revision)) AS pairs FROM notes
-     WHERE +workspace = ? AND deleted_at IS NULL ${noteId ? 'AND id = ?' : ''}`,
+     WHERE key IN (SELECT key FROM notes WHERE ${LIVE} ${noteId ? 'AND id = ?' : ''})`,
     noteId ? [ws.key, noteId] : [ws.key],
   );
   const revisions = new Map(JSON.parse(pairs) as [number, number][]);
@@ -181,7 +181,6 @@ export async function previewMatches(
       );
       return [note.id, shown] as const;
     },
-    {},
   );
   return new Map(previews);
 }
@@ -224,7 +223,9 @@ function replacedIn(
     replacement,
     search,
     match => {
-      const chosen = isChosen(match, seen[Number(match.inLink)]++);
+      // Past this the note is refused as too large, and the rest might take gigabytes.
+      const fits = count * replacement.length <= LIMITS.noteBytes;
+      const chosen = fits && isChosen(match, seen[Number(match.inLink)]++);
       count += Number(chosen);
       return chosen;
     },
@@ -238,36 +239,19 @@ export async function replaceEverywhere(
   search: TextSearch,
   replacement: string,
   ids: readonly string[],
-  {
-    isTicked,
-    ...watch
-  }: Watch & { isTicked?: (id: string, nth: number) => boolean } = {},
+  isTicked: (id: string, nth: number) => boolean = () => false,
 ): Promise<Edited & { count: number }> {
-  const plan = (note: NoteText & { id: string; revision: number }) => ({
-    id: note.id,
-    revision: note.revision,
-    ...replacedIn(
-      note,
-      search,
-      replacement,
-      (match, nth) => !match.inLink || (isTicked?.(note.id, nth) ?? false),
-    ),
-  });
-  // The new texts are made ahead, while the work can still be watched and cancelled.
-  const plans = await throughNotes(
-    ids,
-    batch => loadNotes(ws.store, ws, batch),
-    plan,
-    watch,
-  );
-  const planned = new Map(plans.map(each => [each.id, each]));
   let count = 0;
   const edited = await editNotes(
     ws,
     ids,
     note => {
-      const ahead = planned.get(note.id);
-      const change = ahead?.revision === note.revision ? ahead : plan(note);
+      const change = replacedIn(
+        note,
+        search,
+        replacement,
+        (match, nth) => !match.inLink || isTicked(note.id, nth),
+      );
       if (change.text !== note.text) count += change.count;
       return change.text;
     },

@@ -1,7 +1,7 @@
 import { parseNote } from '../notes/parse';
 import type { NoteFormat } from '../notes/types';
 import { requireNote } from './noteRows';
-import { newIds } from './sql';
+import { insertRows, LIST, list, newIds } from './sql';
 import type { Note, Transaction, WorkspaceStore } from './types';
 
 const MOST_SNAPSHOTS = 30;
@@ -26,7 +26,7 @@ const COLUMNS =
 const FROM =
   'FROM snapshots s JOIN notes n ON n.key = s.note WHERE n.workspace = ?';
 
-/** Keeps these texts in their notes' histories, unless a note's newest snapshot is that text already. */
+/** Keeps one text in each of these notes' histories, unless its newest snapshot is that text already. */
 export async function keepSnapshots(
   tx: Transaction,
   ws: WorkspaceStore,
@@ -34,26 +34,26 @@ export async function keepSnapshots(
 ): Promise<void> {
   if (notes.length === 0) return;
   const ids = await newIds(tx, notes.length);
-  notes.forEach((note, n) => {
-    tx.run(
-      `INSERT INTO snapshots (note, text, format, id, created_at, word_count, path) SELECT ?1, ?2, ?3, ?4, ?5, ?6, ?7
-       WHERE (?2, ?3) IS NOT (SELECT text, format FROM snapshots WHERE note = ?1 ORDER BY key DESC LIMIT 1)`,
-      [
-        note.key,
-        note.text,
-        note.format,
-        ids[n],
-        Date.now(),
-        note.wordCount,
-        note.path,
-      ],
-    );
-    tx.run(
-      `DELETE FROM snapshots WHERE note = ?1
-       AND key <= (SELECT key FROM snapshots WHERE note = ?1 ORDER BY key DESC LIMIT 1 OFFSET ${MOST_SNAPSHOTS})`,
-      [note.key],
-    );
-  });
+  const now = Date.now();
+  insertRows(
+    tx,
+    'INSERT INTO snapshots (note, text, format, id, created_at, word_count, path) SELECT * FROM (',
+    notes.map(({ key, text, format, wordCount, path }, n) => [
+      key,
+      text,
+      format,
+      ids[n],
+      now,
+      wordCount,
+      path,
+    ]),
+    ') WHERE (column2, column3) IS NOT (SELECT text, format FROM snapshots WHERE note = column1 ORDER BY key DESC LIMIT 1)',
+  );
+  tx.run(
+    `DELETE FROM snapshots WHERE key IN (
+       SELECT (SELECT key FROM snapshots WHERE note = value ORDER BY key DESC LIMIT 1 OFFSET ${MOST_SNAPSHOTS}) FROM ${LIST})`,
+    [list(notes.map(note => note.key))],
+  );
   tx.announce({ workspaceId: ws.id, subject: 'snapshots', noteIds: [] });
 }
 

@@ -61,16 +61,35 @@ export function pageOf<Item>(
 export const inside = (column: string) =>
   `(${column} > ? || '/' AND ${column} < ? || '0')`;
 
-const BATCH = 500;
-
 /** Works through many notes a part at a time, so that their texts are never all in memory. */
 export async function inBatches<Item, Result>(
   items: readonly Item[],
-  work: (batch: Item[]) => Promise<Result[]>,
+  work: (batch: Item[], shareDone: number) => Promise<Result[]>,
+  size = 500,
 ): Promise<Result[]> {
   const results: Result[][] = [];
-  for (let start = 0; start < items.length; start += BATCH) {
-    results.push(await work(items.slice(start, start + BATCH)));
+  for (let start = 0; start < items.length; start += size) {
+    const batch = items.slice(start, start + size);
+    results.push(await work(batch, start / items.length));
   }
   return results.flat();
 }
+
+/** Input and drawing get their turn only between two steps. */
+const NOTES_A_STEP = 100;
+
+/** The same for a change that the user waits for, and may cancel. This work is the part of it `from` one share `to` another. */
+export const inSteps = <Item, Result>(
+  tx: Transaction,
+  items: readonly Item[],
+  work: (batch: Item[]) => Promise<Result[]>,
+  { from = 0, to = 1 } = {},
+) =>
+  inBatches(
+    items,
+    (batch, done) => {
+      if (done > 0) tx.progress(from + done * (to - from));
+      return work(batch);
+    },
+    NOTES_A_STEP,
+  );

@@ -1,6 +1,6 @@
 import { addTag, removeTag, renameTag } from '../notes/tags';
 import { editNotes } from './edits';
-import { taggedWith } from './filter';
+import { noteIdsIn } from './lists';
 import type { Note, WorkspaceStore } from './types';
 
 export interface TagCount {
@@ -28,17 +28,8 @@ async function editTagged(
   edit: (note: Note) => string,
 ) {
   await ws.store.flush();
-  const { sql, params } = taggedWith(ws, tag);
-  const notes = await ws.store.all<{ id: string }>(
-    `SELECT n.id FROM notes n WHERE ${sql}`,
-    params,
-  );
-  return editNotes(
-    ws,
-    notes.map(note => note.id),
-    edit,
-    { snapshot: true, keepTime: true },
-  );
+  const ids = await noteIdsIn(ws, { tags: [tag] });
+  return editNotes(ws, ids, edit, { snapshot: true, keepTime: true });
 }
 
 /** Tags below it go along. Renaming it to a tag that exists merges the two. */

@@ -1,7 +1,7 @@
-import { placeAgain } from './placing';
 import { releaseMedia, removeMedia } from './mediaUses';
 import { loadNotes, SUMMARY, type SummaryRow, toSummary } from './noteRows';
-import { inBatches, LIST, list, pageOf } from './sql';
+import { placeAgain } from './placing';
+import { inSteps, LIST, list, pageOf } from './sql';
 import type {
   NoteSummary,
   Page,
@@ -24,7 +24,7 @@ export function moveToTrash(
   ids: readonly string[],
 ): Promise<string[]> {
   const deletedAt = Date.now();
-  return inBatches(ids, async batch => {
+  return inSteps(tx, ids, async batch => {
     const live = (await loadNotes(tx, ws, batch)).filter(
       note => note.deletedAt === null,
     );
@@ -43,7 +43,7 @@ export function takeFromTrash(
   ws: WorkspaceStore,
   ids: readonly string[],
 ): Promise<NoteSummary[]> {
-  return inBatches(ids, async batch => {
+  return inSteps(tx, ids, async batch => {
     const trashed = (await loadNotes(tx, ws, batch)).filter(
       note => note.deletedAt !== null,
     );

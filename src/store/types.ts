@@ -1,6 +1,7 @@
 import type { NoteFormat } from '../notes/types';
 import type { SqlRow, SqlValue, Statement } from '../platform/ports/database';
 import type { MediaFiles } from '../platform/ports/files';
+import type { Observable } from '../utils/observable';
 import type { Condition } from './filter';
 
 export interface Reader {
@@ -17,6 +18,14 @@ export interface Transaction extends Reader {
   run(sql: string, params?: readonly SqlValue[]): void;
   /** Tells subscribers, once the transaction has committed. */
   announce(change: StoreChange): void;
+  /** Shows how far a long change has come, from 0 to 1. The user may then cancel it, which fails the next read or the commit. */
+  progress(share: number): void;
+}
+
+export interface LongChange {
+  share: number;
+  /** Rolls all of it back. */
+  cancel: () => void;
 }
 
 export interface StoreChange {
@@ -34,6 +43,8 @@ export interface StoreChange {
   noteIds: readonly string[];
   /** A note came, went or changed a name, so links may lead elsewhere now. */
   namesChanged?: boolean;
+  /** No note's names, tags or links changed, as in most saves. */
+  wordsOnly?: boolean;
   /** The open editor saved its own typing. */
   typed?: boolean;
 }
@@ -43,6 +54,8 @@ export interface Store extends Reader {
   media: MediaFiles;
   /** When each draft that an earlier run left behind was kept, by its note's id. */
   draftsAtLaunch: Map<string, number>;
+  /** The running transaction, once it has told its progress. */
+  longChange: Observable<LongChange | null>;
   /** Set by sync: downloads an attachment's bytes, and gives their storage key. Null if they cannot be had now. */
   fetchMedia?: (ws: WorkspaceStore, id: string) => Promise<string | null>;
   transaction<Result>(

@@ -198,15 +198,16 @@ export async function writeNotes(
 
   writeRows(tx, ws, written);
   const reworded = written.filter(one => !isOnlyMoved(one));
-  indexFacets(tx, ws, reworded);
+  const retagged = indexFacets(tx, ws, reworded);
   indexMedia(tx, ws, reworded);
-  await indexLinks(tx, ws, written);
+  const relinked = await indexLinks(tx, ws, written);
   indexWords(tx, reworded);
   tx.announce({
     workspaceId: ws.id,
     subject: 'notes',
     noteIds: written.map(({ note }) => note.id),
     namesChanged: written.some(({ renamed }) => renamed),
+    wordsOnly: !retagged && !relinked,
     typed,
   });
   return written.map(({ note }) => note);

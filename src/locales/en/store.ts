@@ -21,7 +21,10 @@ export default {
       body: 'They have been left as they are. Check that the device has free space, then try again.',
     },
   },
+  working: 'Changing your notes',
+  inNote: 'Nothing was changed, because of “{{title}}”. {{sentence}}',
   refused: {
+    cancelled: 'Cancelled. Nothing was changed.',
     diskFull: 'This device is out of space. Free some up, then try again.',
     closed: 'Your notes are now open in another tab.',
     emptyName: 'Enter a name.',
@@ -35,7 +38,7 @@ export default {
     folderIntoItself: 'A folder can’t be moved into itself.',
     tooDeep: 'Folders can be nested at most {{limit}} deep.',
     changedSince:
-      '“{{title}}” has changed too much since to undo this. Its earlier text is in its History.',
+      'This note has changed too much since to undo this. Its earlier text is in its History.',
     attachmentTooLarge:
       '“{{name}}” is too large. An attachment can be at most {{limit}} MB.',
   },

@@ -17,7 +17,7 @@ import ViewFrame from '../../components/ViewFrame';
 import { useFilter } from '../../context/FilterContext';
 import { useNewNote } from '../../hooks/useNewNote';
 import { useStorePages } from '../../hooks/useStoreQuery';
-import { pageDay } from '../../store/calendar';
+import { pageNotes } from '../../store/lists';
 import { useSize } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import MonthCard from './MonthCard';
@@ -35,7 +35,11 @@ export default function CalendarScreen() {
   const [picked, setPicked] = useState<string | null>(null);
   const day = picked ?? today;
   const list = useStorePages(['calendar.day', filter, day], (ws, after) =>
-    pageDay(ws, day, { filter, after, limit: after ? 300 : 30 }),
+    pageNotes(ws, {
+      filter: { ...filter, from: day, to: day },
+      after,
+      limit: after ? 300 : 30,
+    }),
   );
 
   const start = { properties: { date: day } };

@@ -35,7 +35,7 @@ export default function MonthCard(props: MonthProps) {
   const first = `${day.slice(0, 7)}-01`;
   const weeks = useMemo(() => weeksAround(first), [first]);
   const { data: busy } = useStoreQuery(['calendar.month', filter, first], ws =>
-    busyDays(ws, { ...filter, from: weeks[0][0], to: weeks.at(-1)![6] }),
+    busyDays(ws, weeks.flat(), filter),
   );
 
   const show = (other: string) =>

@@ -89,31 +89,29 @@ export default function ReplaceScreen({ route }: RouteProps<'Replace'>) {
     );
   }
 
-  const action = running ? (
-    <Progress
-      label={t(`tools.replace.${running.cancel ? 'working' : 'saving'}`)}
-      value={running.cancel && running.share}
-      onCancel={running.cancel}
-    />
-  ) : query && !found.current && found.share > 0 && found.share < 1 ? (
-    <Progress
-      label={t('tools.replace.searching')}
-      value={found.share}
-      onCancel={() => setQuery('')}
-    />
-  ) : (
-    <Button
-      icon="replace-all"
-      aria-label={t('tools.replace.all')}
-      label={
-        choices.count
-          ? t('tools.replace.allCounted', { count: choices.count })
-          : t('tools.replace.all')
-      }
-      disabled={!found.settled || choices.count === 0}
-      onPress={() => survey && void start(survey.search, replacement, choices)}
-    />
-  );
+  const action =
+    query && !found.current && !found.error && found.share > 0 ? (
+      <Progress
+        label={t('tools.replace.searching')}
+        value={found.share}
+        onCancel={() => setQuery('')}
+      />
+    ) : (
+      <Button
+        icon="replace-all"
+        aria-label={t('tools.replace.all')}
+        label={
+          choices.count
+            ? t('tools.replace.allCounted', { count: choices.count })
+            : t('tools.replace.all')
+        }
+        busy={running}
+        disabled={!found.settled || choices.count === 0}
+        onPress={() =>
+          survey && void start(survey.search, replacement, choices)
+        }
+      />
+    );
 
   return (
     <Screen

@@ -11,10 +11,7 @@ interface Outcome extends Undoable {
 
 export function useReplaceAll() {
   const act = useAction();
-  const [running, setRunning] = useState<{
-    share: number;
-    cancel?: () => void;
-  } | null>(null);
+  const [running, setRunning] = useState(false);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
   async function start(
@@ -22,20 +19,20 @@ export function useReplaceAll() {
     replacement: string,
     choices: Choices,
   ) {
-    const stop = new AbortController();
-    // Once all is read, the one transaction that writes it can't be stopped.
-    const onProgress = (share: number) =>
-      setRunning({ share, cancel: share < 1 ? () => stop.abort() : undefined });
-    const chosen = new Map(choices.notes.map(note => [note.id, note]));
-    onProgress(0);
+    // Notes are quickest to write in the order they were taken.
+    const notes = [...choices.notes].sort((a, b) => a.key - b.key);
+    const chosen = new Map(notes.map(note => [note.id, note]));
+    setRunning(true);
     const done = await act(ws =>
-      replaceEverywhere(ws, search, replacement, [...chosen.keys()], {
-        isTicked: (id, nth) => choices.isTicked(chosen.get(id)!, nth),
-        signal: stop.signal,
-        onProgress,
-      }),
+      replaceEverywhere(
+        ws,
+        search,
+        replacement,
+        [...chosen.keys()],
+        (id, nth) => choices.isTicked(chosen.get(id)!, nth),
+      ),
     );
-    setRunning(null);
+    setRunning(false);
     if (!done) return;
     choices.tickLinks(false);
     setOutcome({
@@ -46,12 +43,12 @@ export function useReplaceAll() {
   }
 
   async function undo() {
-    setRunning({ share: 1 });
+    setRunning(true);
     await act(async () => {
       await outcome?.undo();
       setOutcome(null);
     });
-    setRunning(null);
+    setRunning(false);
   }
 
   return { running, outcome, start, undo, dismiss: () => setOutcome(null) };

@@ -25,12 +25,12 @@ export function useSurvey(typed: TextSearch) {
     async (ws, signal) => {
       const again =
         JSON.stringify(last.current?.search) === JSON.stringify(search);
-      setShare(0);
       last.current = await surveyMatches(ws, search, {
         earlier: again ? last.current : undefined,
         signal,
         onProgress: setShare,
       });
+      setShare(0);
       return last.current;
     },
     {
