@@ -5,6 +5,7 @@ import { renderNote } from '../../src/export/render';
 import { plainTextOf } from '../../src/export/text';
 import { noteTree } from '../../src/export/tree/noteTree';
 import type { NoteContent } from '../../src/export/tree/parts';
+import { parseNote } from '../../src/notes/parse';
 import { markdownToBlocks } from '../../src/notes/rich/fromMarkdown';
 
 type Options = Parameters<typeof renderNote>[1];
@@ -64,6 +65,9 @@ describe('Markdown', () => {
     ['`[[B]] #x` \\#y C# #12', '<p><code>[[B]] #x</code> #y C# #12</p>'],
     ['#Plan/Q1', '<p><a class="tag" data-tag="plan/q1">#Plan/Q1</a></p>'],
     ['$5 and $10', '<p>$5 and $10</p>'],
+    ['次に**「保存」**を選ぶ', '<p>次に<strong>「保存」</strong>を選ぶ</p>'],
+    ['a**"b"**c', '<p>a**&quot;b&quot;**c</p>'],
+    ['Buy\n- ', '<p>Buy<br>- </p>'],
     ['[^none]', '<p>[^none]</p>'],
     ['a\u0000\u001b\ud800b', '<p>a␀␛\ufffdb</p>'],
     [
@@ -72,6 +76,32 @@ describe('Markdown', () => {
     ],
   ])('%j', (body, expected) => {
     expect(html(body)).toBe(expected);
+  });
+
+  test.each([
+    ['<div align="center">\n# A\n</div>', ['A']],
+    ['<details><summary><code>a</code></summary>\n## A\n- b', ['A']],
+    ['<br>\n# A', ['A']],
+    ['<div><pre>\n# A\n</pre></div>\n# B', ['B']],
+    ['<div>\n```\n# A\n```', []],
+    ['<div\n  title="a"\n>b</div>\n# A', ['A']],
+  ])('%j shows the headings that its contents list', (text, headings) => {
+    const shown = html(text).match(/(?<=<h\d>)[^<]*/g) ?? [];
+    const listed = parseNote({ format: 'markdown', text }).headings;
+    expect([shown, listed.map(one => one.text)]).toEqual([headings, headings]);
+    expect(html(text)).not.toContain('blockquote');
+  });
+
+  test.each([
+    ['So:\n$$a\n\n- b$$\n---', ['a\n\n- b']],
+    ['$$\n\\text{if $n$}\n$$', ['\\text{if $n$}']],
+    ['So $$\na\n$$\nand $$\nb\n$$', ['a', 'b']],
+  ])('%j holds the formulas %j', (body, formulas) => {
+    expect(html(body).match(/(?<=display"><code>)[^<]*/g)).toEqual(formulas);
+  });
+
+  test('a rule under its first lines does not make a heading of a callout', () => {
+    expect(html('> [!tip] A\n> b\n> ---')).toMatch(/"callout tip".*<span>A</);
   });
 
   test('only a link to a note that is known to be missing is dashed', () => {

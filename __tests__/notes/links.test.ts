@@ -79,6 +79,14 @@ describe('resolving', () => {
     expect(follow({ kind: 'wiki', target }, from, notes)?.path).toBe(path);
   });
 
+  test('a wiki-link that climbs too far stops at the root, and a path leaves the workspace', () => {
+    const target = '../../../a/B.md';
+    const found = (['wiki', 'path'] as const).map(
+      kind => follow({ kind, target }, 'x/Own.md', [noteAt('a/B.md')])?.path,
+    );
+    expect(found).toEqual(['a/B.md', undefined]);
+  });
+
   test('the link for any title leads to its note', () => {
     fc.assert(
       fc.property(titles, title => {
@@ -100,6 +108,13 @@ describe('a rename', () => {
     expect(
       afterChange(markdown(file('Old')), before, noteAt('y/New one.md')),
     ).toBe(file('New one'));
+  });
+
+  test('to what looks like a web address keeps a Markdown link in the workspace', () => {
+    const [before, after] = ['x/A.md', 'x/www.a.org.md'].map(at => noteAt(at));
+    expect(afterChange(markdown('[a](A.md)'), before, after)).toBe(
+      '[a](./www.a.org.md)',
+    );
   });
 
   test('of letter case alone is carried into links', () => {
@@ -157,7 +172,7 @@ describe('a move', () => {
     const move = (note: NoteText) =>
       retargetLinks(note, { from: 'Own.md', to: 'a/Own.md' }, () => null);
     const text = (up: string) =>
-      `![](${up}m/a%20b.png?raw=1) <img src="${up}c.png"> [d](${up}D.md) [e](#e) [f](/F.md) [[G]]`;
+      `---\nup: "[a](${up}A%20b.md)"\n---\n![](${up}m/a%20b.png?raw=1) <img src="${up}c.png"> [d](${up}D.md) [e](#e) [f](/F.md) [[G]] [h](url) [i](example.com/i) [j]({{base}}/j.md)`;
     const picture = (src: string) => rich([{ type: 'image', attrs: { src } }]);
     expect(move(markdown(text('')))).toBe(text('../'));
     expect(move(picture('a/b.png'))).toBe(picture('b.png').text);

@@ -57,6 +57,15 @@ describe('titles', () => {
     expect(() => cleanTitle('a'.repeat(201))).toThrow('longTitle');
   });
 
+  test.each([
+    ['It_s 5% _1', "It's 5% #1"],
+    ['What_ A_B', 'What? A/B'],
+    ['a'.repeat(50), 'a'.repeat(60)],
+  ])('the file that Joplin names %j has its true title', (stem, title) => {
+    expect(noteTitle(`${stem}.md`, title)).toBe(title);
+    expect(noteTitle(`${stem}.md`, 'Another')).toBe(stem);
+  });
+
   test('any title is read back from its file, in every format', () => {
     const titles = textOf([...SIGNS, '读'.repeat(30), 'CON'], 6).filter(
       title => title.trim() !== '',

@@ -57,6 +57,8 @@ describe('links', () => {
     ['\\[[A]] ``a ` [[B]]`` <code>[[C]]</code> ` [[D]]', ['D']],
     ['## Day\n\t- [[A]]\n\t\t- [[B]]', ['A', 'B']],
     ['a `b\n\n[[A]] c`', ['A']],
+    ['[a]([[B]]) [c]([[D e]])', ['B', 'D e']],
+    ['<a\n  href="A.md"\n>a</a>', ['A.md']],
     ['<!--\n```\n[[A]]\n\n--> [[B]]\n\n100%% [[C]]', ['B', 'C']],
     ['> ```\n> [[A]]\n\n[[B]]', ['B']],
     ['````\n```\n[[A]]\n````\n[[B]]', ['B']],
@@ -93,6 +95,11 @@ describe('links', () => {
     const note = headed(`up: [[A]], [[B]]\nby: '[[Cook''s]]' # [[Old]]`);
     expect(targets(note)).toEqual(['A', 'B', "Cook's"]);
     expect(parseNote(note).warning).toBeNull();
+  });
+
+  test("count where a header's value is one Markdown link", () => {
+    const note = headed('up: "[A](My%20map.md)"\nabout: See [b](B.md) too');
+    expect(targets(note)).toEqual(['My map.md']);
   });
 
   test('come with their sentence', () => {

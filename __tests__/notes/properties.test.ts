@@ -126,6 +126,20 @@ describe('tags', () => {
     },
   );
 
+  test.each(['–', '—', '•'])(
+    'are a list also where its marks became %s',
+    mark => {
+      const note = headed(
+        `tags:\n  ${mark} a-b\n  ${mark}\n  ${mark} road trip\nz: 1`,
+      );
+      expect(parseNote(note).tags).toEqual(['a-b', 'road-trip']);
+      expect(parseNote(markdown(addTag(note, 'c'))).tags).toHaveLength(3);
+      expect(removeTag(note, 'road-trip')).toBe(
+        headed(`tags:\n  ${mark} a-b\n  ${mark}\nz: 1`).text,
+      );
+    },
+  );
+
   test('are not added twice, or with a name that would not read back', () => {
     expect(addTag(markdown('#Rail'), 'rail')).toBe('#Rail');
     expect(() => addTag(markdown(''), ' # ')).toThrow('emptyTag');

@@ -1,7 +1,9 @@
+import { MARKDOWN_LINK } from '../notes/header/fields';
 import { anchorKey } from '../notes/links/anchors';
 import { MEGABYTE } from '../notes/limits';
 import type { LinkTarget, Properties, PropertyValue } from '../notes/types';
 import { Refusal } from '../utils/refusal';
+import { markdownTree } from './tree/fromMarkdown';
 import { textParts } from './tree/fromText';
 import {
   element,
@@ -38,10 +40,16 @@ export type Sink<Piece> = (piece: Piece, done: number) => Promise<void> | void;
 /** Keys that are shown in another way, or that only steer an app. */
 const UNLISTED = /^(?:title|tags?|favorite|cssclass(?:es)?)$/i;
 
+const markdownWords = (link: string) =>
+  markdownTree(link.replace(/^!/, ''), '').parts.flatMap(part =>
+    isElement(part) ? part.children : part,
+  );
+
 function valueParts(value: PropertyValue): Part[] {
   if (value === null || value === '') return [];
   if (typeof value !== 'object') {
     const text = String(value);
+    if (MARKDOWN_LINK.test(text)) return markdownWords(text);
     return /^https?:\/\/\S+$/.test(text)
       ? [addressLink(text, [text], '')]
       : textParts(text.replaceAll('![[', '[['), '');

@@ -7,6 +7,7 @@ import {
   type TokenizerThis,
 } from 'marked';
 import { LIMITS } from './limits';
+import { matchAt } from './splice';
 import { wikiLinkAt, type WikiLink } from './syntax';
 
 type AddedToken = { raw: string } & (
@@ -48,22 +49,66 @@ function nextInlineMark(source: string): number | undefined {
   return /^[^]*\S (?=\S)/.exec(near)?.[0].length ?? LOOKAHEAD - 1;
 }
 
-/** Lets a footnote or a block of maths stand right under a paragraph. */
-function nextBlockMark(source: string): number | undefined {
-  const found = /\n\n|\n(\[\^[^\s[\]]{1,200}\]:|\$\$\n)/.exec(
-    source.slice(0, 10 * LOOKAHEAD),
+/**
+ * Gives the function that finds, before the next blank line, the start of a line that `opening` matches.
+ * What `passed` matches may hold such lines, and they do not count.
+ */
+function lineStarting(opening: RegExp, passed: RegExp) {
+  const pattern = new RegExp(
+    `${passed.source}|\\n\\n|\\n(?= {0,3}(?:${opening.source}))`,
+    'gi',
   );
-  return found?.[1] ? found.index + 1 : undefined;
+  return (source: string): number | undefined => {
+    const near = source.slice(0, 10 * LOOKAHEAD);
+    let found = matchAt(pattern, near, 0);
+    while (found && found[0][0] !== '\n') found = pattern.exec(near);
+    return found?.[0] === '\n' ? found.index + 1 : undefined;
+  };
 }
+
+/** Lets a footnote or a block of maths stand right under a paragraph. */
+const nextBlockMark = lineStarting(
+  /\[\^[^\s[\]]{1,200}\]:|\$\$/,
+  /`[^`\n]+`|\$\$(?:\n?.)*?\n?\$\$/,
+);
+
+/** CommonMark lets HTML run on to the next blank line. Here, as for the scanner, a heading, list, quote or fence ends it. */
+const endOfHtml = lineStarting(
+  /#{1,6} |[-+*] |1[.)] |>|```|~~~/,
+  /<(pre|code|script|style|textarea)\b[^]*?(?:<\/\1>|$)|<!--[^]*?(?:-->|$)|<[^<>]*>/,
+);
+
+// Logseq puts a wiki-link under other words as [words]([[Note]]).
+const BEFORE_WIKI_LINK = /^(?=!?\[\[)|^\[([^[\]\n]{1,500})\]\((?=\[\[)/;
 
 const wikiLink: TokenizerExtension = {
   name: 'wikiLink',
   level: 'inline',
   start: nextInlineMark,
   tokenizer(source) {
-    const link = /^!?\[\[/.test(source) ? wikiLinkAt(source, 0) : null;
-    if (!link) return undefined;
-    return { type: 'wikiLink', raw: source.slice(0, link.to), link };
+    const [lead, label] = BEFORE_WIKI_LINK.exec(source) ?? [];
+    const link = lead !== undefined && wikiLinkAt(source, lead.length);
+    if (!link || (label && source[link.to] !== ')')) return undefined;
+    const raw = source.slice(0, link.to + (label ? 1 : 0));
+    return { type: 'wikiLink', raw, link: label ? { ...link, label } : link };
+  },
+};
+
+const BOLD =
+  /^\*\*(?!\s)((?:`[^`\n]{1,200}`|[^*`\\\n]){1,500})(?<!\s)\*\*(?!\*)/;
+
+/** CommonMark wants a space outside bold words that start or end with a sign. Chinese, Japanese or Hebrew have none there. */
+const unspacedBold: TokenizerExtension = {
+  name: 'unspacedBold',
+  level: 'inline',
+  tokenizer(source, earlier) {
+    const match = BOLD.exec(source);
+    if (!match) return undefined;
+    const [raw, text] = match;
+    const beside =
+      (earlier.at(-1)?.raw.at(-1) ?? '') + source.charAt(raw.length);
+    if (!/\p{Lo}/u.test(beside)) return undefined;
+    return { type: 'strong', raw, text, tokens: this.lexer.inlineTokens(text) };
   },
 };
 
@@ -75,6 +120,7 @@ const FOOTNOTE =
 
 const extensions = [
   wikiLink,
+  unspacedBold,
   byPattern('math', 'inline', new RegExp(`^(?:${MATH.source})`), match => ({
     text: (match[1] ?? match[2]).trim(),
     display: match[1] !== undefined,
@@ -97,7 +143,7 @@ const extensions = [
   byPattern(
     'mathBlock',
     'block',
-    /^ {0,3}\$\$((?:\\[^]|[^\\$]){1,10000})\$\$[ \t]*(?=\n|$)/,
+    /^ {0,3}\$\$((?:\\[^]|[^\\$]|\$(?!\$)){1,10000})\$\$[ \t]*(?=\n|$)/,
     match => ({ text: match[1].trim(), display: true }),
   ),
   {
@@ -111,9 +157,8 @@ const extensions = [
 
 const NO_EMPHASIS = new RegExp(`\\[\\[[^[\\]\\n]+\\]\\]|${MATH.source}`, 'g');
 
-// CommonMark lets HTML run on to the next blank line. These tags hold nothing, so a heading or a list under one is Markdown.
-const LONE_TAG =
-  /^ {0,3}<(?:br|hr|img)(?=[ />])[^<>\n]*>[ \t]*\n(?=#{1,6} |[-+*] |\d{1,9}[.)] |>|```|~~~)/i;
+// The first line of a callout, and lines over an empty list item.
+const NO_HEADING = /^(?:\[!\w|(?:[^-=\n].*\n){1,20}-[ \t]*(?:\n|$))/;
 
 const marked = new Marked({
   gfm: true,
@@ -122,10 +167,12 @@ const marked = new Marked({
   extensions,
   tokenizer: {
     html(source) {
-      const raw = LONE_TAG.exec(source)?.[0];
+      const end = /^ {0,3}</.test(source) && endOfHtml(source);
+      const raw = end && this.rules.block.html.exec(source.slice(0, end))?.[0];
       if (!raw) return false;
       return { type: 'html', block: true, pre: false, raw, text: raw };
     },
+    lheading: source => (NO_HEADING.test(source) ? undefined : false),
   },
   hooks: {
     emStrongMask: source =>

@@ -79,13 +79,22 @@ export function safeFileName(name: string, n = 1): string {
     : noteFileName(name, '', n);
 }
 
+/** The safe name that Joplin's export gives a title. */
+const joplinName = (title: string) =>
+  title
+    .replace(/["'*:<>?/\\|#]/g, '_')
+    .replace(/[ .]+$/, '')
+    .slice(0, 50)
+    .normalize('NFC');
+
 /** A note's title before duplicates are numbered: its file's name, or the header's title which that name stands for. */
 export function noteTitle(path: string, headerTitle: string | null): string {
   const stem = withoutNoteExtension(fileNameOf(path));
   if (!headerTitle || headerTitle.length > LIMITS.titleLength * 2) return stem;
   const written = stem.normalize('NFC');
   const safe = safeName(headerTitle);
-  if (safe === written) return headerTitle;
+  if (safe === written || joplinName(headerTitle) === written)
+    return headerTitle;
   // "A/B" and "A*B" share a safe name, so the file of the second one is numbered.
   const n = Number(/ \((\d{1,9})\)$/.exec(written)?.[1] ?? 1);
   return safe !== headerTitle && numberedStem(headerTitle, n) === written

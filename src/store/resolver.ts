@@ -3,6 +3,7 @@ import {
   candidateKeys,
   type LinkCandidate,
   linkKey,
+  placeBeside,
   resolveLink,
   spellable,
 } from '../notes/links/resolve';
@@ -84,7 +85,7 @@ function resolverAmongMany<Candidate extends LinkCandidate>(
       fromAfar.set(asked, resolveLink(link, NOWHERE, inOrder(pool)));
     }
     const few = [
-      byPath.get(`/${resolvePath(here, wanted)}`) ?? [],
+      byPath.get(`/${placeBeside(link.kind, here, wanted)}`) ?? [],
       byFolder.get(here) ?? [],
       fromAfar.get(asked) ?? [],
     ].flat() as Candidate[];

@@ -2,6 +2,8 @@
 import { readDay } from '../days';
 import { scanInline, normalizeTag } from '../syntax';
 import { wikiReference } from '../links/references';
+import { scanText } from '../scan/blocks';
+import { shifted } from '../splice';
 import type { NoteLink } from '../types';
 import type { HeaderEntry, Quote } from './layout';
 import { entryOf, type Header } from './read';
@@ -73,21 +75,28 @@ function unquoted(text: string, quote: Quote): string {
   return quote ? text.replace(/\\(["\\/])/g, '$1') : text;
 }
 
-/** The wiki-links in a header's values. In a malformed header they are taken from wherever they stand. */
-export function headerLinks(yaml: string | null, header: Header) {
-  const found: NoteLink[] = [];
-  if (yaml?.includes('[[')) {
-    const whole = { from: 0, to: yaml.length, quote: '' as const };
-    for (const part of header.warning ? [whole] : header.scalars) {
-      for (const link of scanInline(yaml.slice(part.from, part.to)).links) {
-        const target = unquoted(link.target, part.quote);
-        found.push({
-          ...wikiReference(link, part.from),
-          target,
-          inHeader: true,
-        });
-      }
-    }
+/** A value that is one Markdown link, as Obsidian writes links where it is told not to use wiki-links. */
+export const MARKDOWN_LINK = /^["']?!?\[[^[\]\n]*\]\(.+\)["']?$/;
+
+function linksIn(written: string, offset: number): NoteLink[] {
+  if (!MARKDOWN_LINK.test(written)) {
+    return scanInline(written).links.map(link => wikiReference(link, offset));
   }
-  return found;
+  return scanText(written, 'plain').references.map(link => ({
+    ...shifted(link, offset),
+    targetSpan: shifted(link.targetSpan, offset),
+  }));
+}
+
+/** The links in a header's values. In a malformed header, wiki-links are taken from wherever they stand. */
+export function headerLinks(yaml: string | null, header: Header): NoteLink[] {
+  if (!yaml || !/\[\[|\]\(/.test(yaml)) return [];
+  const whole = { from: 0, to: yaml.length, quote: '' as const };
+  return (header.warning ? [whole] : header.scalars).flatMap(part =>
+    linksIn(yaml.slice(part.from, part.to), part.from).map(link => ({
+      ...link,
+      target: unquoted(link.target, part.quote),
+      inHeader: true,
+    })),
+  );
 }

@@ -43,7 +43,9 @@ export interface HeaderLayout {
 }
 
 const NULL = /^(?:~|null|Null|NULL)$/;
-const SIGN = /#.*|[-:\]}]/g;
+/** A hyphen, and what word processors and phones make of one. */
+export const LIST_MARKS = '-–—−•';
+const SIGN = new RegExp(`#.*|[${LIST_MARKS}:\\]}]`, 'g');
 
 function quoteOf({ style }: ScalarEvent): Quote {
   if (style === SCALAR_STYLE.SINGLE_QUOTED) return "'";
@@ -103,7 +105,7 @@ export function layOut(yaml: string, events: Event[]): HeaderLayout {
     const items: YamlNode[] = [];
     const markOfNext = () => {
       if (flow) return '';
-      if (kind === 'list') return '-';
+      if (kind === 'list') return LIST_MARKS;
       return items.length % 2 && yaml[cursor] !== '\n' ? ':' : '';
     };
     cursor = event.start;

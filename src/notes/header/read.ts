@@ -9,7 +9,12 @@ import { LIMITS } from '../limits';
 import { splice } from '../splice';
 import { scanInline } from '../syntax';
 import type { NoteWarning, Properties, PropertyValue } from '../types';
-import { layOut, type HeaderEntry, type HeaderLayout } from './layout';
+import {
+  layOut,
+  LIST_MARKS,
+  type HeaderEntry,
+  type HeaderLayout,
+} from './layout';
 
 export interface Header extends HeaderLayout {
   properties: Properties;
@@ -18,6 +23,8 @@ export interface Header extends HeaderLayout {
 
 const PLACEHOLDER =
   /\{\{[^{}\n]{1,200}\}\}|\$\{[^{}\n]{1,200}\}|<%[^%\n]{1,200}%>/g;
+
+const LIST_MARK = new RegExp(`^( *)[${LIST_MARKS}](?= |$)`, 'gm');
 
 /** Leaves alone what runs from one quoted value into another, as in ["[[", "]]"]. */
 const asText = (part: string) =>
@@ -38,6 +45,7 @@ function masked(yaml: string): string {
   }));
   return splice(yaml, edits)
     .replace(PLACEHOLDER, asText)
+    .replace(LIST_MARK, '$1-')
     .replace(/\n(?=[\]}])/g, ' ');
 }
 

@@ -2,7 +2,13 @@
 import { CORE_SCHEMA, dump } from 'js-yaml';
 import { matchAt } from '../splice';
 import type { PropertyValue, Span, TextEdit } from '../types';
-import type { HeaderEntry, Quote, YamlGroup, YamlNode } from './layout';
+import {
+  LIST_MARKS,
+  type HeaderEntry,
+  type Quote,
+  type YamlGroup,
+  type YamlNode,
+} from './layout';
 
 const COMMA = /[ \t]*,[ \t]*/y;
 const REST_OF_LINE = /[ \t]*\n/y;
@@ -67,7 +73,8 @@ function flowRemovals(yaml: string, items: YamlNode[], gone: Set<Span>) {
 }
 
 function blockRemoval(yaml: string, item: YamlNode): TextEdit {
-  const dash = yaml.lastIndexOf('-', item.from - 1);
+  let dash = item.from - 1;
+  while (dash > 0 && !LIST_MARKS.includes(yaml[dash])) dash--;
   return matchAt(REST_OF_LINE, yaml, item.to)
     ? removal(lineStart(yaml, dash), nextLine(yaml, item.to))
     : removal(dash, yaml.indexOf('#', item.to));

@@ -67,7 +67,8 @@ function pathLike(like: string, folder: string, path: string): string {
   if (like.startsWith('/')) return `/${path}`;
   const relative = relativePath(folder, path);
   const hasDot = like.startsWith('./') && !relative.startsWith('../');
-  return hasDot ? `./${relative}` : relative;
+  // The note "www.example.com" is not on the web.
+  return hasDot || /^www\./i.test(relative) ? `./${relative}` : relative;
 }
 
 function newTarget(
@@ -117,11 +118,17 @@ function newTarget(
   );
 }
 
+/** Unlike "url", "example.com/page" or a template's "{{link}}". */
+const looksLikePath = (target: string) =>
+  /^\.\.?\//.test(target) ||
+  (!/[{<]|^[^/.]*\.[^/]*\//.test(target) &&
+    (target.includes('/') || formatOf(target) !== null || isKnownFile(target)));
+
 /** A relative path to something unknown keeps pointing at the same place. */
 function movedPath({ kind, target }: LinkTarget, own: PathChange): string {
   const [from, to] = [folderOf(own.from), folderOf(own.to)];
   const path = kind === 'path' && from !== to && resolvePath(from, target);
-  if (!path) return target;
+  if (!path || !looksLikePath(target)) return target;
   return pathLike(target, to, path) + (target.endsWith('/') ? '/' : '');
 }
 
@@ -158,7 +165,8 @@ export function retargetLinks(
     if (target === link.target) return [];
     while ((header.scalars.at(scalar)?.to ?? Infinity) < link.to) scalar++;
     const quote = header.scalars.at(scalar)?.quote ?? '';
-    return { ...link.targetSpan, insert: escapeFor(quote, target) };
+    const written = link.kind === 'path' ? encodePath(target) : target;
+    return { ...link.targetSpan, insert: escapeFor(quote, written) };
   });
   return withEdits(note, [...bodyEdits.values()], headerEdits);
 }

@@ -46,6 +46,15 @@ export function resolveLink<Candidate extends LinkCandidate>(
   return best;
 }
 
+/** Where a target leads from a folder. As in Obsidian, a wiki-link that climbs too far stops at the root. */
+export const placeBeside = (
+  kind: LinkTarget['kind'],
+  folder: string,
+  target: string,
+) =>
+  resolvePath(folder, target) ??
+  (kind === 'wiki' ? resolvePath('', target.replaceAll('../', '')) : null);
+
 /** Lower is better, and Infinity is no match. */
 function ranking({ kind, target }: LinkTarget, folder: string) {
   const wanted = nameKey(target);
@@ -53,7 +62,7 @@ function ranking({ kind, target }: LinkTarget, folder: string) {
   const hasFolder = wanted.includes('/');
   const isRelative = /^\.\.?\//.test(wanted);
   const exact = kind === 'path' ? resolvePath(folder, target) : null;
-  const beside = resolvePath(here, wanted);
+  const beside = placeBeside(kind, here, wanted);
   const rooted = isRelative ? null : resolvePath('', wanted);
   const rootFirst = kind === 'wiki' && hasFolder;
 

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { byPosition, matchAt, shifted, splice } from '../splice';
 import type { Span } from '../types';
 import { takeBlockId } from './blockId';
-import { InlineScanner } from './inline';
+import { HTML_TAG, InlineScanner } from './inline';
 import { emptyScan, type BodyScan } from './types';
 
 const FENCE = /`{3,}(?=[^`\n]*(?:\n|$))|~{3,}/y;
@@ -166,11 +166,18 @@ class BlockScanner {
     const mark = this.sees(LIST_MARK);
     // A wrapped sentence may well go on with "1984. It was".
     if (mark) return !isInside || mark.length === 1 || parseInt(mark, 10) === 1;
-    return (
-      sign === '>' ||
-      !!(this.sees(HEADING) || this.sees(FENCE)) ||
-      this.seesRule()
-    );
+    if (sign === '>') return !this.endsTag();
+    return !!(this.sees(HEADING) || this.sees(FENCE)) || this.seesRule();
+  }
+
+  /** Whether the `>` here closes an HTML tag that has each attribute on a line of its own, as formatters write it. */
+  private endsTag(): boolean {
+    const { body } = this;
+    const from = this.paragraph?.from ?? 0;
+    if (body[from] !== '<') return false;
+    let at = this.at - 1;
+    while (body[at] !== '<' && body[at] !== '>') at--;
+    return matchAt(HTML_TAG, body, at)?.[0].length === this.at + 1 - at;
   }
 
   /** Enters the quotes and list items that begin here, and says whether text must follow. */

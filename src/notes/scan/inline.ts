@@ -12,7 +12,7 @@ const PUNCTUATION = /[!-/:-@[-`{-~\n]/;
 const ENTITY = /&#?\w{1,32};/y;
 const REST_OF_URL = /[^\s<>[\]`|"，。、]*/y;
 const AUTOLINK = /<(?:[a-z][a-z\d+.-]{1,31}:|[\w.+-]{1,64}@)[^\s<>]*>/iy;
-const HTML_TAG =
+export const HTML_TAG =
   /<(\/?[a-z][a-z\d-]{0,40})(?:\s+[a-z_:@][\w.:-]*(?:\s{0,9}=\s{0,9}(?:"[^"<]*"|'[^'<]*'|[^\s"'=<>`]+))?){0,60}\s*\/?>/iy;
 const BREAKING_TAG = /^\/?(?:br|p|div|li|t[dhr]|h\d|summary)$/;
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;

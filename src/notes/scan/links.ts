@@ -66,7 +66,6 @@ export class LinkScanner {
 
   private address(written: string, at: number, whole: Span, embed: boolean) {
     this.scan.addresses.push({ from: at, to: at + written.length });
-
     return pathReference(written, at, whole, embed);
   }
 
@@ -96,7 +95,9 @@ export class LinkScanner {
     if (open === undefined) return at + 1;
     const embed = this.isEmbed(open);
     const from = offset + open - (embed ? 1 : 0);
-    const match = text[at + 1] === '(' && matchAt(DESTINATION, text, at + 1);
+    // In Logseq's [words]([[Note]]), the link is the wiki-link.
+    const hasAddress = text[at + 1] === '(' && !text.startsWith('[[', at + 2);
+    const match = hasAddress && matchAt(DESTINATION, text, at + 1);
     if (match) {
       const [all, lead, angled, bare] = match;
       const whole = { from, to: offset + at + 1 + all.length };
