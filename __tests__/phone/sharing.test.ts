@@ -11,6 +11,7 @@ import type { PrintJob } from '../../src/platform/ports/sharing';
 
 const mockNative = {
   convert: jest.fn(),
+  cropImage: jest.fn(),
   open: jest.fn(),
   setString: jest.fn(),
 };
@@ -19,6 +20,7 @@ jest.mock('react-native-html-to-pdf', () => ({
   generatePDF: mockNative.convert,
 }));
 jest.mock('@react-native-clipboard/clipboard', () => mockNative);
+jest.mock('@react-native-community/image-editor', () => mockNative);
 jest.mock('react-native-share', () => mockNative);
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock(
@@ -98,6 +100,45 @@ describe.each(['ios', 'android'] as const)('on %s', system => {
     expect(readFileSync(fileURLToPath(url), 'utf8')).toBe(
       '%PDF <img alt="É #1">',
     );
+    expect(existsSync(converted)).toBe(false);
+  });
+
+  test('a page that Android would print blank is refused, and the pictures that it allows make none', async () => {
+    const pictures = 'A'.repeat((sharing.printer.mostPictureBytes * 4) / 3);
+    const results = await Promise.allSettled(
+      [pictures, '字'.repeat(5_300_000)].map(html =>
+        sharing.printer.prepare({ ...job('A'), html }),
+      ),
+    );
+    expect(results.map(({ status }) => status)).toEqual([
+      'fulfilled',
+      system === 'android' ? 'rejected' : 'fulfilled',
+    ]);
+  });
+
+  test('a picture is drawn again whole and no larger, and leaves no copy', async () => {
+    const size = { width: 3000, height: 4000 };
+    jest.requireActual('react-native').Image.getSize = async () => size;
+    mockNative.cropImage.mockImplementation(async (_, asked) => {
+      writeFileSync(converted, '');
+      return { path: converted, base64: btoa(JSON.stringify(asked)) };
+    });
+    const drawn = async (side: number) =>
+      JSON.parse(
+        Buffer.from(
+          await sharing.redraw(
+            { uri: 'file:///a.heic' } as never,
+            side,
+            'image/jpeg',
+          ),
+        ).toString(),
+      );
+    expect(await drawn(1600)).toMatchObject({
+      size,
+      displaySize: { width: 1200, height: 1600 },
+      format: 'jpeg',
+    });
+    expect((await drawn(5000)).displaySize).toEqual(size);
     expect(existsSync(converted)).toBe(false);
   });
 

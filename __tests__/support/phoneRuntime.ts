@@ -35,6 +35,7 @@ Object.assign(NativeModules, {
   OPSQLite: {},
   RNCClipboard: emitter,
   RNCConfigModule: { getConfig: () => ({ config: {} }) },
+  RNCImageEditor: {},
   RNCWebViewModule: {},
   RNDocumentPicker: {},
   RNKeychainManager: { getGenericPasswordForOptions: async () => false },

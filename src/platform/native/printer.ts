@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { stat, unlink } from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
+import { exceedsBytes } from '../../notes/encoding';
 import { MEGABYTE } from '../../notes/limits';
 import { Refusal } from '../../utils/refusal';
 import { chunksOf, writeAll } from '../ports/fileStreams';
@@ -11,12 +12,18 @@ import { sourceAt } from './fileSources';
 // On iOS the library never answers if its web view is ended for want of memory.
 const PATIENCE_MS = 120_000;
 
+const android = Platform.OS === 'android';
+
+// Android's web view takes a page as 20 MB of base64 at most, and shows a larger one blank.
+const LARGEST_ANDROID_PAGE = 14.9 * MEGABYTE;
+
 // The library has one web view. Android rejects a second job, and iOS forgets the first.
 let lastJob: Promise<unknown> = Promise.resolve();
 
 function convert({ html, paper, background }: PrintJob): Promise<string> {
   return new Promise((resolve, reject) => {
     const fail = () => reject(new Refusal('export.refused.pdfFailed'));
+    if (android && exceedsBytes(html, LARGEST_ANDROID_PAGE)) return fail();
     const timer = setTimeout(fail, PATIENCE_MS);
     void generatePDF({
       html,
@@ -34,9 +41,9 @@ function convert({ html, paper, background }: PrintJob): Promise<string> {
 
 export const nativePrinter: Printer = {
   opensDialog: false,
-  setsMargins: Platform.OS === 'ios',
+  setsMargins: !android,
   // The page crosses to the web view as one string, which is copied several times on the way.
-  mostPictureBytes: 40 * MEGABYTE,
+  mostPictureBytes: (android ? 10 : 40) * MEGABYTE,
   async prepare(job) {
     const converted = lastJob.then(() => convert(job));
     lastJob = Promise.allSettled([converted]);

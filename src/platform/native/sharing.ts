@@ -7,6 +7,7 @@ import { Refusal } from '../../utils/refusal';
 import type { Sharing } from '../ports/sharing';
 import { EDITOR_PAGE, installEditorPage } from './editorFiles';
 import { nativePrinter } from './printer';
+import { redrawOnPhone } from './redraw';
 
 // Android passes text to other apps through a buffer of 1 MB, at two bytes a character, and a share holds it twice.
 // The clipboard library hides that failure.
@@ -20,6 +21,7 @@ function checkLength(text: string, limit: number, reason: string) {
 
 export const nativeSharing = {
   printer: nativePrinter,
+  redraw: redrawOnPhone,
   async mathFont() {
     await installEditorPage();
     const [font] = (await readDir(folderOf(EDITOR_PAGE))).filter(({ name }) =>

@@ -1,5 +1,6 @@
 import type { PrintNeeds } from '../../export/html/page';
 import type { Paper } from '../../export/design';
+import type { Redraw } from '../../export/fitPictures';
 import type { OutgoingFile } from './files';
 
 export interface PrintJob {
@@ -19,6 +20,7 @@ export interface Printer extends PrintNeeds {
 
 export interface Sharing {
   printer: Printer;
+  redraw: Redraw;
   /** The app's own copy of STIX Two Math, as WOFF2 in base64. */
   mathFont: () => Promise<string>;
   /** Absent where the system has no share sheet. False when the user backed out. */

@@ -1,6 +1,7 @@
 import { Refusal } from '../../utils/refusal';
 import type { Sharing } from '../ports/sharing';
 import { webPrinter } from './printer';
+import { redrawOnCanvas } from './redraw';
 
 const TEXT = 'text/plain';
 
@@ -16,6 +17,7 @@ async function shareText(message: ShareData): Promise<boolean> {
 
 export const webSharing: Sharing = {
   printer: webPrinter,
+  redraw: redrawOnCanvas,
   async mathFont() {
     const { default: address } =
       await import('@fontsource/stix-two-math/files/stix-two-math-latin-400-normal.woff2?inline');

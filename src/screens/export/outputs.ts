@@ -1,6 +1,7 @@
 // Loaded on first use: it brings in the typesetter, the code colourer and the ZIP writer.
 import type { DocumentDesign } from '../../export/design';
 import { mediaOf, titled } from '../../export/document';
+import { fitPictures, PICTURE_NEEDS } from '../../export/fitPictures';
 import { writeHtml } from '../../export/html/page';
 import { plainTextOf } from '../../export/text';
 import { encodeText } from '../../notes/encoding';
@@ -25,6 +26,9 @@ interface ExportRequest {
   onProgress: (done: number) => void;
 }
 
+/** The share of the progress that stands for preparing the pictures. */
+const FITTING = 0.3;
+
 const MIME_TYPES = {
   docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
   html: 'text/html',
@@ -36,14 +40,21 @@ const MIME_TYPES = {
 
 /** Makes the file. `missing` counts the media that it lacks because they are not on this device. */
 export async function prepareExport(
-  { files, sharing: { printer } }: Pick<Adapters, 'files' | 'sharing'>,
+  { files, sharing: { printer, redraw } }: Pick<Adapters, 'files' | 'sharing'>,
   ws: WorkspaceStore,
   noteId: string,
   { format, design, withProperties, onProgress }: ExportRequest,
 ) {
-  const document = await readDocument(ws, await currentNote(ws, noteId), {
-    withProperties,
-  });
+  const document = await fitPictures(
+    await readDocument(ws, await currentNote(ws, noteId), { withProperties }),
+    format === 'pdf'
+      ? { ...PICTURE_NEEDS.html, mostBytes: printer.mostPictureBytes }
+      : PICTURE_NEEDS[format],
+    redraw,
+    done => onProgress(done * FITTING),
+  );
+  const onWritten = (done: number) =>
+    onProgress(FITTING + done * (1 - FITTING));
   const name = safeName(document.title);
   const absent = mediaOf(document.tree).filter(
     ({ place, to }) => place !== 'inline' && !document.fileOf(to.from, to),
@@ -58,7 +69,7 @@ export async function prepareExport(
     const collect = (piece: string, done: number) => {
       pieces.push(piece);
       // Laying out the pages is the other half.
-      onProgress(done / 2);
+      onWritten(done / 2);
     };
     await writeHtml(document, design, collect, printer);
     const job = {
@@ -70,7 +81,7 @@ export async function prepareExport(
     return { ...about, file: await printer.prepare(job) };
   }
   const file = await files.createOutgoing(about.name, MIME_TYPES[format]);
-  await exportDocument(document, format, design, file, onProgress);
+  await exportDocument(document, format, design, file, onWritten);
   return { ...about, file };
 }
 
