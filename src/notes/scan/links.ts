@@ -25,7 +25,7 @@ interface LabelUse extends Span {
   embed: boolean;
 }
 
-const labelKey = (label: string) =>
+export const labelKey = (label: string) =>
   label.trim().replace(/\s+/g, ' ').toLowerCase();
 
 /** Reads every form of link for the inline scanner. Each method returns where to read on. */
@@ -149,6 +149,7 @@ export class LinkScanner {
     if (reference) this.scan.definitions.push(reference);
     if (!this.defined.has(labelKey(label))) {
       this.defined.set(labelKey(label), reference);
+      this.scan.labels.set(labelKey(label), angled ?? bare);
     }
     this.scan.addresses.push({ from: line.from, to: start });
     this.scan.hidden.push(match[0]);

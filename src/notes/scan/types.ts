@@ -19,6 +19,8 @@ export interface BodyScan {
   references: NoteLink[];
   /** Each `[label]: address` line, whether or not a link uses it. */
   definitions: NoteLink[];
+  /** The address that each label stands for, as written, by `labelKey`. */
+  labels: Map<string, string>;
   tags: TagUse[];
   headings: Heading[];
   blockIds: BlockId[];
@@ -42,6 +44,7 @@ export interface BodyScan {
 export const emptyScan = (): BodyScan => ({
   references: [],
   definitions: [],
+  labels: new Map(),
   tags: [],
   headings: [],
   blockIds: [],
