@@ -28,9 +28,8 @@ const PIECE_BYTES = 3 * 256 * 1024;
 const FILE_SLOT = /(?<= src=")file:(\d+)(?=")/;
 // Deeper levels would leave the text no room on the paper.
 const INDENTED_LEVELS = 9;
-// Android's printer moves the pictures out of the page, into files.
-const policy = (print?: PrintNeeds) =>
-  `default-src 'none'; img-src data:${print ? ' file:' : ''}; media-src data:; font-src data:; style-src 'unsafe-inline'`;
+const POLICY =
+  "default-src 'none'; img-src data:; media-src data:; font-src data:; style-src 'unsafe-inline'";
 
 const variables = (palette: Palette, inset: string) =>
   Object.entries(noteColors(palette, palette.card, inset))
@@ -98,7 +97,7 @@ export async function writeHtml(
 <html>
 <head>
 <meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="${policy(print)}">
+<meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <meta http-equiv="X-DNS-Prefetch-Control" content="off">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeMarkup(title)}</title>
