@@ -68,9 +68,13 @@ export function storeOn(connection: Connection, media: MediaFiles): Store {
 
   async function transact<Result>(
     work: (tx: Transaction) => Promise<Result> | Result,
+    { durable = true } = {},
   ): Promise<Result> {
     const changes: StoreChange[] = [];
-    let queued: Statement[] = [['BEGIN']];
+    let queued: Statement[] = [
+      [`PRAGMA synchronous = ${durable ? 'FULL' : 'NORMAL'}`],
+      ['BEGIN'],
+    ];
     let sent: Promise<SqlRow[][]> | undefined;
     let cancelled = false;
     const send: Execute = async statements => {
@@ -118,7 +122,7 @@ export function storeOn(connection: Connection, media: MediaFiles): Store {
     media,
     longChange,
     draftsAtLaunch: new Map(),
-    transaction: work => alone(() => transact(work)),
+    transaction: (work, options) => alone(() => transact(work, options)),
     subscribe: listener => enrol(listeners, listener),
     onFlush: flush => enrol(flushes, flush),
     async flush() {

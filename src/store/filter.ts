@@ -81,7 +81,10 @@ export function filterSql(
   }
   if (favorite) {
     const sql = `SELECT key FROM notes WHERE ${LIVE} AND favorite`;
-    conditions.push(among({ sql, params: [ws.key] }));
+    conditions.push(among({ sql, params: [ws.key] }), {
+      sql: 'n.favorite',
+      params: [],
+    });
   }
   if (format) conditions.push({ sql: 'n.format = ?', params: [format] });
   if (from || to) {

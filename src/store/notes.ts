@@ -155,11 +155,13 @@ export function saveNote(
 
 /** Puts a note first among the recent ones. */
 export function markOpened(ws: WorkspaceStore, id: string): Promise<void> {
-  return ws.store.transaction(tx =>
-    tx.run('UPDATE notes SET touched_at = ? WHERE id = ? AND workspace = ?', [
-      Date.now(),
-      id,
-      ws.key,
-    ]),
+  return ws.store.transaction(
+    tx =>
+      tx.run('UPDATE notes SET touched_at = ? WHERE id = ? AND workspace = ?', [
+        Date.now(),
+        id,
+        ws.key,
+      ]),
+    { durable: false },
   );
 }

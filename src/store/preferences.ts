@@ -17,12 +17,15 @@ export function writePreference(
   name: string,
   value: unknown,
 ): Promise<void> {
-  return ws.store.transaction(tx => {
-    tx.run('REPLACE INTO preferences VALUES (?, ?, ?)', [
-      ws.key,
-      name,
-      JSON.stringify(value ?? null),
-    ]);
-    tx.announce({ workspaceId: ws.id, subject: 'preferences', noteIds: [] });
-  });
+  return ws.store.transaction(
+    tx => {
+      tx.run('REPLACE INTO preferences VALUES (?, ?, ?)', [
+        ws.key,
+        name,
+        JSON.stringify(value ?? null),
+      ]);
+      tx.announce({ workspaceId: ws.id, subject: 'preferences', noteIds: [] });
+    },
+    { durable: false },
+  );
 }

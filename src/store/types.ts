@@ -58,8 +58,10 @@ export interface Store extends Reader {
   longChange: Observable<LongChange | null>;
   /** Set by sync: downloads an attachment's bytes, and gives their storage key. Null if they cannot be had now. */
   fetchMedia?: (ws: WorkspaceStore, id: string) => Promise<string | null>;
+  /** One that is not `durable` keeps no read waiting for the disk, and a power cut may undo it. */
   transaction<Result>(
     work: (tx: Transaction) => Promise<Result> | Result,
+    options?: { durable?: boolean },
   ): Promise<Result>;
   /** Returns the function that ends the subscription. */
   subscribe(listener: (change: StoreChange) => void): () => void;
