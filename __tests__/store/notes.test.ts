@@ -1,4 +1,3 @@
-import { bodyOf } from '../../src/notes/parts';
 import {
   editNotes,
   moveNotes,
@@ -97,9 +96,12 @@ describe('titles', () => {
     ]);
     await moveNotes(ws, ids.slice(0, 2), null);
     const notes = await readNotes(ws, ids.slice(0, 3));
-    expect(notes.map(bodyOf)).toEqual(['one', 'two', 'three']);
+    expect(notes).toMatchObject([
+      { title: 'Tasks (4)', path: 'Tasks (4).md', text: 'one' },
+      { title: 'TASKS (2)', path: 'TASKS (2).md', text: 'two' },
+      { title: 'tasks (3)', path: 'tasks.md', text: 'three' },
+    ]);
     expect(notes.map(note => note.folderId)).toEqual([null, null, null]);
-    expect(new Set(notes.map(note => note.path.toLowerCase())).size).toBe(3);
     expect((await outgoingLinks(ws, ids[3])).map(link => link.title)).toEqual(
       notes.map(note => note.title),
     );

@@ -4,6 +4,7 @@ import suggest from './migrations/003-suggest';
 import sync from './migrations/004-sync';
 import chat from './migrations/005-chat';
 import views from './migrations/006-views';
+import reindex from './migrations/007-reindex';
 import type { Store } from './types';
 
 /** A migration's number is its place in this list. Only ever add to the end. */
@@ -14,6 +15,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
   sync,
   chat,
   views,
+  reindex,
 ];
 
 /** Brings the database up to date in one transaction. False, with nothing written, if it is from a newer version. */

@@ -59,6 +59,10 @@ export function searchableText({ searchText, properties }: ParsedNote): string {
 
 export const namesOf = (note: Note) => [note.title, ...note.aliases].join('\n');
 
+/** It is only being indexed again, under newer rules. */
+export const isReread = ({ before, note }: Written) =>
+  before?.revision === note.revision;
+
 const isLive = ({ note }: Written) => note.deletedAt === null;
 
 /** Rewrites the tags and the properties that changed. Tells whether any tags did. */
@@ -73,7 +77,7 @@ export function indexFacets(
     isSame: (before: Note, one: Written) => boolean,
   ) {
     const changed = written.filter(
-      one => one.renamed || !isSame(one.before!, one),
+      one => one.renamed || isReread(one) || !isSame(one.before!, one),
     );
     const known = changed.flatMap(({ before }) => before?.key ?? []);
     if (known.length > 0)

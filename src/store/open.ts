@@ -3,6 +3,7 @@ import type { MediaFiles } from '../platform/ports/files';
 import { storeOn } from './connection';
 import { recoverDrafts } from './drafts';
 import { migrate } from './migrate';
+import { reindexStale } from './reindex';
 import { purgeExpired } from './trash';
 import type { Store } from './types';
 
@@ -52,6 +53,7 @@ export async function openStore(
     }
     // On a full disk the notes must still open. Both are tried again at the next launch.
     await Promise.allSettled([recoverDrafts(store), purgeExpired(store)]);
+    void Promise.allSettled([reindexStale(store)]);
     return { status: 'open', store };
   } catch (cause) {
     await Promise.allSettled([store?.close()]);

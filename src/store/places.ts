@@ -70,8 +70,8 @@ export function placesIn(
       await titles.load(places.map(({ title }) => title));
       await paths.load(places.map(({ path }) => path));
     },
-    takeTitle: (title: string, id?: string) =>
-      titles.takeFirst(n => numberedTitle(title, n), id),
+    takeTitle: (title: string, id?: string, from = 1) =>
+      titles.takeFirst(n => numberedTitle(title, from - 1 + n), id),
     takePath: paths.take,
     takePathFor: (
       folder: string,

@@ -1,6 +1,7 @@
 import { EXTENSIONS } from '../notes/formats';
 import { withTitle } from '../notes/header/edit';
-import { extensionOf, fileNameOf, folderOf } from '../notes/paths';
+import { noteFileName, noteTitle, safeName } from '../notes/names';
+import { extensionOf, fileNameOf, folderOf, joinPath } from '../notes/paths';
 import { placesIn } from './places';
 import type { Reader, WorkspaceStore } from './types';
 import type { NoteWrite } from './write';
@@ -28,15 +29,17 @@ export async function placeAgain(
 
   async function place(write: NoteWrite): Promise<NoteWrite> {
     const id = write.before?.id;
-    const title = await places.takeTitle(write.title, id);
+    let title = await places.takeTitle(write.title, id);
     if (title === write.title && (await places.takePath(write.path, id)))
       return write;
-    const path = await places.takePathFor(
-      folderOf(write.path),
-      title,
-      extensionOf(write.path),
-      id,
-    );
+    const [folder, extension] = [folderOf(write.path), extensionOf(write.path)];
+    const takeFile = () =>
+      places.takePath(joinPath(folder, noteFileName(title, extension)), id);
+    // A title that is its file's name takes a number that is free for both.
+    for (let n = 2; safeName(title) === title && !(await takeFile()); n++) {
+      title = await places.takeTitle(noteTitle(write.path, null), id, n);
+    }
+    const path = await places.takePathFor(folder, title, extension, id);
     const text = withTitle(write, title, fileNameOf(path), write.title);
     return { ...write, title, path, text, parsed: undefined };
   }

@@ -24,7 +24,6 @@ export function writePreference(
         name,
         JSON.stringify(value ?? null),
       ]);
-      tx.announce({ workspaceId: ws.id, subject: 'preferences', noteIds: [] });
     },
     { durable: false },
   );

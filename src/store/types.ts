@@ -36,7 +36,6 @@ export interface StoreChange {
     | 'snapshots'
     | 'attachments'
     | 'chats'
-    | 'preferences'
     | 'proposals'
     | 'workspaces';
   /** The notes that were written, trashed, restored or purged. */

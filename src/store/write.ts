@@ -11,6 +11,7 @@ import { indexMedia } from './mediaUses';
 import {
   indexFacets,
   indexWords,
+  isReread,
   namesOf,
   searchableText,
   type Written,
@@ -43,7 +44,8 @@ export const rewriteOf = (
   before,
 });
 
-function columnsOf(ws: WorkspaceStore, { note, parsed }: Written) {
+function columnsOf(ws: WorkspaceStore, written: Written) {
+  const { note, parsed } = written;
   const spelling = foldText(namesOf(note));
   return {
     fixed: {
@@ -75,7 +77,7 @@ function columnsOf(ws: WorkspaceStore, { note, parsed }: Written) {
       tasks_total: note.tasksTotal,
       header_warning: Number(parsed.warning !== null),
       revision: note.revision,
-      dirty: 1,
+      ...(!isReread(written) && { dirty: 1 }),
       tags: JSON.stringify(note.tags),
       snippet: note.snippet,
     },
@@ -126,6 +128,12 @@ function writeRows(
       )
       .map(({ note, parsed }) => [note.key, note.text, searchableText(parsed)]),
   );
+  for (const { note, parsed } of written.filter(isReread)) {
+    tx.run('UPDATE note_texts SET plain = ?1 WHERE note = ?2 AND plain <> ?1', [
+      searchableText(parsed),
+      note.key,
+    ]);
+  }
 }
 
 async function identities(tx: Transaction, count: number) {
@@ -150,7 +158,7 @@ export async function writeNotes(
   tx: Transaction,
   ws: WorkspaceStore,
   writes: readonly NoteWrite[],
-  { typed = false } = {},
+  { typed = false, onlyIndex = false } = {},
 ): Promise<Note[]> {
   if (writes.length === 0) return [];
   const fresh = (
@@ -189,7 +197,7 @@ export async function writeNotes(
       wordCount: parsed.wordCount,
       tasksDone: parsed.tasks.done,
       tasksTotal: parsed.tasks.total,
-      revision: (before?.revision ?? 0) + 1,
+      revision: (before?.revision ?? 0) + (onlyIndex ? 0 : 1),
     };
     const renamed =
       !before || !staysPut(write) || namesOf(before) !== namesOf(note);
@@ -197,7 +205,7 @@ export async function writeNotes(
   });
 
   writeRows(tx, ws, written);
-  const reworded = written.filter(one => !isOnlyMoved(one));
+  const reworded = written.filter(one => onlyIndex || !isOnlyMoved(one));
   const retagged = indexFacets(tx, ws, reworded);
   indexMedia(tx, ws, reworded);
   const relinked = await indexLinks(tx, ws, written);
