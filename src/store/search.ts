@@ -87,10 +87,9 @@ async function ranked(
 ): Promise<number[]> {
   const keys = new Set<number>();
   async function take(from: string, order: string, ...params: string[]) {
-    // SQLite compiles a statement again for each value that is bound to its LIMIT.
     const rows = await store.all<{ key: number }>(
-      `SELECT n.key FROM ${from} AND ${where.sql} ORDER BY ${order} LIMIT ${count}`,
-      [...params, ...where.params],
+      `SELECT n.key FROM ${from} AND ${where.sql} ORDER BY ${order} LIMIT ?`,
+      [...params, ...where.params, count],
     );
     for (const { key } of rows) keys.add(key);
   }

@@ -30,6 +30,8 @@ export function statementRunner(sqlite: Sqlite3Static, db: WasmDatabase) {
     (...values: number[]) => number
   >;
   const kept = new Map<string, Prepared>();
+  // Otherwise SQLite compiles most statements again at each run, in case the bound values allow a better plan.
+  capi.sqlite3_db_config(db, capi.SQLITE_DBCONFIG_ENABLE_QPSG, 1, 0);
 
   function prepared(sql: string): Prepared {
     const statement = kept.get(sql) ?? db.prepare(sql);
