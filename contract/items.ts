@@ -5,6 +5,7 @@ import { remoteWorkspace } from './workspaces';
 // An item is a note or an attachment. One feed and one kind of write serve both.
 
 export const BATCH_ITEMS = 500;
+export const BATCH_FOLDERS = 20_000;
 /** A batch or a page ends with the note that takes it past this. */
 export const BATCH_BYTES = 1024 * 1024;
 
@@ -13,6 +14,8 @@ const itemState = z.object({
   path: z.string(),
   /** A note's whole file, or the SHA-256 of an attachment's bytes in hex. */
   content: z.string(),
+  /** Of an attachment, so that one for which there is no room is not uploaded in vain. */
+  bytes: z.number().nullish(),
   /** So that notes of one name are numbered alike on every device. */
   title: z.string().nullable(),
   trashed: z.boolean(),
@@ -43,8 +46,15 @@ const itemWrite = z.object({
 });
 export type ItemWrite = z.infer<typeof itemWrite>;
 
-/** `stale`: read the feed, and write again. `missingBytes`: upload the attachment first. */
-const outcome = z.enum(['saved', 'stale', 'missingBytes', 'refused']);
+/** The outcomes that a single write gives as a failed reply of the same name. */
+export const WRITE_PROBLEMS = [
+  'stale',
+  'tooLarge',
+  'noRoom',
+  'notSetUp',
+] as const;
+/** `stale`: read the feed, and write again. `missingBytes`: upload the attachment first. With the others it is skipped. */
+const outcome = z.enum(['saved', 'missingBytes', 'refused', ...WRITE_PROBLEMS]);
 export type Outcome = z.infer<typeof outcome>;
 
 const params = z.object({ id: uuid });
@@ -89,7 +99,11 @@ const oneNote = {
   path: '/notes/:id',
   access: 'account',
   params,
-  query: z.object({ workspaceId: uuid, since }),
+  query: z.object({
+    /** Needed only to create a note, or where two workspaces have it. */
+    workspaceId: uuid.optional(),
+    since,
+  }),
   headers: z.looseObject({
     'if-match': z.string().optional(),
     'if-none-match': z.literal('*').optional(),
@@ -102,7 +116,7 @@ const oneNote = {
 export const putNote = endpoint({
   method: 'PUT',
   summary: 'Write a note, with If-Match or, to create it, If-None-Match: *',
-  body: itemState.omit({ kind: true }),
+  body: itemState.omit({ kind: true, bytes: true }),
   ...oneNote,
   ...bulky,
 });
@@ -113,13 +127,15 @@ export const eraseNote = endpoint({
   ...oneNote,
 });
 
+const paths = z.array(z.string()).max(BATCH_FOLDERS);
+
 export const changeFolders = endpoint({
   method: 'PATCH',
   path: '/workspaces/:id/folders',
   summary: 'Add folders, remove empty ones, and list them all',
   access: 'account',
   params,
-  body: z.object({ add: z.array(z.string()), remove: z.array(z.string()) }),
+  body: z.object({ add: paths, remove: paths }),
   reply: z.object({ folders: z.array(z.string()), version: z.string() }),
   bodyLimit: 8 * 1024 * 1024,
 });

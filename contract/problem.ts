@@ -23,6 +23,7 @@ export const problemStatus = {
   mailUnavailable: 502,
   storeUnavailable: 502,
   unavailable: 503,
+  noRoom: 507,
   // Of drives and shares.
   otherSite: 403,
   shareForbidden: 403,

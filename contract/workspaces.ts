@@ -8,15 +8,27 @@ export const remoteTrouble = z.enum([
   'reconnect',
   'full',
   'folderGone',
+  'noRights',
+  'noRoom',
+  'failed',
 ]);
 export type RemoteTrouble = z.infer<typeof remoteTrouble>;
 
 /** A file that is left as it is, while the others sync. */
 export const skippedFile = z.object({
   path: z.string(),
-  why: z.enum(['notUtf8', 'tooLarge', 'refused', 'noStorage']),
+  why: z.enum([
+    'notUtf8',
+    'tooLarge',
+    'refused',
+    'noRoom',
+    'noStorage',
+    'notSetUp',
+  ]),
 });
 export type SkippedFile = z.infer<typeof skippedFile>;
+/** How many of them are named. */
+export const MOST_SKIPPED = 100;
 
 export const remoteWorkspace = z.object({
   id: z.uuid(),
@@ -39,7 +51,6 @@ export const remoteWorkspace = z.object({
   vanished: z
     .object({ id: z.string(), count: z.number(), sample: z.array(z.string()) })
     .nullable(),
-  /** The first hundred. */
   skipped: z.array(skippedFile),
 });
 export type RemoteWorkspace = z.infer<typeof remoteWorkspace>;

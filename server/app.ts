@@ -9,6 +9,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { problemStatus } from '../contract/problem';
 import { version } from '../package.json';
+import { takeOnlyJson } from './jsonBodies';
 import { Problem } from './problem';
 import { routes } from './routes/routes';
 import type { Services } from './services/services';
@@ -26,7 +27,8 @@ function reportOutcomes(app: FastifyInstance) {
     const problem = problemFrom(error);
     const { code, retryAfter } = problem;
     const status = problemStatus[code];
-    if (status >= 500) request.log.error({ req: request, err: problem }, code);
+    if (status >= 500 && status !== 507)
+      request.log.error({ req: request, err: problem }, code);
     if (retryAfter) reply.header('retry-after', retryAfter);
     return reply.code(status).send({ error: code, retryAfter });
   });
@@ -57,8 +59,7 @@ export async function furnishApp(app: FastifyInstance, services: Services) {
   const { PUBLIC_URL, WEB_ORIGINS, WEB_ROOT } = services.settings;
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  // With JSON as the only body, another site can't post here without the browser asking leave first.
-  app.removeContentTypeParser('text/plain');
+  takeOnlyJson(app);
   reportOutcomes(app);
   await addSecurityHeaders(app, PUBLIC_URL.startsWith('https:'));
   await app.register(cors, {

@@ -1,7 +1,7 @@
 import fastify, { LogController } from 'fastify';
 import { furnishApp } from './app';
 import { connectDatabase, migrate } from './db/database';
-import { jobs as allJobs } from './jobs/jobs';
+import { startJobs } from './jobs';
 import { logOptions, type LogSink } from './log';
 import type { Outside, Services } from './services/services';
 import type { ServerSettings } from './settings/settings';
@@ -19,7 +19,7 @@ export async function startServer(
   settings: ServerSettings,
   outside: Outside,
   logSink?: LogSink,
-  jobs = allJobs,
+  jobs = startJobs,
 ): Promise<RunningServer> {
   const app = fastify({
     logger: logOptions(settings.LOG_LEVEL, logSink),
@@ -27,12 +27,12 @@ export async function startServer(
     trustProxy: settings.TRUSTED_PROXIES,
   });
   const { log } = app;
-  const { db, pool } = connectDatabase(
+  const { db } = connectDatabase(
     settings.DATABASE_URL,
     settings.DATABASE_CONNECTIONS,
     error => log.warn({ err: error }, 'A database connection was lost'),
   );
-  const services: Services = { ...outside, settings, db, pool, log };
+  const services: Services = { ...outside, settings, db, log };
 
   const prefixes = new Set<string>();
   app.addHook('onRoute', ({ url }) => {
@@ -40,7 +40,7 @@ export async function startServer(
     if (prefix) prefixes.add(prefix);
   });
 
-  const stops: (() => Promise<void>)[] = [];
+  let stopJobs: (() => Promise<void>) | undefined;
   let closing: Promise<void> | undefined;
   // A connection kept alive after its last reply would hold the shutdown up.
   app.addHook('onSend', (_request, reply, _payload, next) => {
@@ -48,14 +48,14 @@ export async function startServer(
     next();
   });
   const close = () =>
-    (closing ??= Promise.all([app.close(), ...stops.map(stop => stop())]).then(
-      () => db.destroy(),
+    (closing ??= Promise.all([app.close(), stopJobs?.()]).then(() =>
+      db.destroy(),
     ));
 
   try {
     await migrate(db);
     await furnishApp(app, services);
-    for (const start of jobs) stops.push(await start(services));
+    stopJobs = await jobs(services);
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
     return { url, services, prefixes: [...prefixes], close };
   } catch (error) {

@@ -93,6 +93,8 @@ export interface Connector {
   remove(file: KnownFile): Promise<void>;
   /** With those above it. One that is there already is no failure. */
   makeFolder(path: string): Promise<void>;
+  /** Renames the folder whose last name differs from this one only in letter case. Fails with `notFound`. */
+  respellFolder(path: string): Promise<void>;
   /** Only if it holds nothing at all. One that does, or is gone, is no failure. */
   removeFolder(path: string): Promise<void>;
   close(): Promise<void>;

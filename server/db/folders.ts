@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { nameKey } from '../../src/notes/names';
 import { withParents } from '../../src/notes/folderSets';
 import type { Db } from './database';
+import { countStored, ROW_BYTES } from './room';
 import { amendWorkspace, type WorkspaceRow } from './workspaces';
 
 // A folder is known by its path. The row of a removed one stays for as long as the remote has that folder.
@@ -27,20 +28,37 @@ function rowsFor(workspaceId: string, paths: string[], removed: boolean) {
           SELECT ${workspaceId}, ${removed}, * FROM unnest(${[...all.keys()]}::text[], ${[...all.values()]}::text[])`;
 }
 
-/** With those above them. Those in `respelled` take the letter case that is given. */
+/** With those above them. Gives how many are new. */
 export async function addFolders(
   tx: Db,
   workspace: WorkspaceRow,
   paths: string[],
-  respelled: string[] = [],
-): Promise<void> {
+): Promise<number> {
   const insert = rowsFor(workspace.id, paths, false);
-  if (!insert) return;
+  if (!insert) return 0;
   const { numAffectedRows } = await sql`${insert}
     ON CONFLICT (workspace_id, path_key) DO UPDATE SET path = excluded.path, removed = false, pending = true
-    WHERE folders.removed OR (folders.path <> excluded.path AND excluded.path = ANY(${respelled}))`.execute(
-    tx,
-  );
+    WHERE folders.removed`.execute(tx);
+  const added = Number(numAffectedRows);
+  if (added > 0) {
+    await countStored(tx, workspace.id, added * ROW_BYTES);
+    await announce(tx, workspace);
+  }
+  return added;
+}
+
+/** Gives folders the letter case of these paths. */
+export async function respellFolders(
+  tx: Db,
+  workspace: WorkspaceRow,
+  paths: string[],
+): Promise<void> {
+  if (paths.length === 0) return;
+  const { numAffectedRows } = await sql`
+    UPDATE folders f SET path = given.path, respelled = true
+    FROM unnest(${paths.map(nameKey)}::text[], ${paths}::text[]) AS given (key, path)
+    WHERE workspace_id = ${workspace.id} AND path_key = given.key AND f.path <> given.path
+  `.execute(tx);
   if (numAffectedRows) await announce(tx, workspace);
 }
 

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { sql, type Selectable } from 'kysely';
+import { withParents } from '../../src/notes/folderSets';
 import { nameKey, safeFileName } from '../../src/notes/names';
 import { fileNameOf, folderOf, joinPath } from '../../src/notes/paths';
 import type { Db } from './database';
-import { addFolders, clearAwayFolders } from './folders';
+import { addFolders, clearAwayFolders, respellFolders } from './folders';
+import { ROW_BYTES, WRITE_BYTES } from './room';
 import type { Tables } from './schema';
 import { amendWorkspace, type WorkspaceRow } from './workspaces';
 
@@ -52,6 +54,12 @@ export const changeOf = (
   changes: Partial<ItemChange> = {},
 ): ItemChange => ({ ...before, ...changes, before });
 
+const bytesOfRow = ({ kind, sha256, bytes }: ItemChange | ItemHead) =>
+  ROW_BYTES + (kind === 'note' && sha256 ? bytes : 0);
+
+export const growthBy = (change: ItemChange) =>
+  bytesOfRow(change) - (change.before ? bytesOfRow(change.before) : 0);
+
 export const anyOf = (values: readonly string[]) => sql<string>`ANY(${values})`;
 
 export const itemsOf = (db: Db, workspaceId: string) =>
@@ -73,6 +81,17 @@ export async function headsBy(
 export const takesNewPath = ({ before, path, trashed, givesWay }: ItemChange) =>
   !trashed &&
   (givesWay || !before || before.trashed || before.path_key !== nameKey(path));
+
+/** The folders above an item whose letter case a change alters. */
+function respelledAbove({ before, path, trashed }: ItemChange) {
+  if (!before || before.trashed || trashed || before.path === path) return [];
+  const [earlier, later] = [before.path, path].map(each =>
+    withParents([folderOf(each)]),
+  );
+  return Array.from(later).flatMap(([key, folder]) =>
+    (earlier.get(key) ?? folder) === folder ? [] : folder,
+  );
+}
 
 const numberedPath = (path: string, n: number) =>
   n > 1 ? joinPath(folderOf(path), safeFileName(fileNameOf(path), n)) : path;
@@ -153,8 +172,12 @@ export async function saveItems(
     )
     .execute();
   await tx.insertInto('writes').values(writes).execute();
-  const { counter, last_etag } = workspace;
-  await amendWorkspace(tx, workspace_id, { counter, last_etag });
+  workspace.stored += changes.reduce(
+    (sum, change) => sum + Math.max(0, growthBy(change)),
+    writes.length * WRITE_BYTES,
+  );
+  const { counter, last_etag, stored } = workspace;
+  await amendWorkspace(tx, workspace_id, { counter, last_etag, stored });
 
   await addFolders(
     tx,
@@ -163,6 +186,8 @@ export async function saveItems(
       .filter(change => change.kind === 'note' && takesNewPath(change))
       .map(({ path }) => folderOf(path)),
   );
+  // A device tells of its folders only after its notes, and a pass in between must know already.
+  await respellFolders(tx, workspace, changes.flatMap(respelledAbove));
   await clearAwayFolders(
     tx,
     workspace_id,

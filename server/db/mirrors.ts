@@ -64,3 +64,28 @@ export async function saveMirrors(
     WHERE items.id = m.id AND items.id = ANY(${rows.map(row => row.id)}) AND workspace_id = ${workspaceId}
   `.execute(db);
 }
+
+export async function remoteCursorOf(db: Db, workspaceId: string) {
+  const row = await db
+    .selectFrom('remote_cursors')
+    .select('cursor')
+    .where('workspace_id', '=', workspaceId)
+    .executeTakeFirst();
+  return row?.cursor ?? null;
+}
+
+export async function saveRemoteCursor(
+  db: Db,
+  workspace_id: string,
+  cursor: string | null,
+): Promise<void> {
+  await db
+    .insertInto('remote_cursors')
+    .values({ workspace_id, cursor })
+    .onConflict(conflict =>
+      conflict
+        .column('workspace_id')
+        .doUpdateSet({ cursor: sql.ref('excluded.cursor') }),
+    )
+    .execute();
+}

@@ -10,10 +10,8 @@ import {
   connectionsMigration,
   type ConnectionTables,
 } from './migrations/003-connections';
-import {
-  workspacesMigration,
-  type WorkspaceTables,
-} from './migrations/004-workspaces';
+import { workspacesMigration } from './migrations/004-workspaces';
+import { storageMigration, type StorageTables } from './migrations/005-storage';
 
 /** Run in the order of their names. A released one never changes. */
 export const migrations: Record<string, string> = {
@@ -21,9 +19,10 @@ export const migrations: Record<string, string> = {
   '002-entitlements': entitlementsMigration,
   '003-connections': connectionsMigration,
   '004-workspaces': workspacesMigration,
+  '005-storage': storageMigration,
 };
 
 export type Tables = AccountTables &
   EntitlementTables &
   ConnectionTables &
-  WorkspaceTables;
+  StorageTables;

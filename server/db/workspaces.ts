@@ -6,6 +6,8 @@ import type { Tables } from './schema';
 
 export type WorkspaceRow = Selectable<Tables['workspaces']>;
 
+export type WorkspaceOfAccount = Pick<WorkspaceRow, 'id' | 'account_id'>;
+
 /** Short of the minute between a device's passes, so that each of them finds a look due. */
 const LOOK_EVERY_SECONDS = 45;
 
@@ -49,7 +51,7 @@ export const describeWorkspace = (
 /** A transaction in which nothing else writes to the workspace. */
 export const holding = <Result>(
   db: Db,
-  { id, account_id }: Pick<WorkspaceRow, 'id' | 'account_id'>,
+  { id, account_id }: WorkspaceOfAccount,
   work: (tx: Db, workspace: WorkspaceRow) => Promise<Result>,
 ) =>
   db.transaction().execute(async tx => {
@@ -70,3 +72,21 @@ export async function amendWorkspace(
 ): Promise<void> {
   await db.updateTable('workspaces').set(change).where('id', '=', id).execute();
 }
+
+/** `workspaceId` tells apart the copies of a note that the account has in two workspaces. */
+export const workspaceOfNote = (
+  db: Db,
+  accountId: string,
+  id: string,
+  workspaceId?: string,
+) =>
+  db
+    .selectFrom('items')
+    .innerJoin('workspaces', 'workspaces.id', 'workspace_id')
+    .select(['workspaces.id', 'account_id'])
+    .where('items.id', '=', id)
+    .where('account_id', '=', accountId)
+    .$if(Boolean(workspaceId), all =>
+      all.where('workspace_id', '=', workspaceId!),
+    )
+    .executeTakeFirstOrThrow(notFound);

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { attachmentsPath, sha256 } from '../../contract/items';
 import { problemReply } from '../../contract/problem';
 import { LIMITS } from '../../src/notes/limits';
-import type { Db } from '../db/database';
-import { ownedWorkspace } from '../db/workspaces';
+import { claimOfBlob, requireRoom } from '../db/room';
+import { ownedWorkspace, workspaceOfNote } from '../db/workspaces';
 import { Problem } from '../problem';
 import type { Services } from '../services/services';
 import { identifyCaller, type Caller } from '../services/sessions';
@@ -15,33 +15,13 @@ import type { Route } from './route';
 const BYTES = 'application/octet-stream';
 
 const params = z.object({ id: z.uuid() });
-/** Tells apart the copies of a note that the account has in two workspaces. */
 const query = z.object({ workspaceId: z.uuid().optional() });
-
-type Finder = (
-  db: Db,
-  accountId: string,
-  id: string,
-  workspaceId?: string,
-) => Promise<{ id: string }>;
-
-const workspaceOfNote: Finder = (db, accountId, id, workspaceId) =>
-  db
-    .selectFrom('items')
-    .innerJoin('workspaces', 'workspaces.id', 'workspace_id')
-    .select('workspaces.id')
-    .where('items.id', '=', id)
-    .where('account_id', '=', accountId)
-    .$if(Boolean(workspaceId), all =>
-      all.where('workspace_id', '=', workspaceId!),
-    )
-    .executeTakeFirstOrThrow(() => new Problem('notFound'));
 
 function serveBytes(
   scope: FastifyInstance,
   services: Services,
   of: 'notes' | 'workspaces',
-  find: Finder,
+  find: typeof workspaceOfNote,
 ) {
   const app = scope.withTypeProvider<ZodTypeProvider>();
   const path = attachmentsPath(of, ':id');
@@ -53,7 +33,7 @@ function serveBytes(
     callers.set(request, await identifyCaller(services, authorization));
   }
 
-  async function workspaceFor(
+  function workspaceFor(
     request: FastifyRequest<{
       Params: z.infer<typeof params>;
       Querystring: z.infer<typeof query>;
@@ -61,8 +41,7 @@ function serveBytes(
   ) {
     const caller = callers.get(request)!;
     const { workspaceId } = request.query;
-    return (await find(services.db, caller.id, request.params.id, workspaceId))
-      .id;
+    return find(services.db, caller.id, request.params.id, workspaceId);
   }
 
   app.post(
@@ -81,20 +60,18 @@ function serveBytes(
       },
     },
     async request => {
-      const workspaceId = await workspaceFor(request);
+      const workspace = await workspaceFor(request);
       const size = Number(request.headers['content-length']);
       if (!Number.isInteger(size)) throw new Problem('invalid');
       if (size > LIMITS.attachmentBytes) throw new Problem('tooLarge');
+      await requireRoom(services, workspace.account_id, claimOfBlob(size));
       // Left open if the storage fails, so that the sender gets the reply.
       const open = () =>
         Promise.resolve(request.raw.iterator({ destroyOnReturn: false }));
       const announced = { size, sha256: request.query.sha256 };
-      const hash = await keepBlob(
-        services,
-        workspaceId,
-        open,
-        announced,
-      ).finally(() => request.raw.resume());
+      const hash = await keepBlob(services, workspace, open, announced).finally(
+        () => request.raw.resume(),
+      );
       if (!hash) throw new Problem('invalid');
       return { sha256: hash, bytes: size };
     },
@@ -112,8 +89,8 @@ function serveBytes(
       },
     },
     async (request, reply) => {
-      const workspaceId = await workspaceFor(request);
-      const blob = await openBlob(services, workspaceId, request.params.sha256);
+      const { id } = await workspaceFor(request);
+      const blob = await openBlob(services, id, request.params.sha256);
       return reply
         .headers({ 'content-length': blob.size, 'cache-control': 'no-store' })
         .type(BYTES)

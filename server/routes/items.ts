@@ -6,11 +6,24 @@ import {
   eraseNote,
   putNote,
   readFeed,
+  WRITE_PROBLEMS,
   writeItems,
   type ItemState,
 } from '../../contract/items';
-import { addFolders, foldersOf, removeFolders } from '../db/folders';
-import { describeWorkspace, holding, ownedWorkspace } from '../db/workspaces';
+import { nameKey } from '../../src/notes/names';
+import {
+  addFolders,
+  foldersOf,
+  removeFolders,
+  respellFolders,
+} from '../db/folders';
+import { requireRoom } from '../db/room';
+import {
+  describeWorkspace,
+  holding,
+  ownedWorkspace,
+  workspaceOfNote,
+} from '../db/workspaces';
 import { Problem } from '../problem';
 import type { Services } from '../services/services';
 import type { Caller } from '../services/sessions';
@@ -36,13 +49,20 @@ async function writeOneNote(
   }
   const etag = headers['idempotency-key'] ?? randomUUID();
   const write = { id: params.id, mutationId: etag, ifMatch, state };
+  const id =
+    query.workspaceId ??
+    (await workspaceOfNote(services.db, caller.id, params.id)).id;
   const { outcomes, cursor } = await holding(
     services.db,
-    { id: query.workspaceId, account_id: caller.id },
-    (tx, workspace) => applyItemWrites(tx, workspace, [write], query.since),
+    { id, account_id: caller.id },
+    (db, row) =>
+      applyItemWrites({ ...services, db }, row, [write], query.since),
   );
-  if (outcomes[0] === 'stale') throw new Problem('stale');
-  if (outcomes[0] !== 'saved') throw new Problem('invalid');
+  if (outcomes[0] !== 'saved') {
+    throw new Problem(
+      WRITE_PROBLEMS.find(code => code === outcomes[0]) ?? 'invalid',
+    );
+  }
   reply.header('etag', `"${etag}"`);
   return { etag, cursor };
 }
@@ -63,8 +83,8 @@ export const itemRoutes = [
   }),
 
   route(writeItems, ({ services, caller, params, query, body }) =>
-    holding(services.db, { ...params, account_id: caller.id }, (tx, row) =>
-      applyItemWrites(tx, row, body.writes, query.since),
+    holding(services.db, { ...params, account_id: caller.id }, (db, row) =>
+      applyItemWrites({ ...services, db }, row, body.writes, query.since),
     ),
   ),
 
@@ -78,8 +98,18 @@ export const itemRoutes = [
       async (tx, workspace) => {
         const before = workspace.folders_version;
         const added = body.add.filter(isFolderPath);
-        await removeFolders(tx, workspace, body.remove.filter(isFolderPath));
-        await addFolders(tx, workspace, added, added);
+        const removed = new Map(
+          body.remove.filter(isFolderPath).map(path => [nameKey(path), path]),
+        );
+        const respelled = added.filter(path => removed.delete(nameKey(path)));
+        await respellFolders(tx, workspace, respelled);
+        await removeFolders(tx, workspace, [...removed.values()]);
+        if (await addFolders(tx, workspace, added)) {
+          await requireRoom({ ...services, db: tx }, caller.id, {
+            kind: 'note',
+            bytes: 1,
+          });
+        }
         const version = workspace.folders_version;
         if (version !== before) await askForPass(tx, workspace.id);
         const rows = await foldersOf(tx, workspace.id)

@@ -10,15 +10,6 @@ export interface MediaStorage {
   remove(key: string): Promise<void>;
 }
 
-const notSetUp = () =>
-  Promise.reject(new Problem('notSetUp', { why: 'S3_URL is not set' }));
-
-export const noMediaStorage: MediaStorage = {
-  put: notSetUp,
-  get: notSetUp,
-  remove: notSetUp,
-};
-
 /** Passes on exactly `size` bytes, or fails. The last chunk waits for the end, so that the receiver never has a whole of the wrong bytes. */
 export async function* exactly(
   chunks: AsyncIterable<Buffer>,

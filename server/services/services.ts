@@ -1,5 +1,4 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Pool } from 'pg';
 import type { Shares } from '../connectors/smb/share';
 import { smbclientShares } from '../connectors/smb/smbclient';
 import type { Db } from '../db/database';
@@ -10,14 +9,15 @@ import { appStore } from './billing/appStore';
 import { googlePlay } from './billing/googlePlay';
 import type { Shops } from './billing/shop';
 import { smtpMailer, type Mailer } from './mail';
-import { noMediaStorage, type MediaStorage } from './mediaStorage';
+import type { MediaStorage } from './mediaStorage';
 import { connectModel, type Model } from './model';
 import { s3Storage } from './s3';
 
 /** Everything beyond the database that the server talks to. An entry point hands it in. */
 export interface Outside {
   mailer: Mailer;
-  media: MediaStorage;
+  /** Null where the operator has set none up. */
+  media: MediaStorage | null;
   model: Model;
   shares: Shares;
   shops: Shops;
@@ -26,7 +26,7 @@ export interface Outside {
 /** The real clients. None of them connects before it is used. */
 export const realOutside = (settings: ServerSettings): Outside => ({
   mailer: smtpMailer(settings),
-  media: hasBucket(settings) ? s3Storage(settings) : noMediaStorage,
+  media: hasBucket(settings) ? s3Storage(settings) : null,
   model: connectModel(settings),
   shares: smbclientShares(settings),
   shops: {
@@ -40,6 +40,5 @@ export const realOutside = (settings: ServerSettings): Outside => ({
 export interface Services extends Outside {
   settings: ServerSettings;
   db: Db;
-  pool: Pool;
   log: FastifyBaseLogger;
 }

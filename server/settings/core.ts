@@ -17,6 +17,7 @@ export const databaseSettings = z.object({
 export const coreSettings = databaseSettings.extend({
   DATABASE_CONNECTIONS: wholeNumber.min(2).default(10),
   SYNC_JOBS: wholeNumber.min(1).default(4),
+  ACCOUNT_STORAGE_MB: wholeNumber.min(1).default(5000),
   PUBLIC_URL: origin,
   SECRET_KEY: z.string().min(32, 'must be 32 characters or more'),
   SMTP_URL: z.url({

@@ -15,8 +15,14 @@ import {
   type RemoteFile,
 } from '../connectors/connector';
 import type { ItemHead } from '../db/items';
-import { knownStamps, mirroredItems, stampOf } from '../db/mirrors';
-import { amendWorkspace } from '../db/workspaces';
+import {
+  knownStamps,
+  mirroredItems,
+  remoteCursorOf,
+  saveRemoteCursor,
+  stampOf,
+} from '../db/mirrors';
+import { ROW_BYTES, withoutRoom } from '../db/room';
 import { Problem } from '../problem';
 import { absorb, type ReadFile, type Sighting } from './absorb';
 import { hashOfBytes, keepBlob } from './blobs';
@@ -40,15 +46,25 @@ const kindOf = (path: string): Kind | null =>
 async function readFile(
   { connector, services, workspace }: Pass,
   file: RemoteFile,
-  kind: Kind,
+  known: ItemHead | undefined,
 ): Promise<ReadFile | SkippedFile['why'] | null> {
   if (!isPlainPath(file.path)) return 'refused';
-  const limit = kind === 'note' ? LIMITS.noteBytes : LIMITS.attachmentBytes;
-  if (file.size > limit) return 'tooLarge';
+  const kind = known?.kind ?? kindOf(file.path)!;
+  if (file.size > LIMITS[`${kind}Bytes`]) return 'tooLarge';
   try {
     if (kind === 'attachment') {
-      const open = () => connector.read(file);
-      const sha256 = await keepBlob(services, workspace.id, open, file);
+      if (!services.media) return 'notSetUp';
+      const sha256 =
+        connector.exactVersions &&
+        known?.remote?.id === file.id &&
+        known.remote.version === file.version
+          ? known.remote.sha256
+          : await keepBlob(
+              services,
+              workspace,
+              () => connector.read(file),
+              file,
+            );
       return sha256 ? { kind, file: { ...file, sha256 }, text: null } : null;
     }
     const text = await bytesOfNote(await connector.read(file));
@@ -58,9 +74,36 @@ async function readFile(
   } catch (error) {
     if (isRemoteError(error, 'notFound', 'changed')) return null;
     if (isRemoteError(error, 'refused')) return 'refused';
-    if (error instanceof Problem) return 'noStorage';
-    throw error;
+    if (!(error instanceof Problem)) throw error;
+    return error.code === 'noRoom' ? 'noRoom' : 'noStorage';
   }
+}
+
+/** The files that the account has no room for. One of the size of a lost one may have only been moved, so it is read. */
+async function overLimit(
+  { services, db, workspace }: Pass,
+  files: RemoteFile[],
+  { rowOf, lost }: ReturnType<typeof matchFiles>,
+) {
+  const spare = new Map<number, number>();
+  for (const { bytes } of lost) spare.set(bytes, (spare.get(bytes) ?? 0) + 1);
+  const claims = files.flatMap(file => {
+    const { size, path } = file;
+    const known = rowOf.get(file);
+    const kind = known?.kind ?? kindOf(path)!;
+    if (size > LIMITS[`${kind}Bytes`] || (kind !== 'note' && !services.media))
+      return [];
+    if (known) return { file, kind, bytes: size - known.bytes };
+    const moved = spare.get(size) ?? 0;
+    spare.set(size, moved - 1);
+    return moved > 0 ? [] : { file, kind, bytes: ROW_BYTES + size };
+  });
+  const refused = await withoutRoom(
+    { ...services, db },
+    workspace.account_id,
+    claims,
+  );
+  return new Set(refused.map(({ file }) => file));
 }
 
 /** Numbers the notes of one name in the order that they come, as an import does. */
@@ -128,13 +171,18 @@ async function takeInFiles(pass: Pass, listing: Listing): Promise<boolean> {
     batch = { sightings: [], bytes: 0, since: Date.now() };
   }
 
-  for (const file of inReadingOrder(unread, match.lost)) {
+  const files = inReadingOrder(unread, match.lost);
+  const noRoom = await overLimit(pass, files, match);
+  for (const file of files) {
     pass.signal?.throwIfAborted();
     const known = match.rowOf.get(file);
-    const read = await readFile(pass, file, known?.kind ?? kindOf(file.path)!);
+    const read = noRoom.has(file)
+      ? 'noRoom'
+      : await readFile(pass, file, known);
     if (read === null || typeof read === 'string') {
       if (read) pass.skipped.set(file.path, read);
-      complete &&= read === 'notUtf8' || read === 'tooLarge';
+      complete &&=
+        read === 'notUtf8' || read === 'tooLarge' || read === 'notSetUp';
       continue;
     }
     const row = known ?? match.movedHere(read.kind, read.file);
@@ -158,13 +206,10 @@ async function takeInFiles(pass: Pass, listing: Listing): Promise<boolean> {
 /** Takes in what other programs did on the remote. Without `whole`, a quiet change feed spares the listing. */
 export async function look(pass: Pass, { whole = false } = {}): Promise<void> {
   const { db, connector, workspace } = pass;
-  const { listing, cursor } = await connector.list(
-    whole ? null : workspace.remote_cursor,
-  );
+  const stored = await remoteCursorOf(db, workspace.id);
+  const { listing, cursor } = await connector.list(whole ? null : stored);
   const complete = !listing || (await takeInFiles(pass, listing));
   if (listing) await takeInFolders(pass, listing);
-  const remote_cursor = complete ? cursor : null;
-  if (remote_cursor === workspace.remote_cursor) return;
-  workspace.remote_cursor = remote_cursor;
-  await amendWorkspace(db, workspace.id, { remote_cursor });
+  const next = complete ? cursor : null;
+  if (next !== stored) await saveRemoteCursor(db, workspace.id, next);
 }

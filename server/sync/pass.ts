@@ -1,26 +1,28 @@
 import { sql } from 'kysely';
-import type { RemoteTrouble } from '../../contract/workspaces';
+import { MOST_SKIPPED, type RemoteTrouble } from '../../contract/workspaces';
 import { openRemote } from '../connections/remotes';
 import { RemoteError, type RemoteErrorKind } from '../connectors/connector';
 import { inSeconds, now, type Db } from '../db/database';
 import { itemsOf } from '../db/items';
-import { NO_FILE } from '../db/mirrors';
+import { NO_FILE, saveRemoteCursor } from '../db/mirrors';
 import { amendWorkspace, holding, type WorkspaceRow } from '../db/workspaces';
 import { DAY } from '../services/limits';
 import type { Services } from '../services/services';
 import type { Pass } from './context';
 import { look } from './look';
 import { checkMarker } from './marker';
-import { askAgainIfWanted } from './queue';
-import { pendingFolders, sendFolders } from './remoteFolders';
+import { askAgainIfWanted, askForPass } from './queue';
+import { pendingFolders, sendFolders, sendSpellings } from './remoteFolders';
 import { sendPending } from './send';
 
-const MOST_SKIPPED = 100;
-
-const TROUBLES: Partial<Record<RemoteErrorKind, RemoteTrouble | null>> = {
+const TROUBLES: Record<RemoteErrorKind, RemoteTrouble | null> = {
+  unreachable: 'unreachable',
   reconnect: 'reconnect',
   full: 'full',
   notFound: 'folderGone',
+  refused: 'noRights',
+  exists: 'failed',
+  changed: 'failed',
   throttled: null,
 };
 
@@ -44,7 +46,8 @@ const forgetRemote = (db: Db, workspace: WorkspaceRow) =>
       .set({ pending: true })
       .where(...own)
       .execute();
-    const blank = { remote_cursor: null, vanished: null, answer: null };
+    await saveRemoteCursor(tx, id, null);
+    const blank = { vanished: null, answer: null };
     Object.assign(workspace, blank);
     await amendWorkspace(tx, id, { ...blank, mirrored_placement: placement });
   });
@@ -61,6 +64,7 @@ async function doubtNowAndThen({ db, workspace }: Pass) {
 async function mirror(pass: Pass) {
   const { db, connector, workspace } = pass;
   await checkMarker(connector, workspace);
+  await sendSpellings(pass);
   const cutShort = await itemsOf(db, workspace.id)
     .select('id')
     .where(sql<boolean>`pending AND sending IS NOT NULL`)
@@ -76,9 +80,13 @@ async function mirror(pass: Pass) {
   }
 
   const folders = await pendingFolders(pass);
-  if (await sendPending(pass, 'look')) {
+  const outcome = await sendPending(pass, 'look');
+  if (outcome === 'turnOver') return askForPass(db, workspace.id);
+  if (outcome === 'clashed') {
     await look(pass, { whole: true });
-    if (await sendPending(pass, 'park')) await look(pass, { whole: true });
+    if ((await sendPending(pass, 'park')) === 'clashed') {
+      await look(pass, { whole: true });
+    }
     await sendPending(pass, 'yield');
   }
   await sendFolders(pass, folders);
@@ -106,9 +114,7 @@ async function serve(
   } catch (error) {
     if (signal?.aborted) return;
     failed = true;
-    const known =
-      error instanceof RemoteError ? TROUBLES[error.code] : undefined;
-    trouble = known === undefined ? 'unreachable' : known;
+    trouble = error instanceof RemoteError ? TROUBLES[error.code] : 'failed';
     services.log.warn({ err: error }, 'A sync pass failed');
   }
 

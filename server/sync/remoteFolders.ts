@@ -1,7 +1,12 @@
 import { folderOf } from '../../src/notes/paths';
 import { withParents } from '../../src/notes/folderSets';
 import { nullOn, type Listing } from '../connectors/connector';
-import { addFolders, foldersOf, removeFolders } from '../db/folders';
+import {
+  addFolders,
+  foldersOf,
+  removeFolders,
+  respellFolders,
+} from '../db/folders';
 import { anyOf } from '../db/items';
 import { holding } from '../db/workspaces';
 import type { Pass } from './context';
@@ -22,7 +27,13 @@ export async function takeInFolders(pass: Pass, listing: Listing) {
     .map(([, path]) => path)
     .filter(isFolderPath);
   const gone = rows.filter(row => !row.pending && !listed.has(row.path_key));
-  if (added.length + gone.length === 0) return;
+  const spellings = new Set(listing.folders);
+  const respelled = rows.flatMap(row =>
+    row.pending || row.respelled || spellings.has(row.path)
+      ? []
+      : (listed.get(row.path_key) ?? []),
+  );
+  if (added.length + gone.length + respelled.length === 0) return;
 
   await checkMarker(pass.connector, pass.workspace);
   await holding(pass.db, pass.workspace, async (tx, workspace) => {
@@ -35,7 +46,27 @@ export async function takeInFolders(pass: Pass, listing: Listing) {
       .where('path_key', '=', anyOf(gone.map(row => row.path_key)))
       .execute();
     await addFolders(tx, workspace, added);
+    await respellFolders(tx, workspace, respelled);
   });
+}
+
+/** Moving the files out of a folder and into it again would leave its letter case as it is, so the folder itself is renamed. */
+export async function sendSpellings({ db, connector, workspace }: Pass) {
+  const rows = await foldersOf(db, workspace.id)
+    .where('respelled', '=', true)
+    .execute();
+  for (const { path, path_key } of rows) {
+    await connector
+      .respellFolder(path)
+      .catch(nullOn('notFound', 'refused', 'exists'));
+    await db
+      .updateTable('folders')
+      .set({ respelled: false })
+      .where('workspace_id', '=', workspace.id)
+      .where('path_key', '=', path_key)
+      .where('path', '=', path)
+      .execute();
+  }
 }
 
 /** Read them before the files are sent, so that whatever left a removed folder has left it on the remote too. */

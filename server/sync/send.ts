@@ -35,6 +35,8 @@ import { contentOfBytes } from './remoteFiles';
 export type WhenTaken = 'look' | 'park' | 'yield';
 
 const FILES_AT_ONCE = 100;
+/** A first upload to a drive can take hours. After this long it lets other workspaces, and a look at its own, have a turn. */
+const TURN_MS = 60_000;
 
 /** Deletions free their paths first, and no note waits for a large file. */
 const STAGES = [
@@ -168,14 +170,19 @@ async function sendBatch(pass: Pass, rows: ItemRow[], whenTaken: WhenTaken) {
   return clashed;
 }
 
-/** Writes the pending items to the remote. True if it must be looked at before some of them can go. */
-export async function sendPending(pass: Pass, whenTaken: WhenTaken) {
+/** Writes the pending items to the remote. After `clashed`, it must be looked at before some of them can go. */
+export async function sendPending(
+  pass: Pass,
+  whenTaken: WhenTaken,
+): Promise<'sent' | 'clashed' | 'turnOver'> {
   const { db, workspace, skipped } = pass;
+  const turnEnds = performance.now() + TURN_MS;
   const pending = itemsOf(db, workspace.id)
     .where(sql<boolean>`pending`)
     .where('sending', 'is', null);
   const isReadable = ({ remote }: ItemRow) =>
-    !remote || !['notUtf8', 'tooLarge'].includes(`${skipped.get(remote.path)}`);
+    !remote ||
+    !['notUtf8', 'tooLarge', 'noRoom'].includes(`${skipped.get(remote.path)}`);
 
   let clashed = false;
   for (const stage of STAGES) {
@@ -189,7 +196,19 @@ export async function sendPending(pass: Pass, whenTaken: WhenTaken) {
       if (await sendBatch(pass, rows.filter(isReadable), whenTaken)) {
         clashed = true;
       }
+      // Files that keep failing end no turn, or those behind them would never be reached.
+      const gotOn = rows.some(
+        row =>
+          row.remote?.sha256 === row.sha256 && row.path === row.mirrored_path,
+      );
+      if (
+        gotOn &&
+        !clashed &&
+        whenTaken === 'look' &&
+        performance.now() > turnEnds
+      )
+        return 'turnOver';
     }
   }
-  return clashed;
+  return clashed ? 'clashed' : 'sent';
 }

@@ -1,9 +1,9 @@
 import type { ItemWrite, Outcome } from '../../contract/items';
 import { LIMITS } from '../../src/notes/limits';
 import { nameKey } from '../../src/notes/names';
-import type { Db } from '../db/database';
 import {
   changeOf,
+  growthBy,
   headsBy,
   saveItems,
   takesNewPath,
@@ -11,7 +11,9 @@ import {
   type ItemHead,
   anyOf,
 } from '../db/items';
+import { claimOfBlob, withoutRoom, WRITE_BYTES, type Claim } from '../db/room';
 import type { WorkspaceRow } from '../db/workspaces';
+import type { Services } from '../services/services';
 import { claimBlobs, hashOfBytes } from './blobs';
 import { cursorAt, positionOf } from './cursor';
 import { suitsKind } from './paths';
@@ -38,7 +40,7 @@ function changeFor(
   if (!suitsKind(kind, path) || (before && before.kind !== kind)) {
     return 'refused';
   }
-  if (text && text.length > LIMITS.noteBytes) return 'refused';
+  if (text && text.length > LIMITS.noteBytes) return 'tooLarge';
   const bytes = text?.length ?? blobSizes.get(content);
   if (bytes === undefined) return 'missingBytes';
   return {
@@ -50,13 +52,23 @@ function changeFor(
   };
 }
 
-/** Applies a device's writes, each on its own precondition. Call it while `holding` the workspace. */
+function claimFor({ state }: ItemWrite, verdict: ItemChange | Outcome): Claim {
+  if (verdict === 'missingBytes') return claimOfBlob(state?.bytes ?? 0);
+  if (typeof verdict === 'string') return { kind: 'note', bytes: 0 };
+  // Deleting and shortening are how a full account gets room, so they need none.
+  const growth = growthBy(verdict);
+  const frees = growth < 0 || (verdict.trashed && !verdict.before?.trashed);
+  return { kind: 'note', bytes: growth + (frees ? 0 : WRITE_BYTES) };
+}
+
+/** Applies a device's writes, each on its own precondition. `db` is the transaction that is `holding` the workspace. */
 export async function applyItemWrites(
-  tx: Db,
+  services: Services,
   workspace: WorkspaceRow,
   writes: ItemWrite[],
   since: string | undefined,
 ): Promise<{ outcomes: Outcome[]; cursor: string }> {
+  const { db: tx, media } = services;
   const position = await positionOf(tx, workspace, since);
   const earlier = await tx
     .selectFrom('writes')
@@ -84,27 +96,42 @@ export async function applyItemWrites(
       .map(row => row.path_key),
   );
 
-  const changes = new Map<string, ItemChange>();
-  const outcomes = writes.map((write): Outcome => {
+  const written = new Set<string>();
+  const verdicts = writes.map((write): ItemChange | Outcome => {
     const { id, mutationId } = write;
     if (applied.has(mutationId)) {
       return applied.get(mutationId) === id ? 'saved' : 'refused';
     }
     const change = changeFor(write, heads.get(id), blobSizes);
+    if (change === 'missingBytes' && !media) return 'notSetUp';
     if (typeof change === 'string') return change;
     const isBlind = takesNewPath(change) && unseen.has(nameKey(change.path));
-    if (isBlind || changes.has(id)) return 'stale';
-    changes.set(id, change);
+    if (isBlind || written.has(id)) return 'stale';
+    written.add(id);
     applied.set(mutationId, id);
-    return 'saved';
+    return change;
   });
+  const claims = writes.map((write, n) => ({
+    n,
+    ...claimFor(write, verdicts[n]),
+  }));
+  for (const { n } of await withoutRoom(
+    services,
+    workspace.account_id,
+    claims,
+  )) {
+    verdicts[n] = 'noRoom';
+  }
 
-  await saveItems(tx, workspace, [...changes.values()]);
-  if (changes.size > 0) await askForPass(tx, workspace.id);
+  const changes = verdicts.filter(verdict => typeof verdict !== 'string');
+  await saveItems(tx, workspace, changes);
+  if (changes.length > 0) await askForPass(tx, workspace.id);
   // A sender that has missed nothing need not read its own writes back.
-  const alone = upToDate && workspace.counter === position + changes.size;
+  const alone = upToDate && workspace.counter === position + changes.length;
   return {
-    outcomes,
+    outcomes: verdicts.map(verdict =>
+      typeof verdict === 'string' ? verdict : 'saved',
+    ),
     cursor: cursorAt(alone ? workspace.counter : position, workspace),
   };
 }

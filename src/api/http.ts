@@ -88,6 +88,8 @@ export async function exchange<E extends Endpoint>(
       credentials: target.cookie ? 'include' : 'same-origin',
       signal: controller.signal,
     });
+    // A proxy in front of the server says this in its own words.
+    if (response.status === 413) throw new ServerProblem('tooLarge');
     const reply: unknown = await response.json();
     if (!response.ok) throw problemIn(reply);
     return target.reply.parse(reply) as Reply<E>;

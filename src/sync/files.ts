@@ -22,6 +22,7 @@ const PROBLEMS: Partial<Record<number, ProblemCode>> = {
   401: 'signedOut',
   413: 'tooLarge',
   501: 'notSetUp',
+  507: 'noRoom',
 };
 
 async function transfer(

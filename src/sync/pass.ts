@@ -1,5 +1,6 @@
-import { changeFolders } from '../../contract/items';
+import { BATCH_FOLDERS, changeFolders } from '../../contract/items';
 import {
+  MOST_SKIPPED,
   renameRemoteWorkspace,
   type RemoteWorkspace,
 } from '../../contract/workspaces';
@@ -27,6 +28,25 @@ async function exchangeItems(line: Line) {
   }
 }
 
+/** Gives the version of the server's list. */
+async function exchangeFolders({ ws, connection, remoteId, signal }: Line) {
+  const { here, add, remove } = await folderChanges(ws);
+  for (;;) {
+    const reply = await connection.call(changeFolders, {
+      params: { id: remoteId },
+      // From the end, since a folder goes only with or after those in it.
+      body: {
+        add: add.splice(-BATCH_FOLDERS),
+        remove: remove.splice(-BATCH_FOLDERS),
+      },
+      signal,
+    });
+    if (add.length + remove.length > 0) continue;
+    await takeFolders(ws, here, reply);
+    return reply.version;
+  }
+}
+
 /** Brings this device and the server together once. Gives the workspace's state there afterwards. */
 export async function syncOnce(line: Line): Promise<RemoteWorkspace> {
   const { ws, connection, signal } = line;
@@ -39,26 +59,18 @@ export async function syncOnce(line: Line): Promise<RemoteWorkspace> {
   });
   let busy = workspace.busy || saved > 0;
 
-  const params = { id: line.remoteId };
   const link = await readLink(ws.store, ws);
   const foldersDiffer =
     link.foldersChanged || link.foldersVersion !== foldersVersion;
   // While deletions wait, the server would not let their folders go.
   if (foldersDiffer && !(await heldDeletions(ws.store, ws))) {
-    const { here, ...body } = await folderChanges(ws);
-    const reply = await connection.call(changeFolders, {
-      params,
-      body,
-      signal,
-    });
-    await takeFolders(ws, here, reply);
-    busy ||= reply.version !== foldersVersion;
+    busy = (await exchangeFolders(line)) !== foldersVersion || busy;
   }
 
   const { name, agreedName } = link;
   if (name !== agreedName) {
     await connection.call(renameRemoteWorkspace, {
-      params,
+      params: { id: line.remoteId },
       body: { name },
       signal,
     });
@@ -67,10 +79,13 @@ export async function syncOnce(line: Line): Promise<RemoteWorkspace> {
     await agreeOnName(ws, workspace.name, name);
   }
 
+  const allSkipped = [...skipped, ...workspace.skipped];
+  const noRoom = allSkipped.some(({ why }) => why === 'noRoom');
   return {
     ...workspace,
+    trouble: workspace.trouble ?? (noRoom ? 'noRoom' : null),
     busy,
     waiting: Math.max(workspace.waiting, saved),
-    skipped: [...skipped, ...workspace.skipped],
+    skipped: allSkipped.slice(0, MOST_SKIPPED),
   };
 }

@@ -1,11 +1,12 @@
 import {
   eraseNote,
   putNote,
+  WRITE_PROBLEMS,
   writeItems,
   type ItemWrite,
   type Outcome,
 } from '../../contract/items';
-import type { SkippedFile } from '../../contract/workspaces';
+import { MOST_SKIPPED, type SkippedFile } from '../../contract/workspaces';
 import { isProblem } from '../api/http';
 import {
   attachmentOfItem,
@@ -19,11 +20,14 @@ import type { Line } from './line';
 /** After so many bytes of attachments, the notes that were edited meanwhile get a turn. */
 const UPLOAD_BYTES_AT_ONCE = 20 * 1024 * 1024;
 
+const problemOf = (error: unknown) =>
+  WRITE_PROBLEMS.find(code => isProblem(error, code));
+
 async function deliver(
   { connection, remoteId, signal }: Line,
   writes: ItemWrite[],
   since: string | undefined,
-): Promise<{ outcomes: Outcome[]; cursor?: string }> {
+): Promise<{ outcomes: Outcome[]; cursor: string }> {
   const [{ id, mutationId, ifMatch, state }] = writes;
   if (writes.length > 1 || state?.kind === 'attachment') {
     const sent = { params: { id: remoteId }, query: { since }, signal };
@@ -40,25 +44,26 @@ async function deliver(
     },
     signal,
   };
-  try {
-    const { cursor } = await (state
-      ? connection.call(putNote, { ...sent, body: state })
-      : connection.call(eraseNote, sent));
-    return { outcomes: ['saved'], cursor };
-  } catch (error) {
-    if (isProblem(error, 'stale')) return { outcomes: ['stale'] };
-    if (isProblem(error, 'invalid', 'tooLarge'))
-      return { outcomes: ['refused'] };
-    throw error;
-  }
+  const { cursor } = await (state
+    ? connection.call(putNote, { ...sent, body: state })
+    : connection.call(eraseNote, sent));
+  return { outcomes: ['saved'], cursor };
 }
 
 /** Sends stored writes, and records how each went. */
 export async function sendWrites(line: Line, writes: ItemWrite[]) {
   if (writes.length === 0) return [];
   const { cursor: since } = await readLink(line.ws.store, line.ws);
-  const { outcomes, cursor } = await deliver(line, writes, since ?? undefined);
-  await finishWrites(line.ws, writes, outcomes, cursor ?? since);
+  const { outcomes, cursor } = await deliver(
+    line,
+    writes,
+    since ?? undefined,
+  ).catch((error: unknown) => {
+    const outcome = isProblem(error, 'invalid') ? 'refused' : problemOf(error);
+    if (!outcome) throw error;
+    return { outcomes: writes.map((): Outcome => outcome), cursor: since };
+  });
+  await finishWrites(line.ws, writes, outcomes, cursor);
   return outcomes;
 }
 
@@ -77,16 +82,27 @@ export async function push(line: Line): Promise<Pushed> {
   if (total === 0) return pushed;
   const passedOver = new Set<string>();
   const uploaded = new Set<string>();
+  /** The others would fail too, each after all of its bytes had been sent. */
+  let storageFailed = false;
+  let notesWithoutRoom = 0;
 
-  function skip({ id, state }: ItemWrite, why: SkippedFile['why']) {
+  function heed({ id, state }: ItemWrite, why: Outcome | SkippedFile['why']) {
+    if (why === 'saved') pushed.saved++;
+    if (why === 'saved' || why === 'missingBytes') return;
     passedOver.add(id);
-    if (state) pushed.skipped.push({ path: state.path, why });
+    if (why === 'noRoom' && state?.kind === 'note') notesWithoutRoom++;
+    if (why === 'stale') pushed.stale = true;
+    else if (state) pushed.skipped.push({ path: state.path, why });
   }
 
   async function upload(lacking: ItemWrite[]) {
     let room = UPLOAD_BYTES_AT_ONCE;
     for (const write of lacking) {
-      const file = room > 0 && (await attachmentOfItem(ws.store, ws, write.id));
+      if (storageFailed) heed(write, 'noStorage');
+      const file =
+        room > 0 &&
+        !storageFailed &&
+        (await attachmentOfItem(ws.store, ws, write.id));
       if (!file) continue;
       if (file.unfetched) await unqueueAttachment(ws, file.id);
       if (file.unfetched || uploaded.has(write.id)) {
@@ -97,7 +113,8 @@ export async function push(line: Line): Promise<Pushed> {
       uploaded.add(write.id);
       await uploadAttachment(line, file).catch((error: unknown) => {
         if (isProblem(error, 'signedOut')) throw error;
-        skip(write, isProblem(error, 'tooLarge') ? 'tooLarge' : 'noStorage');
+        storageFailed = isProblem(error, 'unavailable');
+        heed(write, problemOf(error) ?? 'noStorage');
       });
     }
   }
@@ -107,12 +124,7 @@ export async function push(line: Line): Promise<Pushed> {
     const writes = await beginWrites(ws, kind, passedOver);
     if (!writes) return false;
     const outcomes = await sendWrites(line, writes);
-    outcomes.forEach((outcome, n) => {
-      if (outcome === 'saved') pushed.saved++;
-      if (outcome === 'refused') skip(writes[n], 'refused');
-      if (outcome === 'stale') passedOver.add(writes[n].id);
-    });
-    pushed.stale ||= outcomes.includes('stale');
+    outcomes.forEach((outcome, n) => heed(writes[n], outcome));
     if (pushed.saved + passedOver.size < total)
       onProgress?.({ done: pushed.saved, total });
     await upload(writes.filter((_, n) => outcomes[n] === 'missingBytes'));
@@ -120,7 +132,7 @@ export async function push(line: Line): Promise<Pushed> {
   }
 
   do {
-    while (await sendBatch('note'));
+    while (notesWithoutRoom < MOST_SKIPPED && (await sendBatch('note')));
     await hashAttachments(line);
   } while (await sendBatch('attachment'));
   return pushed;

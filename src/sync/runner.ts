@@ -41,6 +41,7 @@ interface Setup {
 function troubleIn(error: unknown): SyncTrouble {
   if (isProblem(error, 'signedOut')) return 'signedOut';
   if (isProblem(error, 'notFound')) return 'removed';
+  if (isProblem(error, 'noRoom')) return 'noRoom';
   if (isProblem(error, 'unreachable', 'unavailable'))
     return 'serverUnreachable';
   return isDiskFull(error) ? 'diskFull' : 'failed';

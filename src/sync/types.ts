@@ -13,8 +13,7 @@ export type SyncTrouble =
   | 'otherAccount'
   | 'removed'
   | 'serverUnreachable'
-  | 'diskFull'
-  | 'failed';
+  | 'diskFull';
 
 /** So many notes were deleted at once, on this device or on the remote, that sync waits for the user's word. */
 export interface DeletionQuestion {

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { Tokens } from '../../contract/account';
 import { administer, addressOfDatabase } from '../../dev/serverDatabase';
 import { writeLocalReceipt } from '../../dev/localReceipt';
+import { sweep } from '../../server/sweep';
 import { buildServerApart } from '../support/builtServer';
 import { throwawayDatabase } from '../support/database';
 import { eventually } from '../support/steps';
@@ -235,7 +236,7 @@ test('what has expired is deleted', async () => {
   await first.signedIn();
   await sql`UPDATE sessions SET expires_at = now()`.execute(db);
   const { id } = await first.signedIn();
-  await built.start(first.env);
+  await sweep(first.services);
   expect(
     await db.selectFrom('sessions').select('account_id').execute(),
   ).toEqual([{ account_id: id }]);

@@ -5,7 +5,7 @@ import { expect } from 'expect';
 import { sql } from 'kysely';
 import { eraseAccount } from '../../contract/account';
 import { hashOfBytes } from '../../server/sync/blobs';
-import { tidyWorkspaces } from '../../server/sync/tidy';
+import { sweep } from '../../server/sweep';
 import { LIMITS } from '../../src/notes/limits';
 import { writeAll } from '../../src/platform/ports/fileStreams';
 import { resolveAttachments } from '../../src/store/attachments';
@@ -186,7 +186,8 @@ test('deleting a note for good deletes its picture, unless another device has pu
 });
 
 test("the server drops what has been in the Trash for 30 days, and all of a deleted account's", async () => {
-  const { db, media } = server.services;
+  const { db } = server.services;
+  const { media } = server.remotes;
   const { id, laptop, remote } = await syncedPair(server, {
     'A.md': 'Secret',
     'old.png': 'Old',
@@ -212,18 +213,18 @@ test("the server drops what has been in the Trash for 30 days, and all of a dele
   await sql`UPDATE blobs SET wanted_at = now() - interval '31 days'`.execute(
     db,
   );
-  await tidyWorkspaces(server.services);
+  await sweep(server.services);
   expect(await isStored(old)).toBe(true);
 
   await sql`UPDATE items SET written_at = now() - interval '31 days'`.execute(
     db,
   );
-  await tidyWorkspaces(server.services);
+  await sweep(server.services);
   expect([await isStored(old), await isStored(kept)]).toEqual([false, true]);
   expect(await texts.where('text', 'is not', null).execute()).toEqual([]);
 
   await laptop.line.connection.call(eraseAccount, {});
-  await tidyWorkspaces(server.services);
+  await sweep(server.services);
   expect([await isStored(kept), await texts.execute()]).toEqual([false, []]);
   expect(remote.all()).toEqual({ 'kept.png': 'Kept' });
 });

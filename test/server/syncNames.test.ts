@@ -91,6 +91,28 @@ for (const kind of REMOTE_KINDS) {
     expect(await listSnapshots(phone.ws, id)).toHaveLength(1);
   });
 
+  test(`on ${kind}, a folder's letter case changes from either side`, async () => {
+    const { laptop, phone, remote, agreed } = await syncedPair(
+      server,
+      { 'work/Old/A.md': 'A', 'work/photo.png': 'Photo' },
+      kind,
+    );
+    await addFolder(laptop.ws, 'empty');
+    await agreed();
+    for (const { id, path } of await listFolders(laptop.ws)) {
+      if (!path.includes('/'))
+        await renameFolder(laptop.ws, id, path.toUpperCase());
+    }
+    expect(await agreed()).toEqual({ 'WORK/Old/A.md': 'A' });
+    expect(await phone.folders()).toEqual(['EMPTY', 'WORK', 'WORK/Old']);
+    expect(await phone.attached('WORK/photo.png')).toBe('Photo');
+
+    remote.move('WORK', 'Work');
+    remote.move('EMPTY', 'Empty');
+    expect(await agreed()).toEqual({ 'Work/Old/A.md': 'A' });
+    expect(await phone.folders()).toEqual(['Empty', 'Work', 'Work/Old']);
+  });
+
   test(`on ${kind}, two notes can swap their names`, async () => {
     const { laptop, phone, agreed } = await syncedPair(
       server,

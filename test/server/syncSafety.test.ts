@@ -4,6 +4,7 @@ import { expect } from 'expect';
 import { sql } from 'kysely';
 import { BATCH_ITEMS } from '../../contract/items';
 import { UPLOADS } from '../../dev/remotes/standInDrive';
+import { RemoteError } from '../../server/connectors/connector';
 import { holding } from '../../server/db/workspaces';
 import { MARKER } from '../../server/sync/marker';
 import { runPass } from '../../server/sync/pass';
@@ -104,17 +105,24 @@ test('rule 17: a failed or partial listing proves no deletion', async t => {
   const { laptop } = await syncedPair(server, { 'A.md': 'A', 'B.md': 'B' });
   const { shares } = server.services;
   const { open } = shares;
-  let fails = true;
+  let failure: Error | undefined;
   t.mock.method(shares, 'open', async (...given: Parameters<typeof open>) => {
     const share = await open(...given);
     const list = async (folder: string) => {
-      if (fails) throw new Error('The listing broke off');
+      if (failure) throw failure;
       return (await share.list(folder)).filter(({ name }) => name !== 'B.md');
     };
     return { ...share, list };
   });
-  expect((await laptop.sync()).trouble).toBe('unreachable');
-  fails = false;
+  for (const [error, trouble] of [
+    [new RemoteError('unreachable'), 'unreachable'],
+    [new RemoteError('refused'), 'noRights'],
+    [new Error('Unforeseen'), 'failed'],
+  ] as const) {
+    failure = error;
+    expect((await laptop.sync()).trouble).toBe(trouble);
+  }
+  failure = undefined;
   expect((await laptop.sync()).trouble).toBeNull();
   expect(await laptop.notes()).toEqual({ 'A.md': 'A', 'B.md': 'B' });
 });
@@ -181,7 +189,14 @@ test('rule 19: a note written during paging, even by a slow transaction, is not 
             ifMatch: null,
             state,
           };
-          written(await applyItemWrites(tx, row, [write], undefined));
+          written(
+            await applyItemWrites(
+              { ...server.services, db: tx },
+              row,
+              [write],
+              undefined,
+            ),
+          );
           await paging;
         },
       );

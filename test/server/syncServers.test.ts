@@ -13,7 +13,7 @@ import { startTestServer } from '../support/testServer';
 
 test('of two servers on one database, one is killed mid-sync, and nothing is lost or doubled', async t => {
   const [base, built] = await Promise.all([
-    startTestServer({ jobs: [] }),
+    startTestServer({ jobs: false }),
     buildServerApart(),
   ]);
   t.after(() => built.remove().finally(base.close));

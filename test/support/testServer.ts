@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { runMigrations } from 'graphile-worker';
 import type { ChatRequest } from '../../dev/cannedAnswers';
 import {
   standingIn,
@@ -11,8 +12,11 @@ import { startCannedModel } from '../../dev/serverModel';
 import { localShops } from '../../dev/serverShop';
 import { findOrAddAccount } from '../../server/db/accounts';
 import { grantPro } from '../../server/db/grants';
-import type { Job } from '../../server/jobs/jobs';
-import { realOutside, type Outside } from '../../server/services/services';
+import {
+  realOutside,
+  type Outside,
+  type Services,
+} from '../../server/services/services';
 import { beginSession } from '../../server/services/sessions';
 import type { Environment } from '../../server/settings/read';
 import {
@@ -28,8 +32,13 @@ interface Options {
   /** Settings over the usual ones, such as `AI_TIMEOUT_SECONDS`, or `WEB_ROOT` to serve a built app. */
   env?: Environment;
   outside?: (settings: ServerSettings) => Partial<Outside>;
-  /** In place of the usual background work. */
-  jobs?: Job[];
+  /** With false, passes are queued, and this server runs none of them. */
+  jobs?: false;
+}
+
+async function queueOnly({ settings }: Services) {
+  await runMigrations({ connectionString: settings.DATABASE_URL });
+  return async () => {};
 }
 
 export const freshEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
@@ -102,7 +111,7 @@ export async function startTestServer(options: Options = {}) {
         ...options.outside?.(settings),
       },
       { write: line => log.push(line) },
-      options.jobs,
+      options.jobs === false ? queueOnly : undefined,
     );
   } catch (error) {
     await closeParts();

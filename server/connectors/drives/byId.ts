@@ -143,6 +143,18 @@ export function connectorById(drive: IdDrive, folder: string): Remote {
     },
     remove: async file => drive.remove(await unchanged(file)),
     makeFolder: async path => void (await freshIdOf(path, true)),
+    async respellFolder(path) {
+      const [parent, name] = [
+        await freshIdOf(folderOf(path)),
+        fileNameOf(path),
+      ];
+      const alike = (await drive.children(parent)).filter(
+        node => !node.file && nameKey(node.name) === nameKey(name),
+      );
+      if (alike.length === 0) throw new RemoteError('notFound');
+      if (alike.every(node => node.name !== name))
+        await drive.move(alike[0], parent, name);
+    },
     async removeFolder(path) {
       if (!path) return;
       await freshIdOf(path)

@@ -1,5 +1,5 @@
 import { nameKey } from '../../../src/notes/names';
-import { folderOf, joinPath } from '../../../src/notes/paths';
+import { fileNameOf, folderOf, joinPath } from '../../../src/notes/paths';
 import type { RemoteSettings } from '../../settings/remotes';
 import {
   isHidden,
@@ -88,7 +88,7 @@ export function dropboxConnector(
     throw new RemoteError('changed');
   };
 
-  /** Dropbox refuses to change only the case of a name, so the file passes through another. */
+  /** Dropbox refuses to change only the case of a name, so it passes through another. */
   async function respell(id: string, path: string) {
     await api.move(id, asideOf(await journal.begin(path, null)));
     return api.move(id, at(path));
@@ -177,7 +177,7 @@ export function dropboxConnector(
           ? respell(before.id, path)
           : api.move(before.id, at(path)));
         // A move takes no revision. If an edit slipped in, the old version stays, so that the edit is still noticed.
-        const same = after.content_hash === before.content_hash;
+        const same = after && after.content_hash === before.content_hash;
         return { ...factsOf(same ? after : before), path };
       }),
 
@@ -191,6 +191,12 @@ export function dropboxConnector(
       if (path) await api.makeFolder(at(path)).catch(nullOn('exists'));
     },
 
+    respellFolder: path =>
+      writing(async () => {
+        const { '.tag': tag, name } = await api.metadata(at(path));
+        if (tag === 'folder' && name !== fileNameOf(path))
+          await respell(at(path), path);
+      }),
     async removeFolder(path) {
       const held = await api.list(at(path), false).catch(nullOn('notFound'));
       if (path && held?.entries.length === 0) {

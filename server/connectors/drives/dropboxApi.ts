@@ -155,10 +155,12 @@ export function dropboxApi(access: DriveAccess, settings: RemoteSettings) {
         }),
       ),
 
+    /** Gives null for a folder. */
     async move(from_path: string, to_path: string) {
-      const moved = z.object({ metadata: fileEntry });
+      const moved = z.object({ metadata: entry });
       const json = { from_path, to_path, autorename: false };
-      return (await write(() => call(moved, 'move_v2', json))).metadata;
+      const { metadata } = await write(() => call(moved, 'move_v2', json));
+      return metadata['.tag'] === 'file' ? metadata : null;
     },
     remove: (path: string, parent_rev?: string) =>
       write(() => call(z.unknown(), 'delete_v2', { path, parent_rev })),

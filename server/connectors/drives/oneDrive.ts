@@ -75,7 +75,8 @@ function applyItems(nodes: DriveNodes, items: DriveItem[]) {
   }
 }
 
-const ifUnchanged = ({ file }: DriveNode) => ({ 'if-match': file!.version });
+const ifUnchanged = ({ file }: DriveNode) =>
+  file && { 'if-match': file.version };
 
 export function oneDriveConnector(
   access: DriveAccess,
@@ -200,7 +201,7 @@ export function oneDriveConnector(
     throw new RemoteError('unreachable');
   }
 
-  async function recycle(id: string, headers: Record<string, string>) {
+  async function recycle(id: string, headers?: Record<string, string>) {
     (await send({ method: 'DELETE', url: itemUrl(id), headers })).resume();
   }
 

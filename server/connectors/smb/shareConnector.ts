@@ -219,6 +219,12 @@ export function shareConnector(
 
     makeFolder,
 
+    async respellFolder(path) {
+      const { name, isFolder } = await share.stat(at(path));
+      if (isFolder && name !== fileNameOf(path)) {
+        await share.rename(at(joinPath(folderOf(path), name)), at(path));
+      }
+    },
     async removeFolder(path) {
       if (path)
         await share.removeFolder(at(path)).catch(nullOn('exists', 'notFound'));

@@ -105,6 +105,7 @@ export default {
     aiUnavailable: 'AI unavailable, try again',
     mailUnavailable: 'The mail couldn’t be sent. Try again in a moment.',
     storeUnavailable: 'The store isn’t answering. Try again in a moment.',
+    noRoom: 'Your storage on the server is full.',
     unavailable: 'The server is unavailable. Try again in a moment.',
   },
   privacy: {

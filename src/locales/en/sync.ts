@@ -45,6 +45,16 @@ export default {
       name: 'The drive is full',
       advice: 'Free some space on it. Your edits are kept until then.',
     },
+    noRoom: {
+      name: 'Your storage is full',
+      advice:
+        'What doesn’t fit is kept where it is. Empty the Trash, or ask whoever runs the server for more.',
+    },
+    noRights: {
+      name: 'A folder can’t be read',
+      advice:
+        'Quipu needs the rights to every folder in this workspace. Your edits are kept until then.',
+    },
     folderGone: {
       name: 'Folder not found',
       advice: 'Your notes are all still here.',
@@ -71,13 +81,16 @@ export default {
   skipped: {
     title_one: '{{count, number}} file isn’t syncing',
     title_other: '{{count, number}} files aren’t syncing',
+    titleOfMany: '{{count, number}} or more files aren’t syncing',
     notUtf8: 'It isn’t UTF-8 text, so it is left as it is.',
     tooLarge: 'It is larger than the server takes.',
     refused:
       'Its name or its permissions were refused, or it is open elsewhere.',
+    noRoom: 'There is no room for it on the server.',
+    notSetUp: 'This server isn’t set up for attachments.',
     noStorage: 'The server couldn’t store it. It is kept, and tried again.',
   },
-  showAll: 'Show all {{count, number}}',
+  showMore: 'Show more',
   deletions: {
     waits: 'Your answer is needed.',
     review: 'Review',

@@ -41,7 +41,7 @@ export default {
     unsynced_other:
       '{{count, number}} changes have not synced yet, and will be lost.',
     adrift:
-      'It has lost touch with its folder, so this may be the last copy of its notes.',
+      'It isn’t in step with its folder, so this may be the last copy of some notes.',
     fromDevice:
       'This device’s copy is deleted, with its note history. The files in {{place}} stay as they are.',
     fromAccount:

@@ -13,6 +13,7 @@ import { useAccountKeeper } from '../../context/AccountContext';
 import { useOverlay } from '../../context/OverlayContext';
 import { explain } from '../../locales/explain';
 import { goBack } from '../../navigation/go';
+import { scalable } from '../../theme/scalable';
 import { fonts } from '../../theme/tokens';
 import { Refusal } from '../../utils/refusal';
 import Intro from './Intro';
@@ -97,11 +98,11 @@ export default function CodeStep({ email, onOtherEmail }: Props) {
 }
 
 const styles = StyleSheet.create({
-  code: {
+  code: scalable({
     fontFamily: fonts.mono,
     fontSize: 28,
     letterSpacing: 10,
     textAlign: 'center',
-  },
+  }),
   others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

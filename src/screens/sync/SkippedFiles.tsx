@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { SkippedFile } from '../../../contract/workspaces';
+import { MOST_SKIPPED, type SkippedFile } from '../../../contract/workspaces';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
 import { useStyles, type Look } from '../../theme/look';
@@ -17,7 +17,9 @@ export default function SkippedFiles({ files }: { files: SkippedFile[] }) {
   return (
     <View style={styles.box}>
       <Text variant="section" color="warning">
-        {t('sync.skipped.title', { count })}
+        {t(`sync.skipped.${count < MOST_SKIPPED ? 'title' : 'titleOfMany'}`, {
+          count,
+        })}
       </Text>
       {files.slice(0, shown).map(({ path, why }, n) => (
         <View key={n}>
@@ -33,7 +35,7 @@ export default function SkippedFiles({ files }: { files: SkippedFile[] }) {
         <Button
           compact
           kind="text"
-          label={t('sync.showAll', { count })}
+          label={t('sync.showMore')}
           onPress={() => setShown(Infinity)}
         />
       )}

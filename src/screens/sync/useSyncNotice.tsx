@@ -30,21 +30,22 @@ export function useSyncNotice(
   if (!status) return null;
   const { trouble, question, state, waiting } = status;
 
-  if (trouble) {
-    const mend = () => goTo('Workspaces', { mend: workspace.id });
-    const remedies: Partial<Record<SyncTrouble, SyncNotice['action']>> = {
-      signedOut: {
-        label: t('sync.mend.reconnect'),
-        onPress: () => goTo('SignIn'),
-      },
-      otherAccount: {
-        label: t('sync.mend.account'),
-        onPress: () => goTo('Account'),
-      },
-      reconnect: { label: t('sync.mend.reconnect'), onPress: mend },
-      folderGone: { label: t('sync.mend.folder'), onPress: mend },
-      removed: { label: t('sync.mend.folder'), onPress: mend },
-    };
+  const mend = () => goTo('Workspaces', { mend: workspace.id });
+  const remedies: Partial<Record<SyncTrouble, SyncNotice['action']>> = {
+    signedOut: {
+      label: t('sync.mend.reconnect'),
+      onPress: () => goTo('SignIn'),
+    },
+    otherAccount: {
+      label: t('sync.mend.account'),
+      onPress: () => goTo('Account'),
+    },
+    reconnect: { label: t('sync.mend.reconnect'), onPress: mend },
+    folderGone: { label: t('sync.mend.folder'), onPress: mend },
+    removed: { label: t('sync.mend.folder'), onPress: mend },
+  };
+  // A question comes before a trouble without a remedy, since deleting may be what makes room.
+  if (trouble && (remedies[trouble] || !question)) {
     const words =
       workspace.kind === 'smb' &&
       (trouble === 'unreachable' || trouble === 'full')

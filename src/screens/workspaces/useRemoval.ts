@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { listRemoteWorkspaces } from '../../../contract/workspaces';
 import { useOverlay } from '../../context/OverlayContext';
 import { useSync, useSyncStatus } from '../../context/SyncContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
+import { readLink } from '../../store/sync/links';
 import { countUnsent } from '../../store/sync/queue';
 import type { Workspace } from '../../store/types';
 import { inWorkspace } from '../../store/workspaces';
 import { useWorkspaceExport } from '../transfer/useWorkspaceExport';
 import { placeName } from './places';
-import { useAskAgain } from './queries';
+import { useAskAgain, useServerCall } from './queries';
 
 /** Gives the way to remove a workspace, after a warning of whatever exists nowhere else. */
 export function useRemoval(workspace: Workspace) {
@@ -17,6 +19,7 @@ export function useRemoval(workspace: Workspace) {
   const status = useSyncStatus(workspace.id);
   const current = useWorkspace();
   const exportCurrent = useWorkspaceExport();
+  const call = useServerCall();
   const askAgain = useAskAgain();
   const ws = inWorkspace(current.store, workspace);
   const { name } = workspace;
@@ -27,13 +30,20 @@ export function useRemoval(workspace: Workspace) {
       const count = workspace.noteCount + workspace.trashCount;
       return count > 0 ? t('workspaces.remove.onlyHere', { count }) : null;
     }
-    if (status.trouble === 'removed' || status.trouble === 'folderGone') {
-      return t('workspaces.remove.adrift');
-    }
-    // Counted anew, since the status says nothing until the first pass has ended.
-    const onServer = fromAccount ? status.waiting - status.unsent : 0;
-    const count = (await countUnsent(ws)) + onServer;
-    return count > 0 ? t('workspaces.remove.unsynced', { count }) : null;
+    // The status may be a minute old, and another device's edits may be on the server alone by now.
+    const { workspaces } = fromAccount
+      ? await call(listRemoteWorkspaces, {})
+      : { workspaces: [] };
+    const { remoteId } = await readLink(ws.store, ws);
+    const remote = workspaces.find(({ id }) => id === remoteId);
+    const count = (await countUnsent(ws)) + (remote?.waiting ?? 0);
+    const adrift = status.trouble ?? remote?.trouble ?? remote?.vanished;
+    return [
+      count > 0 && t('workspaces.remove.unsynced', { count }),
+      adrift && t('workspaces.remove.adrift'),
+    ]
+      .filter(Boolean)
+      .join(' ');
   }
 
   return async (fromAccount: boolean) => {

@@ -39,9 +39,9 @@ async function statesOf(db: Reader, ids: readonly string[]) {
     Omit<ItemState, 'trashed'> & { id: string; trashed: number }
   >(
     `SELECT n.id, 'note' AS kind, n.path, t.text AS content, n.title, n.deleted_at IS NOT NULL AS trashed,
-       n.created_at AS createdAt, n.updated_at AS updatedAt
+       n.created_at AS createdAt, n.updated_at AS updatedAt, NULL AS bytes
      FROM json_each(?1) wanted CROSS JOIN notes n ON n.id = wanted.value CROSS JOIN note_texts t ON t.note = n.key
-     UNION ALL SELECT a.id, 'attachment', a.path, s.content, NULL, 0, a.created_at, a.created_at
+     UNION ALL SELECT a.id, 'attachment', a.path, s.content, NULL, 0, a.created_at, a.created_at, a.bytes
      FROM json_each(?1) wanted CROSS JOIN attachments a ON a.id = wanted.value CROSS JOIN synced s ON s.local_id = a.id`,
     [list(ids)],
   );

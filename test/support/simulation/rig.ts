@@ -1,5 +1,4 @@
 import fastify from 'fastify';
-import { runMigrations } from 'graphile-worker';
 import type { KyselyPlugin } from 'kysely';
 import type { ServerCall } from '../../../contract/endpoint';
 import { furnishApp } from '../../../server/app';
@@ -28,14 +27,12 @@ const gate = (test: () => boolean) => Object.assign(/./, { test });
 export async function startRig() {
   const server = await startTestServer({
     env: { LOG_LEVEL: 'silent' },
-    jobs: [
-      ({ pool }) => runMigrations({ pgPool: pool }).then(() => async () => {}),
-    ],
+    jobs: false,
   });
   const { db, pool } = connectDatabase(server.env.DATABASE_URL!, 5, () => {});
   // Crashes are only played here, so no commit needs to wait for the disk.
   pool.options.options = '-c synchronous_commit=off';
-  const services = { ...server.services, db, pool };
+  const services = { ...server.services, db };
   const app = fastify();
   await furnishApp(app, services);
 

@@ -1,18 +1,18 @@
 import { Logger, run } from 'graphile-worker';
-import { connectDatabase } from '../db/database';
-import type { Services } from '../services/services';
-import { runPass } from '../sync/pass';
-import { PASS_TASK, resumePasses } from '../sync/queue';
-import { tidyWorkspaces } from '../sync/tidy';
+import { connectDatabase } from './db/database';
+import type { Services } from './services/services';
+import { sweep } from './sweep';
+import { runPass } from './sync/pass';
+import { PASS_TASK, resumePasses } from './sync/queue';
 
 const CRONTAB = `
   * * * * * resume ?max=1&jobKey=resume
-  */10 * * * * tidy ?max=1&jobKey=tidy`;
+  */10 * * * * sweep ?max=1&jobKey=sweep`;
 
-/** Runs the passes between workspaces and their remotes. */
-export async function startSyncing(services: Services) {
+/** Runs the passes between workspaces and their remotes, and the sweep. Gives the way to stop. */
+export async function startJobs(services: Services) {
   const { settings, log } = services;
-  const warn = (err: unknown) => log.warn({ err }, 'A sync job failed');
+  const warn = (err: unknown) => log.warn({ err }, 'A job failed');
   // A pass keeps a connection for as long as its remote takes, so the requests' pool is left alone.
   const { db, pool } = connectDatabase(
     settings.DATABASE_URL,
@@ -36,7 +36,7 @@ export async function startSyncing(services: Services) {
         return runPass(services, db, id, stopping.signal).catch(warn);
       },
       resume: () => resumePasses(db).catch(warn),
-      tidy: () => tidyWorkspaces(services).catch(warn),
+      sweep: () => sweep(services).catch(warn),
     },
   }).catch(async (error: unknown) => {
     await pool.end();
