@@ -4,8 +4,15 @@ import { BackHandler, Dimensions, TextInput } from 'react-native';
 const focus = TextInput.State as unknown as Record<string, unknown>;
 focus.currentlyFocusedInput ??= focus.currentlyFocusedField;
 
-// A browser has no hardware Back: its own button goes through the navigator, and Escape closes dialogs.
-BackHandler.addEventListener = () => ({ remove() {} });
+// A browser's own Back goes through the navigator. Escape does the rest of a phone's, where no dialog takes it.
+BackHandler.addEventListener = (_name, onBack) => {
+  const onKey = ({ key, type, timeStamp }: KeyboardEvent) => {
+    if (key === 'Escape' && !document.querySelector('[aria-modal]'))
+      onBack({ type, timeStamp });
+  };
+  window.addEventListener('keydown', onKey);
+  return { remove: () => window.removeEventListener('keydown', onKey) };
+};
 
 // It reports a text scale of 1 after every resize, whatever font size the user chose in the browser.
 function reportTextScale() {

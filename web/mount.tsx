@@ -1,5 +1,7 @@
-import './arrowKeys';
 import './gaps';
+import './keyboard/groups';
+import './keyboard/lists';
+import './keyboard/undo';
 import './page.css';
 import { createRoot } from 'react-dom/client';
 import App from '../App';

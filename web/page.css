@@ -23,6 +23,11 @@ body {
   display: flex;
 }
 
+/* While the app loads. */
+#root:empty {
+  background: url('/icon.svg') center / 72px no-repeat;
+}
+
 .notice {
   margin: auto;
   padding: 24px;
@@ -41,8 +46,13 @@ body {
 }
 
 :focus-visible {
-  outline: 2px solid var(--accent);
+  outline: 2px solid var(--text);
   outline-offset: 1px;
+}
+
+/* What scrolls would cut off a ring drawn outside. */
+:is([role='toolbar'], [data-list]) :focus-visible {
+  outline-offset: -2px;
 }
 
 /* Fields draw their own focus. */

@@ -5,7 +5,7 @@ import type { Anchor } from '../context/OverlayContext';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { useNewNote, type NoteStart } from '../hooks/useNewNote';
 import { useLook, useStyles, type Look } from '../theme/look';
-import { useSize, type Size } from '../theme/size';
+import { useSize, useStretch, type Size } from '../theme/size';
 import { radius, space } from '../theme/tokens';
 import AccentFill from './AccentFill';
 import { formatIcons, formatsOnOffer } from './formatIcons';
@@ -28,6 +28,7 @@ export default function ComposeButton({ on = 'phone', start }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   const window = useWindowDimensions();
+  const width = Math.min(224 * useStretch(), window.width - 2 * space.md);
   const newNote = useNewNote();
   const button = useRef<View>(null);
   const [anchor, setAnchor] = useState<Anchor | null>(null);
@@ -70,6 +71,7 @@ export default function ComposeButton({ on = 'phone', start }: Props) {
           <View
             style={[
               styles.choices,
+              { width },
               anchor === unmeasured && styles.unplaced,
               on === 'phone'
                 ? {
@@ -130,7 +132,6 @@ const styleSheet = ({ colors, dark }: Look) =>
     desktop: { minHeight: 52, paddingHorizontal: 14 },
     choices: {
       position: 'absolute',
-      width: 224,
       padding: 6,
       borderRadius: radius.card,
       backgroundColor: dark ? colors.raised : colors.card,

@@ -1,10 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useToday } from '../hooks/useToday';
 import { periodOf } from '../locales/dates';
 import { showNote } from '../navigation/go';
 import type { NoteSummary } from '../store/types';
 import { space } from '../theme/tokens';
+import LongList from './LongList';
 import NoteTile, { type NoteTileProps } from './NoteTile';
 import SectionTitle from './SectionTitle';
 import { useNoteMenu } from './useNoteActions';
@@ -27,14 +29,17 @@ interface Props
   inset?: number;
 }
 
-function withHeadings(notes: Props['notes'], datedBy: Props['datedBy']) {
-  if (!datedBy) return notes;
+function withHeadings(
+  notes: Props['notes'],
+  datedBy: NonNullable<Props['datedBy']>,
+  today: string,
+) {
   const lines: Line[] = [];
   let lastDay, lastPeriod;
   for (const note of notes) {
     const day = new Date(note[datedBy]).setHours(0, 0, 0, 0);
     if (day !== lastDay) {
-      const period = periodOf(day);
+      const period = periodOf(day, today);
       if (period !== lastPeriod) lines.push(period);
       [lastDay, lastPeriod] = [day, period];
     }
@@ -47,9 +52,6 @@ const open = (note: NoteSummary) => showNote(note.id);
 const keyOf = (line: Line, index: number) =>
   typeof line === 'string' ? `${index} ${line}` : line.id;
 const typeOf = (line: Line) => typeof line;
-
-/** A note that moves to the top must be seen there, not scrolled out of sight. */
-const notAnchored = { disabled: true };
 
 /** Cards that open their notes and offer the note menu. */
 export default function NoteList({
@@ -64,16 +66,29 @@ export default function NoteList({
   ...list
 }: Props) {
   const noteMenu = useNoteMenu();
-  const lines = useMemo(() => withHeadings(notes, datedBy), [notes, datedBy]);
+  const today = useToday();
+  const lines = useMemo(
+    () => (datedBy ? withHeadings(notes, datedBy, today) : notes),
+    [notes, datedBy, today],
+  );
+
+  // The list follows a new note to the top.
+  const scroller = useRef<FlashListRef<Line>>(null);
+  const first = notes.at(0);
+  const fresh =
+    first?.id === openId && first?.createdAt === first?.updatedAt && openId;
+  useEffect(() => {
+    if (fresh) scroller.current?.scrollToTop();
+  }, [fresh]);
+
   return (
-    <FlashList<Line>
+    <LongList<Line>
       {...list}
+      ref={scroller}
       data={lines}
       keyExtractor={keyOf}
       getItemType={typeOf}
       onEndReachedThreshold={3}
-      maintainVisibleContentPosition={notAnchored}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
         <View style={{ paddingHorizontal: inset }}>

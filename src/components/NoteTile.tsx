@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useToday } from '../hooks/useToday';
 import { stampOf } from '../locales/dates';
 import type { NoteSummary } from '../store/types';
 import { useStyles, type Look } from '../theme/look';
@@ -57,7 +58,7 @@ function NoteTile({
     note.tags.length > TAGS_SHOWN && `+${note.tags.length - TAGS_SHOWN}`;
   const tasks = total > 0 && t('library.tasks', { done, total });
   const links = linkCount > 0 && String(linkCount);
-  const stamp = stampOf(time);
+  const stamp = stampOf(time, useToday());
   return (
     <Tap
       role={selecting ? 'checkbox' : 'button'}
@@ -104,20 +105,22 @@ function NoteTile({
         </Text>
       ) : null}
       <View style={styles.foot}>
-        <View style={[styles.facts, styles.grow]}>
+        <View style={[styles.facts, styles.tags]}>
           {tags.map((tag, index) => (
             <TagChip key={index} name={tag} />
           ))}
           {moreTags && <Fact text={moreTags} />}
         </View>
-        {tasks && <Fact text={tasks} />}
-        {links && (
-          <View style={styles.facts}>
-            <Icon name="link-2" size={14} color="muted" />
-            <Fact text={links} />
-          </View>
-        )}
-        <Fact text={stamp} />
+        <View style={styles.figures}>
+          {tasks && <Fact text={tasks} />}
+          {links && (
+            <View style={styles.facts}>
+              <Icon name="link-2" size={14} color="muted" />
+              <Fact text={links} />
+            </View>
+          )}
+          <Fact text={stamp} />
+        </View>
       </View>
     </Tap>
   );
@@ -150,11 +153,14 @@ const styleSheet = ({ colors }: Look) =>
     grow: { flex: 1 },
     foot: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
-      gap: space.sm,
+      gap: 6,
       minHeight: 22,
       marginTop: space.xs,
     },
     facts: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+    tags: { flexShrink: 1 },
+    figures: { flexDirection: 'row', gap: space.sm, marginStart: 'auto' },
     fact: { flexShrink: 0, fontWeight: '400' },
   });

@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
+import { useSize } from '../theme/size';
 import { space } from '../theme/tokens';
+import { spoken } from '../utils/spoken';
+import LongList from './LongList';
 import Row, { type RowProps } from './Row';
 import SearchBar from './SearchBar';
 import Sheet from './Sheet';
 import Text from './Text';
-import { useSize } from '../theme/size';
-import { spoken } from '../utils/spoken';
 
 export interface PickOption extends Omit<RowProps, 'onPress'> {
   trailing?: string;
@@ -47,10 +47,8 @@ export default function PickSheet({
         onChangeText={onType}
         onSubmitEditing={() => typed.trim() && options[0] && take(options[0])}
       />
-      <FlashList
+      <LongList
         data={options}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <Text color="muted" style={styles.hint}>
             {hint}

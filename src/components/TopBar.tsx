@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePageTitle } from '../hooks/usePageTitle';
 import { space } from '../theme/tokens';
 import Text from './Text';
 
@@ -11,6 +12,7 @@ interface Props {
 }
 
 export default function TopBar({ title, leading, children }: Props) {
+  usePageTitle(title);
   return (
     <View style={styles.bar}>
       {leading}
@@ -19,6 +21,7 @@ export default function TopBar({ title, leading, children }: Props) {
         aria-level={1}
         variant="title"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.35}
         style={[styles.title, !leading && styles.first]}
       >
         {title}

@@ -11,8 +11,8 @@ export function spell(time: number, options: Intl.DateTimeFormatOptions) {
   return format.format(time);
 }
 
-const daysAgo = (time: number) =>
-  moment().startOf('day').diff(moment(time).startOf('day'), 'days');
+const daysAgo = (time: number, today?: string) =>
+  moment(today).startOf('day').diff(moment(time).startOf('day'), 'days');
 
 const yearUnlessThis = (time: number) =>
   moment().isSame(time, 'year') ? undefined : 'numeric';
@@ -31,8 +31,8 @@ export function nearDay(time: number): string {
 }
 
 /** The heading over a group of notes: a day within the last week, and a month before that. */
-export function periodOf(time: number): string {
-  const days = daysAgo(time);
+export function periodOf(time: number, today?: string): string {
+  const days = daysAgo(time, today);
   if (days < 0 || days > 6) {
     return spell(time, { month: 'long', year: 'numeric' });
   }
@@ -40,5 +40,5 @@ export function periodOf(time: number): string {
 }
 
 /** A card's stamp: the time of day for today, and the date for any other. */
-export const stampOf = (time: number) =>
-  daysAgo(time) === 0 ? clockTime(time) : shortDay(time);
+export const stampOf = (time: number, today?: string) =>
+  daysAgo(time, today) === 0 ? clockTime(time) : shortDay(time);

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import OverlayHost from '../components/overlay/OverlayHost';
 import { useWorkspaceIfAny } from '../context/WorkspaceContext';
@@ -28,7 +27,6 @@ const screensFor = (list: typeof pages | typeof setUpPages) =>
   ));
 
 export default function Navigator() {
-  const { t } = useTranslation();
   const ws = useWorkspaceIfAny();
   const { colors, dark } = useLook();
   const phone = useSize() === 'phone';
@@ -55,7 +53,7 @@ export default function Navigator() {
       ref={pilot}
       theme={theme}
       linking={linking}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{ enabled: false }}
     >
       <OverlayHost>
         <Stack.Navigator

@@ -3,8 +3,11 @@ import { Dimensions } from 'react-native';
 
 export type Size = 'phone' | 'tablet' | 'desktop';
 
+const currentStretch = () =>
+  Math.max(1, 0.75 * Dimensions.get('window').fontScale);
+
 function currentSize(): Size {
-  const { width } = Dimensions.get('window');
+  const width = Dimensions.get('window').width / currentStretch();
   if (width < 700) return 'phone';
   return width < 1100 ? 'tablet' : 'desktop';
 }
@@ -14,5 +17,9 @@ function watchWindow(onChange: () => void) {
   return () => subscription.remove();
 }
 
-/** Which of the three layouts the window's width calls for. */
+/** Which of the three layouts the window's width calls for. Very large text needs a wider window for each. */
 export const useSize = () => useSyncExternalStore(watchWindow, currentSize);
+
+/** How many times wider than usual a pane must be to hold the user's text size. */
+export const useStretch = () =>
+  useSyncExternalStore(watchWindow, currentStretch);

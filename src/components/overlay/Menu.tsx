@@ -4,6 +4,7 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
+  type ScaledSize,
 } from 'react-native';
 import {
   useOverlay,
@@ -11,7 +12,7 @@ import {
   type MenuRequest,
 } from '../../context/OverlayContext';
 import { useStyles, type Look } from '../../theme/look';
-import { useSize } from '../../theme/size';
+import { useSize, useStretch } from '../../theme/size';
 import { radius, space } from '../../theme/tokens';
 import Icon from '../Icon';
 import Row from '../Row';
@@ -20,19 +21,18 @@ import ShortcutHint, { useKeyNames } from '../ShortcutHint';
 import { spoken } from '../../utils/spoken';
 import Layer from './Layer';
 
-const WIDTH = 300;
-
 interface Props extends MenuRequest {
   anchor?: Anchor;
   onClose: () => void;
 }
 
 /** Beside its control, on the side that has more room. */
-function placeBy(anchor: Anchor, window: { width: number; height: number }) {
+function placeBy(anchor: Anchor, width: number, window: ScaledSize) {
   const below = window.height - anchor.y - anchor.height;
-  const fitsRight = anchor.x + WIDTH + space.sm <= window.width;
+  const fitsRight = anchor.x + width + space.sm <= window.width;
   return {
-    left: fitsRight ? anchor.x : anchor.x + anchor.width - WIDTH,
+    width,
+    left: fitsRight ? anchor.x : anchor.x + anchor.width - width,
     maxHeight: Math.max(below, anchor.y) - space.md,
     ...(below >= anchor.y
       ? { top: anchor.y + anchor.height + space.xs }
@@ -46,6 +46,7 @@ export default function Menu({ title, items, anchor, onClose }: Props) {
   const size = useSize();
   const keyNames = useKeyNames();
   const window = useWindowDimensions();
+  const width = 300 * useStretch();
   const { attempt } = useOverlay();
 
   const list = (
@@ -97,7 +98,7 @@ export default function Menu({ title, items, anchor, onClose }: Props) {
   }
   return (
     <Layer label={title} dim={false} onClose={onClose}>
-      <ScrollView style={[styles.popover, placeBy(anchor, window)]}>
+      <ScrollView style={[styles.popover, placeBy(anchor, width, window)]}>
         {list}
       </ScrollView>
     </Layer>
@@ -108,7 +109,6 @@ const styleSheet = ({ colors, dark }: Look) =>
   StyleSheet.create({
     popover: {
       position: 'absolute',
-      width: WIDTH,
       borderRadius: radius.card,
       backgroundColor: dark ? colors.raised : colors.card,
       boxShadow: `0 8px 32px ${colors.shadow}`,

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,15 +30,22 @@ export default function Toast({ high }: Props) {
   const insets = useSafeAreaInsets();
   const lift = useSize() === 'phone' ? PHONE_LIFT : 88;
 
+  // One that is being pointed at, or has the focus, stays.
+  const [held, setHeld] = useState<typeof toast>(null);
+  const hold = () => setHeld(toast);
+  const release = () => setHeld(null);
+
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+  useEffect(() => {
+    if (!toast || toast === held) return;
     const timer = setTimeout(
       () => shown.toast.set(null),
       toast.action || toast.failure ? LONG_MS : BRIEF_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast, shown]);
+  }, [toast, held, shown]);
 
   if (!toast) return null;
   const { message, action, failure } = toast;
@@ -62,6 +69,11 @@ export default function Toast({ high }: Props) {
         </Text>
         {action && (
           <Tap
+            id={action.label === t('common.undo') ? 'undo' : undefined}
+            onHoverIn={hold}
+            onFocus={hold}
+            onHoverOut={release}
+            onBlur={release}
             style={styles.action}
             onPress={() => {
               shown.toast.set(null);

@@ -1,5 +1,5 @@
 export default {
-  appName: 'Quipu',
+  windowTitle: '{{title}} · Quipu',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',

@@ -7,10 +7,11 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import EditorPane from '../../screens/editor/EditorPane';
 import ListPane from '../../screens/library/ListPane';
 import { useStyles, type Look } from '../../theme/look';
-import { useSize } from '../../theme/size';
+import { useSize, useStretch } from '../../theme/size';
 import { radius, space } from '../../theme/tokens';
 import type { Routes } from '../routes';
 import EdgeSwipe from './EdgeSwipe';
+import PaneTitle from './PaneTitle';
 import Warm from './Warm';
 
 interface Props {
@@ -23,16 +24,22 @@ interface Props {
 export default function Panes({ note, listed }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
-  const size = useSize();
   const bottom = useBottomInset();
-  const wide = size !== 'phone';
+  const wide = useSize() !== 'phone';
+  const stretch = useStretch();
+  const listWidth = {
+    width: '28%',
+    minWidth: 290 * stretch,
+    maxWidth: 360 * stretch,
+  } as const;
   const [listSeen, setListSeen] = useState(listed);
   if (listed && !listSeen) setListSeen(true);
 
   return (
     <View style={[styles.panes, wide && styles.spaced]}>
+      {listed && <PaneTitle noteId={note?.id} />}
       {wide && (
-        <Warm shown={listed} style={styles[size]}>
+        <Warm shown={listed} style={listWidth}>
           {listSeen && <ListPane openId={note?.id} />}
         </Warm>
       )}
@@ -75,8 +82,6 @@ const styleSheet = ({ colors }: Look) =>
       pointerEvents: 'box-none',
     },
     spaced: { gap: 12, paddingTop: space.md, paddingEnd: space.md },
-    tablet: { width: 290 },
-    desktop: { width: '28%', minWidth: 290, maxWidth: 360 },
     editor: { flex: 1, pointerEvents: 'box-none' },
     sheet: { position: 'absolute', inset: 0, backgroundColor: colors.page },
     blank: { flex: 1, borderRadius: radius.card, backgroundColor: colors.card },

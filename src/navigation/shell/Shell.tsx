@@ -52,7 +52,7 @@ export default function Shell({ state, children }: Props) {
       >
         {ws && size === 'desktop' && <Sidebar here={here} />}
         {ws && size === 'tablet' && <Rail here={here} />}
-        <View role="main" style={styles.main}>
+        <View role="main" tabIndex={-1} style={styles.main}>
           {children}
           {ws && <Panes key={ws.id} note={note} listed={here === 'List'} />}
         </View>

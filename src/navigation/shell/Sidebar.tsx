@@ -7,6 +7,7 @@ import { useFilter, type SharedFilter } from '../../context/FilterContext';
 import { useWorkspaceDetails } from '../../context/WorkspaceContext';
 import { useAuditBadge } from '../../screens/audit/useAuditCounts';
 import SyncButton from '../../screens/sync/SyncButton';
+import { useStretch } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import { goTo, showView } from '../go';
 import type { Routes } from '../routes';
@@ -38,6 +39,7 @@ function Sidebar({ here, onLeave }: Props) {
   const newFolder = useNewFolder();
   const { height, fontScale } = useWindowDimensions();
   const pinned = height >= ROOM_TO_PIN * fontScale;
+  const width = 248 * useStretch();
   const inView = views.some(({ name }) => name === here);
 
   /** Pressing the row of the filter in force takes it off again. */
@@ -113,7 +115,7 @@ function Sidebar({ here, onLeave }: Props) {
     <View
       role="navigation"
       aria-label={t('library.name')}
-      style={onLeave ? styles.fill : styles.standing}
+      style={onLeave ? styles.fill : { width }}
     >
       <View style={[styles.head, styles.padded]}>
         <View style={styles.name}>
@@ -174,7 +176,6 @@ function Sidebar({ here, onLeave }: Props) {
 export default memo(Sidebar);
 
 const styles = StyleSheet.create({
-  standing: { width: 248 },
   fill: { flex: 1 },
   padded: { paddingHorizontal: 12 },
   head: { gap: space.sm, paddingTop: 14, paddingBottom: space.sm },

@@ -23,6 +23,8 @@ export interface Adapters {
   /** Absent where there is only touch. */
   mapInput?: MapInput;
   paintFrame: PaintFrame;
+  /** In a browser: names the window after the page that now shows, and sees that the focus is not lost. */
+  showPage?: (title: string) => void;
   /** In a browser: asks the user before the page closes, if `atRisk` then says so. The result stops it. */
   warnBeforeClosing?: (atRisk: () => boolean) => () => void;
   permissions: Permissions;

@@ -9,6 +9,7 @@ import EditorSurface from './EditorSurface';
 import { fetchTransfers } from './fetchTransfers';
 import { fileOn, webFiles } from './files';
 import { Gradient } from './Gradient';
+import { showPage } from './focus';
 import { keys } from './keys';
 import { mapInput } from './mapInput';
 import { paintFrame } from './paintFrame';
@@ -26,6 +27,7 @@ export const browserAdapters: Adapters = {
   keys,
   mapInput,
   paintFrame,
+  showPage,
   warnBeforeClosing,
   permissions: webPermissions,
   sharing: webSharing,

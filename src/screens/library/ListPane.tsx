@@ -23,7 +23,8 @@ import SelectionBar from './SelectionBar';
 import { useSelection } from './useSelection';
 import { useSortedNotes } from './useSortedNotes';
 
-type Press = GestureResponderEvent & { ctrlKey?: boolean; metaKey?: boolean };
+type Press = GestureResponderEvent &
+  Partial<Record<'ctrlKey' | 'metaKey' | 'shiftKey', boolean>>;
 
 /** The List view: a whole screen on a phone, and the pane beside the editor elsewhere. */
 function ListPane({ openId }: { openId?: string | null }) {
@@ -32,14 +33,17 @@ function ListPane({ openId }: { openId?: string | null }) {
   const { name, noteCount } = useWorkspaceDetails();
   const list = useSortedNotes();
   const noteMenu = useNoteMenu();
-  const { selection, setSelection, toggle } = useSelection();
+  const { selection, setSelection, toggle, extend } = useSelection(list.items);
   const selecting = selection !== null;
   const inset = phone ? space.md : space.xs;
 
   const onPress = useCallback(
-    (note: NoteSummary, { ctrlKey, metaKey }: Press) =>
-      selecting || ctrlKey || metaKey ? toggle(note) : showNote(note.id),
-    [selecting, toggle],
+    (note: NoteSummary, { ctrlKey, metaKey, shiftKey }: Press) => {
+      if (shiftKey) extend(note);
+      else if (selecting || ctrlKey || metaKey) toggle(note);
+      else showNote(note.id);
+    },
+    [extend, selecting, toggle],
   );
   const onMenu = useCallback(
     (note: NoteSummary, from: Press) =>

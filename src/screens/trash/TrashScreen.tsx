@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
+import LongList from '../../components/LongList';
 import Pending from '../../components/Pending';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
@@ -89,7 +89,7 @@ export default function TrashScreen() {
           message={t('library.trash.kept')}
         />
       ) : (
-        <FlashList
+        <LongList
           data={trash.items}
           keyExtractor={note => note.id}
           onEndReached={trash.loadMore}

@@ -1,7 +1,7 @@
-// Arrow keys move the focus within a menu, a row of tabs or a group of radio buttons, as people expect on a desktop.
-const GROUP = '[role=menu], [role=tablist], [role=radiogroup]';
-const MEMBER =
-  ':is([role=menuitem], [role=tab], [role=radio]):not([aria-disabled=true])';
+// Arrow keys move the focus within a menu, the sidebar, a row of tabs or a group of radio buttons.
+import { controlsIn } from '../../src/platform/web/focus';
+
+const GROUP = '[role=menu], [role=tablist], [role=radiogroup], [role=toolbar]';
 
 const steps: Record<string, number | undefined> = {
   ArrowDown: 1,
@@ -15,12 +15,12 @@ window.addEventListener('keydown', event => {
   if (!step || event.altKey || event.metaKey || event.defaultPrevented) return;
   const from = event.target as HTMLElement;
   const group =
+    from.closest('[role=navigation]') ??
     from.closest(GROUP) ??
     from.closest('[aria-modal]')?.querySelector('[role=menu]');
   if (!group) return;
-  const members = [...group.querySelectorAll<HTMLElement>(MEMBER)];
+  const members = controlsIn(group);
   const at = members.indexOf(from);
-  if (at < 0 && group.role !== 'menu') return;
   event.preventDefault();
   members
     .at(at < 0 ? Math.min(0, step) : (at + step) % members.length)
