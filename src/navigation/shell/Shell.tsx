@@ -5,6 +5,7 @@ import {
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import LongChangeDialog from '../../components/overlay/LongChangeDialog';
 import { DrawerContext } from '../../context/DrawerContext';
 import { useWorkspaceIfAny } from '../../context/WorkspaceContext';
 import SyncCommand from '../../screens/sync/SyncCommand';
@@ -58,6 +59,7 @@ export default function Shell({ state, children }: Props) {
         </View>
       </View>
       {ws && <SyncCommand />}
+      <LongChangeDialog />
       {ws && drawerOpen && size !== 'desktop' && (
         <Drawer onClose={closeDrawer}>
           <Sidebar here={here} onLeave={closeDrawer} />

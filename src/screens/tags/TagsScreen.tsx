@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Pending from '../../components/Pending';
-import Progress from '../../components/Progress';
 import Screen from '../../components/Screen';
 import SearchBar from '../../components/SearchBar';
 import { useOverlay } from '../../context/OverlayContext';
@@ -22,7 +21,7 @@ export default function TagsScreen() {
   const { menu } = useOverlay();
   const query = useStoreQuery(['tags.tree'], tagCounts);
   const all = query.data;
-  const { actionsFor, busy } = useTagActions(all ?? []);
+  const actionsFor = useTagActions(all ?? []);
   const [typed, setTyped] = useState('');
   const [byCount, setByCount] = usePreference('tags.byCount', false);
   const wanted = normalizeTag(typed);
@@ -35,7 +34,6 @@ export default function TagsScreen() {
     <Screen
       scroll={false}
       title={t('tools.tags.title')}
-      footer={busy && <Progress label={t('tools.tags.working')} />}
       actions={
         <IconButton
           icon="arrow-down-up"

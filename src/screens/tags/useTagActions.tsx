@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import TagPicker from '../../components/TagPicker';
 import { useFilter } from '../../context/FilterContext';
@@ -21,16 +20,14 @@ export function useTagActions(tags: readonly TagCount[]) {
   const ws = useWorkspace();
   const { attempt, present, prompt, toast } = useOverlay();
   const { filter, change, only } = useFilter();
-  const [busy, setBusy] = useState(false);
 
-  function actionsFor(name: string) {
+  return function actionsFor(name: string) {
     async function run(
       edit: Promise<Edited>,
       said: 'renamed' | 'merged' | 'removed',
       next?: string,
     ) {
-      setBusy(true);
-      const { notes, undo } = await edit.finally(() => setBusy(false));
+      const { notes, undo } = await edit;
       // A filter on a tag that is gone would hide every note.
       change({ tags: filter.tags.filter(tag => !isWithinTag(tag, name)) });
       toast(
@@ -96,7 +93,5 @@ export function useTagActions(tags: readonly TagCount[]) {
         run: () => run(removeTagEverywhere(ws, name), 'removed'),
       },
     } satisfies Record<string, MenuItem>;
-  }
-
-  return { actionsFor, busy };
+  };
 }
