@@ -1,13 +1,18 @@
 import { withoutNoteExtension } from '../notes/formats';
-import { type PathChange, retargetLinks } from '../notes/links/edit';
+import {
+  type PathChange,
+  retargetLinks,
+  targetAfter,
+  targetsIn,
+} from '../notes/links/edit';
+import { meansNote } from '../notes/links/references';
 import { candidateKeys } from '../notes/links/resolve';
-import { parseNote } from '../notes/parse';
 import { fileNameOf, folderOf, resolvePath } from '../notes/paths';
 import type { LinkTarget } from '../notes/types';
 import { attachmentsFor } from './attachments';
 import { loadNotes } from './noteRows';
 import { candidatesFor, leavesOf, resolverOver } from './resolver';
-import { LIST, list } from './sql';
+import { inBatches, LIST, list } from './sql';
 import type { Reader, WorkspaceStore } from './types';
 import { type NoteWrite, rewriteOf } from './write';
 
@@ -27,6 +32,8 @@ export interface RelinkOptions {
   /** Leaves paths that lead nowhere as they are, rather than pointing at the same place. */
   leaveUnresolved?: boolean;
 }
+
+const AT_ONCE = 100;
 
 /** Tells, for a link in a note that goes `from` one path `to` another, where its target was and where it will be. */
 function tracker(
@@ -59,7 +66,11 @@ function tracker(
 }
 
 /** As if what the link points at had moved along with the note. */
-const carriedAlong = ({ target }: LinkTarget, { from, to }: PathChange) => {
+const carriedAlong = (
+  { kind, target }: LinkTarget,
+  { from, to }: PathChange,
+) => {
+  if (kind === 'wiki' || from === to) return null;
   const [before, after] = [from, to].map(path =>
     resolvePath(folderOf(path), target),
   );
@@ -67,6 +78,46 @@ const carriedAlong = ({ target }: LinkTarget, { from, to }: PathChange) => {
     ? { before: { path: before }, after: { path: after } }
     : null;
 };
+
+/** The links that lead to these notes, or to a namesake which they might draw to themselves from their new places. */
+const linksNear = (
+  db: Reader,
+  ws: WorkspaceStore,
+  moves: readonly (Spot & { key: number })[],
+) =>
+  db.all<LinkTarget & { id: string; path: string }>(
+    `SELECT n.id, n.path, l.kind, l.target_title AS target FROM (
+       SELECT source, kind, target_title FROM links WHERE target IN ${LIST}
+       UNION SELECT source, kind, target_title FROM links WHERE workspace = ? AND leaf IN ${LIST} AND +target IS NOT NULL
+     ) l CROSS JOIN notes n ON n.key = l.source`,
+    [
+      list(moves.map(note => note.key)),
+      ws.key,
+      list(moves.flatMap(candidateKeys)),
+    ],
+  );
+
+const usersOf = (db: Reader, ws: WorkspaceStore, files: readonly Spot[]) =>
+  db.all<{ id: string }>(
+    `SELECT id FROM notes WHERE key IN (SELECT note FROM media_uses WHERE workspace = ? AND leaf IN ${LIST})`,
+    [ws.key, leavesOf(namesOf(files))],
+  );
+
+const untouched = (write: NoteWrite) => ({ write, relinked: false });
+
+/** A trip to the database lets input and drawing have their turn. */
+const eachInTurn = <Item, Result>(
+  db: Reader,
+  items: readonly Item[],
+  work: (item: Item) => Result,
+) =>
+  inBatches(items, batch => db.batch([]).then(() => batch.map(work)), AT_ONCE);
+
+const namesOf = (spots: readonly Spot[]) =>
+  spots.flatMap(({ path, title = path }) => [
+    { target: path },
+    { target: title },
+  ]);
 
 /** Adds to the writes of notes that move or are renamed whatever keeps links working, into them and out of them. */
 export async function withLinksKept(
@@ -80,77 +131,60 @@ export async function withLinksKept(
       ? { ...before, path, title }
       : [],
   );
-  if (moves.length + files.length === 0)
-    return writes.map(write => ({ write, relinked: false }));
+  if (moves.length + files.length === 0) return writes.map(untouched);
 
-  const sources = await db.all<{ id: string }>(
-    `SELECT id FROM notes WHERE key IN (
-       SELECT source FROM links WHERE target IN ${LIST}
-       UNION SELECT source FROM links WHERE workspace = ? AND leaf IN ${LIST} AND +target IS NOT NULL
-       UNION SELECT note FROM media_uses WHERE workspace = ? AND leaf IN ${LIST})`,
-    [
-      list(moves.map(note => note.key)),
-      ws.key,
-      // Links to a namesake, which the note might draw to itself from its new place.
-      list(moves.flatMap(candidateKeys)),
-      ws.key,
-      leavesOf(files.map(file => ({ target: file.path }))),
-    ],
-  );
-  const own = new Set(writes.map(write => write.before?.id));
-  const others = await loadNotes(
-    db,
-    ws,
-    sources.map(({ id }) => id).filter(id => !own.has(id)),
-  );
-  const all = [...writes, ...others.map(note => rewriteOf(note, {}))].map(
-    write => ({
-      ...write,
-      parsed: parseNote(write),
-    }),
-  );
-
+  const outgoing = await eachInTurn(db, writes, targetsIn);
+  const incoming = await linksNear(db, ws, moves);
+  const links = outgoing.flat().concat(incoming);
+  const fileLinks = links.filter(link => !meansNote(link));
   const trackNote = tracker(
-    await candidatesFor(
-      db,
-      ws,
-      all.flatMap(({ parsed }) => parsed.links),
-    ),
+    await candidatesFor(db, ws, [
+      ...links.filter(meansNote),
+      ...namesOf(moves),
+    ]),
     moves.filter(note => note.deletedAt === null),
     rewriteLinks,
   );
   const trackFile = tracker(
-    await attachmentsFor(
-      db,
-      ws,
-      all.flatMap(({ parsed }) => parsed.files),
-    ),
+    await attachmentsFor(db, ws, [...fileLinks, ...namesOf(files)]),
     files,
     true,
   );
+  const changeOf = (link: LinkTarget, way: PathChange) =>
+    (meansNote(link) ? trackNote : trackFile)(link, way) ??
+    (leaveUnresolved ? carriedAlong(link, way) : null);
+  const mustChange = (link: LinkTarget, way: PathChange) =>
+    targetAfter(link, way, changeOf(link, way)) !== link.target;
 
-  return all.flatMap(write => {
-    const { before, parsed } = write;
-    const way = { from: before?.path ?? write.path, to: write.path };
-    const fileLinks = new Set(
-      parsed.files.map(file => file.kind + file.target),
-    );
-    const text = parsed.readOnly
-      ? write.text
-      : retargetLinks(
-          write,
-          way,
-          link =>
-            (fileLinks.has(link.kind + link.target) ? trackFile : trackNote)(
-              link,
-              way,
-            ) ??
-            (leaveUnresolved && link.kind === 'path'
-              ? carriedAlong(link, way)
-              : null),
-        );
-    if (text !== write.text)
-      return { write: { ...write, text, parsed: undefined }, relinked: true };
-    return own.has(before?.id) ? { write, relinked: false } : [];
-  });
+  function relink(write: NoteWrite, targets?: LinkTarget[]) {
+    const way = { from: write.before?.path ?? write.path, to: write.path };
+    if (targets && !targets.some(link => mustChange(link, way)))
+      return untouched(write);
+    const text = retargetLinks(write, way, link => changeOf(link, way));
+    return text === write.text
+      ? untouched(write)
+      : { write: { ...write, text, parsed: undefined }, relinked: true };
+  }
+
+  const sources = new Set(
+    [
+      ...incoming.filter(link =>
+        mustChange(link, { from: link.path, to: link.path }),
+      ),
+      ...(await usersOf(db, ws, files)),
+    ].map(note => note.id),
+  );
+  for (const { before } of writes) sources.delete(before?.id ?? '');
+  const others = await inBatches(
+    [...sources],
+    async ids =>
+      (await loadNotes(db, ws, ids))
+        .map(note => relink(rewriteOf(note, {})))
+        .filter(({ relinked }) => relinked),
+    AT_ONCE,
+  );
+  const own = await eachInTurn(db, [...writes.keys()], n =>
+    relink(writes[n], outgoing[n]),
+  );
+  return own.concat(others);
 }

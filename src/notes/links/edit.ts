@@ -132,21 +132,37 @@ function movedPath({ kind, target }: LinkTarget, own: PathChange): string {
   return pathLike(target, to, path) + (target.endsWith('/') ? '/' : '');
 }
 
+/** What a link's target must become. `change` is null for a link that led nowhere. */
+export function targetAfter(
+  link: LinkTarget,
+  own: PathChange,
+  change: TargetChange | null | undefined,
+): string {
+  if (!link.target) return link.target;
+  return change ? newTarget(link, own, change) : movedPath(link, own);
+}
+
+/** All that `retargetLinks` may change in a note. */
+export function targetsIn(note: NoteText): LinkTarget[] {
+  const { yaml, header, scan, lock } = scanNote(note);
+  if (lock) return [];
+  return headerLinks(yaml, header)
+    .concat(scan.definitions, scan.references)
+    .map(({ kind, target }) => ({ kind, target }));
+}
+
 /**
  * Keeps a note's links and media leading where they did, after it or what they lead to was renamed or moved.
- * Only targets change, and only those that must. `lookUp` gives null for a link that led nowhere.
+ * Only targets change, and only those that must.
  */
 export function retargetLinks(
   note: NoteText,
   own: PathChange,
   lookUp: (link: NoteLink) => TargetChange | null | undefined,
 ): string {
-  const { yaml, header, body, scan } = scanNote(note);
-  const targetOf = (link: NoteLink) => {
-    if (!link.target) return link.target;
-    const change = lookUp(link);
-    return change ? newTarget(link, own, change) : movedPath(link, own);
-  };
+  const { yaml, header, body, scan, lock } = scanNote(note);
+  if (lock) return note.text;
+  const targetOf = (link: NoteLink) => targetAfter(link, own, lookUp(link));
 
   // By position, as links that share a definition share its address.
   const bodyEdits = new Map<number, TextEdit>();

@@ -17,7 +17,8 @@ export const spellable = (name: string) => name.replace(/[#|[\]\\\n]/g, '-');
 export function linkKey(target: string): string {
   let name = fileNameOf(target).trim();
   // Twice, since the note "README.md" is the file README.md.md.
-  name = withoutNoteExtension(withoutNoteExtension(name));
+  if (name.includes('.'))
+    name = withoutNoteExtension(withoutNoteExtension(name));
   return nameKey(spellable(name));
 }
 
@@ -36,6 +37,13 @@ export function resolveLink<Candidate extends LinkCandidate>(
   fromPath: string,
   candidates: readonly Candidate[],
 ): Candidate | null {
+  // Most links name the one note that they can mean.
+  if (
+    candidates.length === 1 &&
+    link.kind === 'wiki' &&
+    candidates[0].title === link.target
+  )
+    return candidates[0];
   const rank = ranking(link, folderOf(fromPath));
   let best: Candidate | null = null;
   let bestRank = Infinity;
