@@ -5,6 +5,7 @@ import { exportZip } from '../../src/store/transfer/exportFiles';
 import { importFiles } from '../../src/store/transfer/importFiles';
 import type { ImportReport } from '../../src/store/transfer/report';
 import type { WorkspaceStore } from '../../src/store/types';
+import { workspaceOf } from '../support/imported';
 import {
   filesOf,
   type FileTree,
@@ -77,6 +78,32 @@ describe('a folder', () => {
       [deep]: 'tooDeep',
     });
     expect(Object.keys(await filesOf(ws))).toEqual(['Good.md', 'plan.pdf']);
+  });
+
+  test('a file of any kind comes along with a note that links to it', async () => {
+    const files = {
+      'A.md': '[[run.py]] [make](_resources/Makefile)',
+      'code/run.py': 'print()',
+      '_resources/Makefile': 'all:',
+    };
+    expect(await filesOf(await workspaceOf(files))).toEqual(files);
+  });
+
+  test('of large notes is read a few at a time, and all of them go out again', async () => {
+    const ws = await freshWorkspace();
+    const files = Object.keys(many(12)).map(path =>
+      sourceFile(path, ' '.repeat(2 ** 21)),
+    );
+    const reads = files.map(file => jest.spyOn(file, 'read'));
+    let mostAhead = 0;
+    await importFiles(ws, files, {
+      onProgress({ done }) {
+        const read = reads.filter(spy => spy.mock.calls.length > 0).length;
+        mostAhead = Math.max(mostAhead, read - done);
+      },
+    });
+    expect(mostAhead).toBeLessThanOrEqual(4);
+    expect(Object.keys(await filesOf(ws))).toHaveLength(12);
   });
 
   test('a note is dated by its name, then its header, then its file', async () => {

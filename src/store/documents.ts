@@ -16,10 +16,29 @@ import { Refusal } from '../utils/refusal';
 import { openAttachment, resolveAttachments } from './attachments';
 import { resolveLinks } from './links';
 import { readNote } from './notes';
+import { grouped } from './resolver';
 import type { Note, WorkspaceStore } from './types';
 
 const keyOf = (from: string, { kind, target }: LinkTarget) =>
   `${from} ${kind} ${target}`;
+
+/** What each link leads to, under its key. Those of one note are asked for together. */
+async function resolveAll<Found>(
+  ws: WorkspaceStore,
+  links: readonly Reference[],
+  resolve: (
+    ws: WorkspaceStore,
+    from: string,
+    links: Reference[],
+  ) => Promise<Found[]>,
+) {
+  const results = new Map<string, Found>();
+  for (const [from, own] of grouped(links, link => [link.from])) {
+    const found = await resolve(ws, from, own);
+    own.forEach((link, n) => results.set(keyOf(from, link), found[n]));
+  }
+  return results;
+}
 
 /** The note as it is now, with what was typed a moment ago. */
 export async function currentNote(
@@ -41,18 +60,17 @@ export async function readTree(
   const ids = new Map<string, string | null>();
   const contents = new Map<string, NoteContent | null>();
   for (;;) {
-    const unknown = new Map<string, Reference>();
+    const unknown: Reference[] = [];
     const tree = noteTree(own, {
       noteBehind(from, link) {
         const key = keyOf(from, link);
-        if (!ids.has(key)) unknown.set(key, { ...link, from });
+        if (!ids.has(key)) unknown.push({ ...link, from });
         return ids.get(key);
       },
       embeddedNote: id => contents.get(id),
     });
-    if (unknown.size === 0) return tree;
-    for (const [key, link] of unknown) {
-      const [found] = await resolveLinks(ws, link.from, [link]);
+    if (unknown.length === 0) return tree;
+    for (const [key, found] of await resolveAll(ws, unknown, resolveLinks)) {
       ids.set(key, found?.id ?? null);
       if (!found || contents.has(found.id)) continue;
       const embedded = await readNote(ws, found.id);
@@ -62,17 +80,16 @@ export async function readTree(
 }
 
 async function openFiles(ws: WorkspaceStore, tree: NoteTree) {
+  const links = mediaOf(tree).flatMap(({ place, to }) =>
+    place === 'workspace' ? to : [],
+  );
   const byLink = new Map<string, DocumentFile | undefined>();
-  const byId = new Map<string | undefined, DocumentFile>();
-  for (const { place, to } of mediaOf(tree)) {
-    if (place !== 'workspace' || byLink.has(keyOf(to.from, to))) continue;
-    const [attachment] = await resolveAttachments(ws, to.from, [to]);
-    const file =
-      attachment &&
-      !byId.has(attachment.id) &&
-      (await openAttachment(ws, attachment));
-    if (file) byId.set(attachment.id, { ...file, mime: attachment.mime });
-    byLink.set(keyOf(to.from, to), byId.get(attachment?.id));
+  const byId = new Map<string, DocumentFile>();
+  for (const [key, found] of await resolveAll(ws, links, resolveAttachments)) {
+    if (!found) continue;
+    const file = !byId.has(found.id) && (await openAttachment(ws, found));
+    if (file) byId.set(found.id, { ...file, mime: found.mime });
+    byLink.set(key, byId.get(found.id));
   }
   return byLink;
 }

@@ -23,7 +23,7 @@ const FEW_NAMESAKES = 8;
 /** The path of a note in a folder that no other is in. */
 const NOWHERE = '\0/';
 
-function grouped<Item>(
+export function grouped<Item>(
   items: readonly Item[],
   keysOf: (item: Item) => Iterable<string>,
 ) {

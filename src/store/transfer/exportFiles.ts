@@ -11,8 +11,10 @@ import {
   writeAll,
 } from '../../platform/ports/fileStreams';
 import { ATTACHMENT, type Attachment, openAttachment } from '../attachments';
+import { LIST, list } from '../sql';
 import type { WorkspaceStore } from '../types';
 import { readWorkspace } from '../workspaces';
+import { withinBytes } from './batches';
 import type { Watch } from './report';
 
 export interface WorkspaceFile {
@@ -35,6 +37,24 @@ const [EARLIEST_IN_ZIP, LATEST_IN_ZIP] = [
   new Date(2099, 0, 1).getTime(),
 ];
 
+async function notesAfter({ store, key }: WorkspaceStore, after: number) {
+  const joined = 'notes n CROSS JOIN note_texts t ON t.note = n.key';
+  const next = await store.all<{ key: number; bytes: number }>(
+    `SELECT n.key, octet_length(t.text) AS bytes FROM ${joined}
+     WHERE +n.workspace = ? AND n.deleted_at IS NULL AND n.key > ? ORDER BY n.key LIMIT ${PAGE}`,
+    [key, after],
+  );
+  return store.all<{
+    key: number;
+    path: string;
+    modifiedAt: number;
+    text: string;
+  }>(
+    `SELECT n.key, n.path, n.updated_at AS modifiedAt, t.text FROM ${joined} WHERE n.key IN ${LIST} ORDER BY n.key`,
+    [list(withinBytes(next, note => note.bytes).map(note => note.key))],
+  );
+}
+
 /** Hands over each of the workspace's files in turn, with the bytes that it came with or was last saved with. */
 export async function eachFile(
   ws: WorkspaceStore,
@@ -55,16 +75,7 @@ export async function eachFile(
     onProgress?.({ done: report.notes + report.attachments, total });
 
   for (let after = 0; !signal?.aborted;) {
-    const notes = await ws.store.all<{
-      key: number;
-      path: string;
-      modifiedAt: number;
-      text: string;
-    }>(
-      `SELECT n.key, n.path, n.updated_at AS modifiedAt, t.text FROM notes n CROSS JOIN note_texts t ON t.note = n.key
-       WHERE +n.workspace = ? AND n.deleted_at IS NULL AND n.key > ? ORDER BY n.key LIMIT ${PAGE}`,
-      [ws.key, after],
-    );
+    const notes = await notesAfter(ws, after);
     if (notes.length === 0) break;
     for (const { key, path, modifiedAt, text } of notes) {
       await take({

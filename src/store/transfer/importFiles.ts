@@ -4,7 +4,7 @@ import {
   mediaKindOf,
   withoutNoteExtension,
 } from '../../notes/formats';
-import { LIMITS, MEGABYTE } from '../../notes/limits';
+import { LIMITS } from '../../notes/limits';
 import { linkKey } from '../../notes/links/resolve';
 import { nameKey } from '../../notes/names';
 import { parseNote } from '../../notes/parse';
@@ -18,13 +18,13 @@ import { fileTaker, type NoteFile } from '../takeFiles';
 import type { Reader, WorkspaceStore } from '../types';
 import { type Entry, gather } from './gather';
 import { bytesOf, mediaImporter, type MediaImporter } from './importMedia';
+import { BATCH_BYTES, withinBytes } from './batches';
 import { type ImportReport, orSkip, Skip, type Watch } from './report';
 
 const READ_AT_ONCE = 25;
 // Batches start small, so that progress shows at once, and grow, since each commit rewrites the same index pages.
 const FIRST_BATCH = 100;
 const LARGEST_BATCH = 1000;
-const BATCH_LENGTH = 4 * MEGABYTE;
 const BREATHE_AFTER_MS = 50;
 
 interface Run extends Watch {
@@ -123,9 +123,10 @@ async function takeAll(
   const { skipped } = run.report;
   const readFrom = (start: number) =>
     Promise.all(
-      entries
-        .slice(start, start + atOnce)
-        .map(entry => orSkip(skipped, entry.path, () => read(run, entry))),
+      withinBytes(
+        entries.slice(start, start + atOnce),
+        ({ file }) => file.size,
+      ).map(entry => orSkip(skipped, entry.path, () => read(run, entry))),
     );
 
   let reading = readFrom(0);
@@ -136,12 +137,12 @@ async function takeAll(
       const start = next;
       const end = Math.min(
         entries.length,
-        start + Math.min(LARGEST_BATCH, FIRST_BATCH + start / 4),
+        start + Math.min(LARGEST_BATCH, FIRST_BATCH + start),
       );
       const batch: NoteFile[] = [];
       for (
         let length = 0;
-        next < end && length < BATCH_LENGTH && !run.signal?.aborted;
+        next < end && length < BATCH_BYTES && !run.signal?.aborted;
       ) {
         const files = await reading;
         reading = readFrom((next += files.length));

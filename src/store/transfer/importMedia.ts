@@ -92,7 +92,8 @@ export function mediaImporter(
     note: NoteText & { path: string; parsed: ParsedNote },
   ): Promise<string> {
     const { path, parsed } = note;
-    for (const link of parsed.files) {
+    // A link to a file of no known kind, such as [[script.py]], reads like one to a note.
+    for (const link of others.length ? parsed.files.concat(parsed.links) : []) {
       const entry = resolveInSource(link, path);
       if (entry && !brought.has(entry)) {
         brought.set(
@@ -101,8 +102,7 @@ export function mediaImporter(
         );
       }
     }
-    if (earlier.size === 0 || parsed.files.length === 0 || parsed.readOnly)
-      return note.text;
+    if (earlier.size === 0 || parsed.files.length === 0) return note.text;
 
     const namesakes = await attachmentsFor(ws.store, ws, parsed.files);
     const resolveHere = resolverOver(namesakes);
