@@ -1,7 +1,8 @@
 import type { Handlers } from '../src/editing/channel';
 import type { PageCalls } from '../src/editing/protocol';
-import { dropFocus, open, openNote } from './desk';
+import { open, openNote } from './desk';
 import { dictate } from './dictation';
+import { dropFocus, takeIdleFocus } from './focus';
 import { askAgain } from './links/lookups';
 import { capturePassage, readPassage, writePassage } from './passages';
 import { readOffered } from './paste/files';
@@ -42,7 +43,10 @@ export const calls: Handlers<PageCalls> = {
     ifWritable()?.focus();
     ifWritable()?.setWebLink(href);
   },
-  jump: spot => openNote()?.jump(spot),
+  jump(spot) {
+    openNote()?.jump(spot);
+    takeIdleFocus();
+  },
   refresh: askAgain,
   insertMedia({ noteId, links }) {
     const note = ifWritable(noteId);

@@ -1,5 +1,6 @@
 import type { Content, PageCalls } from '../src/editing/protocol';
 import { make } from './dom';
+import { dropFocus, takeIdleFocus } from './focus';
 import type { NoteEditor } from './noteEditor';
 import { closeCompletion } from './links/completion';
 import { askAgain } from './links/lookups';
@@ -15,12 +16,6 @@ const unedited = new Set<string>();
 let current: NoteEditor | undefined;
 
 export const openNote = () => current;
-
-/** Also ends a composition, so that its word is reported. */
-export function dropFocus() {
-  if (document.activeElement instanceof HTMLElement)
-    document.activeElement.blur();
-}
 
 function putAway(note: NoteEditor) {
   dropFocus();
@@ -76,4 +71,5 @@ export async function open(request: Parameters<PageCalls['open']>[0]) {
   note.reportToolbar();
   if (spot) note.jump(spot);
   if (request.focus) note.focus();
+  else takeIdleFocus();
 }

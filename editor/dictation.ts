@@ -57,9 +57,15 @@ export function dictate(note: NoteEditor, id: number, guess: string) {
   });
   const written = gapBetween(before, words) + words + gapBetween(words, after);
   const joined = utterance.number === note.number;
+  // After typing elsewhere the utterance is written afresh, so that it is still one undo step.
+  const afresh = !joined && from < to;
+  if (afresh) note.erase({ from, to });
   note.tracked.set(
     utterance,
-    note.type({ from, to }, written, { joined, moveCursor: cursor === to }),
+    note.type({ from, to: afresh ? from : to }, written, {
+      joined,
+      moveCursor: cursor === to,
+    }),
   );
   Object.assign(utterance, { guess, written, number: note.number });
 }

@@ -4,7 +4,8 @@ import '@fontsource-variable/jetbrains-mono/wght.css';
 import { NOTE_STYLES } from '../src/export/styles';
 import { calls } from './calls';
 import { openNote } from './desk';
-import { closestTo, make } from './dom';
+import { make } from './dom';
+import { noteTypedIn, watchFocus } from './focus';
 import { host, serve } from './host';
 import { watchCompletion } from './links/completion';
 import { watchLinks } from './links/following';
@@ -15,30 +16,10 @@ import './styles/options.css';
 import './styles/text.css';
 import './styles/rich.css';
 
-const inText = (event: Event) =>
-  closestTo(event, '[role=textbox]') ? openNote() : undefined;
-
-function reportFocus(event: FocusEvent) {
-  const note = inText(event);
-  if (note)
-    host.tell('focused', {
-      noteId: note.id,
-      focused: event.type === 'focusin',
-    });
-}
-
-function reportLeavingTop(event: KeyboardEvent) {
-  const note = event.key === 'ArrowUp' && !event.isComposing && inText(event);
-  if (!note || event.shiftKey || event.metaKey || event.altKey) return;
-  const { to } = note.selection();
-  if (to < 10 && !note.textIn({ from: 0, to }))
-    host.tell('leftTop', { noteId: note.id });
-}
-
 /** Beside the text, the browser would open what is dropped in place of this page. */
 function catchDrop(event: DragEvent) {
   const note = openNote();
-  if (note && !note.readOnly && !inText(event))
+  if (note && !note.readOnly && !noteTypedIn(event))
     offerFiles(note.id, event.dataTransfer);
   event.preventDefault();
 }
@@ -57,9 +38,7 @@ document.head.prepend(make('style', {}, NOTE_STYLES));
 watchCompletion();
 watchLinks(openNote);
 addEventListener('keydown', forwardShortcut, { capture: true });
-addEventListener('focusin', reportFocus);
-addEventListener('focusout', reportFocus);
-addEventListener('keydown', reportLeavingTop, { capture: true });
+watchFocus(openNote);
 addEventListener('dragover', event => event.preventDefault());
 addEventListener('drop', catchDrop);
 addEventListener('resize', keepCursorInView);

@@ -71,6 +71,8 @@ export abstract class NoteEditor {
     text: string,
     how: { joined?: boolean; moveCursor: boolean },
   ): Span;
+  /** Takes text out as if it had never been written: no undo brings it back. */
+  abstract erase(span: Span): void;
 
   /** A range as the assistant reads and writes it: with its formatting, as Markdown. */
   abstract sourceIn(span: Span): string;

@@ -62,7 +62,10 @@ test('on a phone, the pane opens a note, formats it, saves in the background and
   const { id } = await noteTitled(ws, 'Bread');
   act(() => showNote(id));
   const title = await screen.findByLabelText('Title', {}, patience);
-  await screen.findByText('Backlinks (1)', {}, patience);
+  await waitFor(
+    () => expect(screen.getByLabelText('Backlinks')).toHaveTextContent(/1$/),
+    patience,
+  );
   expect(title).toHaveDisplayValue('Bread');
   expect(screen.getByLabelText('Tag baking')).toBeOnTheScreen();
   expect(page.body).toBe('flour');

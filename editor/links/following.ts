@@ -22,11 +22,7 @@ function followLink(
 function followAddress(note: NoteEditor, written: string) {
   const outside = openableAddress(written);
   const inside = readAddress(written);
-  const footnote =
-    /^#(?:footnote|mark):/.test(written) &&
-    document.getElementById(written.slice(1));
-  if (footnote) footnote.scrollIntoView({ block: 'center' });
-  else if (outside) host.tell('followUrl', outside);
+  if (outside) host.tell('followUrl', outside);
   else if (inside) followLink(note, { kind: 'path', ...inside });
 }
 

@@ -86,6 +86,29 @@ const findEmbedded = lookup<null, ReturnType<HostCalls['embedded']>>(
 
 export const embeddedNote = (noteId: string) => findEmbedded(noteId, '', null);
 
+/** The answers that one drawing used. */
+export class UsedAnswers {
+  private readonly checks: (() => boolean)[] = [];
+
+  readonly noting =
+    <Question extends unknown[], Answer>(
+      ask: (...question: Question) => Answer,
+    ) =>
+    (...question: Question) => {
+      const answer = ask(...question);
+      this.checks.push(() => ask(...question) !== answer);
+      return answer;
+    };
+
+  readonly neighbours = {
+    noteBehind: this.noting(noteBehind),
+    embeddedNote: this.noting(embeddedNote),
+  };
+
+  /** Runs every check, since a check also asks again. */
+  haveChanged = () => this.checks.filter(check => check()).length > 0;
+}
+
 /** A heavy module: undefined while it loads, and null if it can't. */
 export function onDemand<Module>(load: () => Promise<Module>) {
   let module: Module | null | undefined;

@@ -1,12 +1,10 @@
 import { syntaxTree } from '@codemirror/language';
 import type { Extension } from '@codemirror/state';
 import { EditorView, type ViewUpdate } from '@codemirror/view';
-import type { Command, ViewMode } from '../../src/editing/protocol';
+import type { Command, Spot, ViewMode } from '../../src/editing/protocol';
 import { LIMITS } from '../../src/notes/limits';
-import { scanText } from '../../src/notes/scan/blocks';
 import type { Span } from '../../src/notes/types';
-import { lastPassing } from '../../src/utils/lastPassing';
-import { afterPause } from '../dom';
+import { dropFocus, takeIdleFocus } from '../focus';
 import { READING_LINE } from '../noteEditor';
 import { clipboardKind } from '../paste/html';
 import { Preview } from '../preview/preview';
@@ -48,24 +46,9 @@ function paintMarkdown(painter: Painter, visible: readonly Span[]) {
   }
 }
 
-/** Whether an edit may have made or unmade a heading. Ordinary typing does not. */
-function touchesHeadings({ changes, startState, state }: ViewUpdate) {
-  let touches = false;
-  changes.iterChanges((fromBefore, toBefore, from, _, inserted) => {
-    const changed =
-      startState.sliceDoc(fromBefore, toBefore) + inserted.toString();
-    touches ||=
-      /[#\n%<>]/.test(changed) ||
-      /^.?[#=`~]|^-+$/.test(state.doc.lineAt(from).text);
-  });
-  return touches;
-}
-
 export class MarkdownNote extends TextNote {
   private mode: ViewMode = 'write';
   private preview?: Preview;
-  private headings: number[] = [];
-  private headingsStale = true;
 
   constructor(id: string, text: string) {
     super(id, 'markdown', text);
@@ -86,11 +69,6 @@ export class MarkdownNote extends TextNote {
 
   protected options(): Extension {
     return showsAllMarks.of(appearance().mode === 'split');
-  }
-
-  show() {
-    super.show();
-    this.findHeadingsSoon();
   }
 
   hide() {
@@ -116,6 +94,11 @@ export class MarkdownNote extends TextNote {
     else super.focus(at);
   }
 
+  jump(spot: Spot) {
+    if ('anchor' in spot && this.preview?.showFootnote(spot.anchor)) return;
+    super.jump(spot);
+  }
+
   run(command: Command) {
     if (!runInMarkdown(this.view, command)) super.run(command);
   }
@@ -138,40 +121,16 @@ export class MarkdownNote extends TextNote {
 
   protected updated(update: ViewUpdate) {
     super.updated(update);
-    if (!update.docChanged) return;
-    this.preview?.edited();
-    this.headings = this.headings.map(at => update.changes.mapPos(at));
-    this.headingsStale ||= touchesHeadings(update);
-    if (this.headingsStale) this.findHeadingsSoon();
+    if (update.docChanged) this.preview?.edited();
   }
 
   protected scrolled() {
-    if (this.mode === 'split' && !this.preview!.leads)
-      this.preview!.followEditor();
-    this.reportHeading();
+    const { mode, preview } = this;
+    if (mode === 'split' && !preview!.leads) preview!.followEditor();
+    if (mode !== 'read') return super.scrolled();
+    const reading = preview!.positionOf(preview!.lineAt(READING_LINE));
+    this.reportReading(preview!.scroller, reading);
   }
-
-  private reportHeading() {
-    const { view, headings } = this;
-    const reader = this.mode === 'read' ? this.preview : undefined;
-    const reading = reader
-      ? reader.positionOf(reader.lineAt(READING_LINE))
-      : view.lineBlockAtHeight(READING_LINE - view.documentTop).to;
-    const heading = lastPassing(headings.length, at => headings[at] <= reading);
-    this.reportScroll(reader?.scroller ?? view.scrollDOM, heading);
-  }
-
-  private readonly findHeadingsSoon = afterPause(
-    () => (this.view.state.doc.length < 20_000 ? 50 : 800),
-    () => {
-      if (!this.view.dom.isConnected) return;
-      this.headings = scanText(this.body(), 'markdown').headings.map(
-        ({ from }) => from,
-      );
-      this.headingsStale = false;
-      this.reportHeading();
-    },
-  );
 
   /** Keeps the line at the top where it is. */
   private switchTo(mode: ViewMode) {
@@ -179,6 +138,11 @@ export class MarkdownNote extends TextNote {
     const wasReading = this.mode === 'read';
     const preview = (this.preview ??= this.openPreview());
     const line = wasReading ? preview.lineAt(0) : preview.editorLine();
+    const leaving = mode === 'read' ? this.view.dom : preview.scroller;
+    if (leaving.matches(':focus-within')) {
+      dropFocus();
+      takeIdleFocus();
+    }
     this.mode = document.body.dataset.mode = mode;
     preview.showLine(line);
     const top = preview.positionOf(line);
@@ -193,7 +157,7 @@ export class MarkdownNote extends TextNote {
   private openPreview() {
     const preview = new Preview(this.id, this.view);
     preview.scroller.onscroll = () => {
-      if (this.mode === 'read') this.reportHeading();
+      if (this.mode === 'read') this.scrolled();
       else if (preview.leads) preview.leadEditor();
     };
     return preview;

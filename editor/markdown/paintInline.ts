@@ -3,6 +3,7 @@ import { addressAttributes } from '../links/attributes';
 import type { Painter } from '../text/painter';
 import { paintEmbed } from '../text/paintLinks';
 import { RenderedWidget } from '../text/renderedWidget';
+import { addressOfLabel } from '../text/survey';
 
 export type Painters = Record<
   string,
@@ -17,6 +18,21 @@ const enclosed = (tag: string) => (painter: Painter, node: SyntaxNode) => {
 
 const dimmed = (painter: Painter, node: SyntaxNode) =>
   painter.style(node, 'markup');
+
+/** The words of a link or an image, and the address that follows them or that its label stands for. */
+function partsOf(painter: Painter, node: SyntaxNode) {
+  const [open, close] = node.getChildren('LinkMark');
+  const words = { from: open.to, to: close.from };
+  const url = node.getChildren('URL').find(({ from }) => from > close.from);
+  const label = node.getChild('LinkLabel');
+  const address = url
+    ? painter.text(url).replace(/^<(.*)>$/, '$1')
+    : addressOfLabel(
+        painter.state,
+        (label && painter.text(label).slice(1, -1)) || painter.text(words),
+      );
+  return { words, address };
+}
 
 export const inlinePainters: Painters = {
   StrongEmphasis: enclosed('strong'),
@@ -55,19 +71,17 @@ export const inlinePainters: Painters = {
   },
 
   Link(painter, node) {
-    const [open, close] = node.getChildren('LinkMark');
-    const url = node.getChildren('URL').find(({ from }) => from > close.from);
-    if (!url || open.to === close.from) return;
-    const address = painter.text(url).replace(/^<(.*)>$/, '$1');
-    const words = { from: open.to, to: close.from };
+    const { words, address } = partsOf(painter, node);
+    if (!address || words.from === words.to) return;
     painter.wrap(words, 'a', addressAttributes(painter.noteId, address));
-    painter.markup(open);
-    painter.markup({ from: close.from, to: node.to });
+    painter.markup({ from: node.from, to: words.from });
+    painter.markup({ from: words.to, to: node.to });
   },
 
   Image(painter, node) {
-    if (!node.getChild('URL')) return;
+    const { words, address } = partsOf(painter, node);
+    if (!address) return;
     painter.markup(node);
-    paintEmbed(painter, node);
+    paintEmbed(painter, node, `![${painter.text(words)}](<${address}>)`);
   },
 };

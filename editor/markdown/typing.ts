@@ -8,27 +8,13 @@ import {
 import { EditorState, type Extension } from '@codemirror/state';
 import { EditorView, keymap, type Command } from '@codemirror/view';
 import type { Command as NoteCommand } from '../../src/editing/protocol';
+import { STYLE_KEYS } from '../shortcuts';
 import { edit } from '../text/edits';
 import { nodesAt } from './language';
 import { liftItems, nestItems } from './lists';
 import { styleEdit } from './styles';
 import { continueTable, stepCell } from './tables';
 import { tickLine } from './widgets';
-
-/** The same keys as in a rich note. */
-const STYLE_KEYS: Record<string, NoteCommand> = {
-  'Mod-b': 'bold',
-  'Mod-i': 'italic',
-  'Mod-Shift-s': 'strike',
-  'Mod-Shift-b': 'blockquote',
-  'Mod-Shift-7': 'orderedList',
-  'Mod-Shift-8': 'bulletList',
-  'Mod-Shift-9': 'taskList',
-  'Mod-Alt-1': 'heading1',
-  'Mod-Alt-2': 'heading2',
-  'Mod-Alt-3': 'heading3',
-  'Mod-Alt-c': 'codeBlock',
-};
 
 /** False where Markdown has no way of its own to do it. */
 export function runInMarkdown(view: EditorView, command: NoteCommand) {

@@ -1,14 +1,13 @@
 import { indentLess, insertTab } from '@codemirror/commands';
 import { indentUnit } from '@codemirror/language';
-import type { EditorState, Extension } from '@codemirror/state';
+import type { Extension } from '@codemirror/state';
 import { EditorView, keymap } from '@codemirror/view';
-import { scanText } from '../../src/notes/scan/blocks';
 import type { Span } from '../../src/notes/types';
-import { REACH } from '../noteEditor';
 import { addressAttributes } from '../links/attributes';
 import { appearance } from '../settings';
 import { painting, type Painter } from '../text/painter';
 import { paintEmbed, paintLinks, widened } from '../text/paintLinks';
+import { isInCode } from '../text/survey';
 import { TextNote } from '../text/textNote';
 
 const ADDRESS =
@@ -20,6 +19,7 @@ function paintAddresses(painter: Painter, range: Span) {
     const [source, embed, address = source] = match;
     const from = range.from + match.index;
     const span = { from, to: from + source.length };
+    if (isInCode(painter.state, from)) continue;
     if (embed) {
       painter.style(span, 'markup');
       paintEmbed(painter, span);
@@ -43,20 +43,10 @@ function paintParagraph(painter: Painter, visible: Span) {
   painter.styleLines({ from: first.from, to: last.to }, { class: 'current' });
 }
 
-/** As in Markdown, brackets between backticks or in a comment are not a link. */
-function isLiteralAt({ doc }: EditorState, at: number) {
-  const { text, from: start } = doc.lineAt(at);
-  if (text.length > REACH || !/`|%%/.test(text)) return false;
-  const { code, comments } = scanText(text, 'plain');
-  return [...code, ...comments].some(
-    ({ from, to }) => start + from <= at && at < start + to,
-  );
-}
-
 function paintPlain(painter: Painter, visible: readonly Span[]) {
   for (const range of widened(painter, visible)) {
     paintLinks(painter, range, {
-      isLiteral: at => isLiteralAt(painter.state, at),
+      isLiteral: at => isInCode(painter.state, at),
       hidesMarks: false,
     });
     paintAddresses(painter, range);
@@ -76,6 +66,8 @@ export class PlainNote extends TextNote {
       keymap.of([{ key: 'Tab', run: insertTab, shift: indentLess }]),
     ];
   }
+
+  protected isLiteral = (at: number) => isInCode(this.view.state, at - 1);
 
   protected options(): Extension {
     const { wordWrap, focusMode } = appearance();

@@ -1,25 +1,24 @@
 import type { EditorView } from '@codemirror/view';
+import { noteTree } from '../../src/export/tree/noteTree';
 import { lastPassing } from '../../src/utils/lastPassing';
-import { afterPause, childAt, closestTo, make } from '../dom';
+import { afterPause, closestTo, make } from '../dom';
+import { onAnswers, UsedAnswers } from '../links/lookups';
 import { tickLine } from '../markdown/widgets';
 import { say } from '../settings';
-import { Rendered } from './rendered';
+import { Column } from './column';
 
 const GESTURES = ['pointerenter', 'pointerdown', 'wheel', 'keydown'];
 
 /** The rendered note, beside its editor or in its place. Lines count from 0, and may have a fraction. */
 export class Preview {
-  private readonly rendered = new Rendered('column');
-  readonly scroller = make(
-    'div',
-    {
-      class: 'preview scroller',
-      role: 'region',
-      tabindex: '0',
-      'aria-label': say('preview'),
-    },
-    this.rendered,
-  );
+  readonly scroller = make('div', {
+    class: 'preview scroller',
+    role: 'region',
+    tabindex: '0',
+    'aria-label': say('preview'),
+  });
+  private readonly column = new Column(this.scroller);
+  private used = new UsedAnswers();
   /** Whether the user is scrolling this side. The other side follows, and must not answer back. */
   leads = false;
   private stale = true;
@@ -39,7 +38,11 @@ export class Preview {
       );
       view.dom.addEventListener(gesture, () => (this.leads = false), options);
     }
-    this.rendered.dataset.empty = say('emptyPreview');
+    addEventListener('copy', () => this.column.drawSelected(), options);
+    options.signal.onabort = onAnswers(() => {
+      if (this.used.haveChanged()) this.draw();
+    });
+    this.column.element.dataset.empty = say('emptyPreview');
     this.scroller.onclick = event => this.tick(event);
     document.body.append(this.scroller);
     this.draw();
@@ -48,7 +51,7 @@ export class Preview {
   /** A long note waits for a longer pause, so that drawing it never holds up the typing. */
   private readonly drawSoon = afterPause(
     () => 30 + 8 * Math.min(this.lastCost, 200),
-    () => this.scroller.isConnected && this.draw(),
+    () => this.stale && this.scroller.isConnected && this.draw(),
   );
 
   edited() {
@@ -58,37 +61,47 @@ export class Preview {
 
   remove() {
     this.closing.abort();
+    this.column.close();
     this.scroller.remove();
   }
 
   lineAt(y: number) {
-    if (this.rendered.blocks.length === 0) return 0;
-    const { line, lines, top, height } = this.extentOf(
-      childAt(this.rendered, y),
-    );
+    if (this.column.lines.length === 0) return 0;
+    const { line, lines, top, height } = this.extentOf(this.column.indexAt(y));
     return line + lines * Math.min(Math.max((y - top) / height, 0), 0.999);
   }
 
   /** Scrolls a line to a height in the window, and gives the element that holds it. */
   showLine(wanted: number, y = 0) {
-    const { blocks, children } = this.rendered;
-    if (blocks.length === 0) return;
+    const starts = this.column.lines;
+    if (starts.length === 0) return;
     const index = Math.max(
       0,
-      lastPassing(blocks.length, at => blocks[at].line <= wanted),
+      lastPassing(starts.length, at => starts[at] <= wanted),
     );
     const { line, lines, top, height } = this.extentOf(index);
     const distance = top + (height * (wanted - line)) / lines - y;
     this.scroller.scrollTop =
       wanted > 0 ? this.scroller.scrollTop + distance : 0;
-    return children[index];
+    return this.column.block(index);
   }
 
-  followEditor(line = this.editorLine()) {
+  /** Goes from a footnote's mark to its text, or back. False for any other anchor. */
+  showFootnote(anchor: string) {
+    const number = /^(?:footnote|mark):(\d+)$/.exec(anchor)?.[1];
+    if (!number) return false;
+    this.column.drawFootnote(Number(number));
+    this.scroller
+      .querySelector(`[id="${anchor}"]`)
+      ?.scrollIntoView({ block: 'center' });
+    return true;
+  }
+
+  followEditor() {
     const { scrollTop, scrollHeight, clientHeight } = this.view.scrollDOM;
     const atEnd = scrollTop > 0 && scrollTop + clientHeight >= scrollHeight - 1;
     if (atEnd) this.scroller.scrollTop = this.scroller.scrollHeight;
-    else this.showLine(line);
+    else this.showLine(this.editorLine());
   }
 
   leadEditor() {
@@ -112,11 +125,12 @@ export class Preview {
   }
 
   private extentOf(index: number) {
-    const { blocks, children } = this.rendered;
-    const { line } = blocks[index];
-    const { top, bottom } = children[index].getBoundingClientRect();
-    const end = children.item(index + 1)?.getBoundingClientRect().top ?? bottom;
-    const nextLine = blocks.at(index + 1)?.line ?? this.view.state.doc.lines;
+    const { column } = this;
+    const line = column.lines[index];
+    const next = index + 1 < column.lines.length && column.block(index + 1);
+    const { top, bottom } = column.block(index).getBoundingClientRect();
+    const end = next ? next.getBoundingClientRect().top : bottom;
+    const nextLine = next ? column.lines[index + 1] : this.view.state.doc.lines;
     return {
       line,
       top,
@@ -128,24 +142,26 @@ export class Preview {
   private draw() {
     const start = performance.now();
     this.stale = false;
-    this.rendered.show(this.noteId, this.view.state.doc.toString());
+    this.used = new UsedAnswers();
+    const body = this.view.state.doc.toString();
+    const note = { id: this.noteId, format: 'markdown', body } as const;
+    this.column.show(noteTree(note, this.used.neighbours));
     this.lastCost = performance.now() - start;
   }
 
   private tick(event: MouseEvent) {
     const box = closestTo(event, 'input[data-line]');
     if (!box) return;
-    const { blocks, children } = this.rendered;
-    const index = [...children].findIndex(child => child.contains(box));
-    const number = blocks[index].line + Number(box.dataset.line) + 1;
+    const index = this.column.indexOf(box);
+    const number = this.column.lines[index] + Number(box.dataset.line) + 1;
     // Until the last edit is drawn, a box may name the wrong line.
     if (this.stale || !tickLine(this.view, this.view.state.doc.line(number))) {
-      event.preventDefault();
+      return event.preventDefault();
     }
     this.draw();
-    children
-      .item(index)
-      ?.querySelector<HTMLElement>(`input[data-line="${box.dataset.line}"]`)
+    this.column
+      .block(index)
+      .querySelector<HTMLElement>(`input[data-line="${box.dataset.line}"]`)
       ?.focus({ preventScroll: true });
   }
 }

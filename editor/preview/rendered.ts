@@ -1,14 +1,15 @@
+import type { MarkupOptions } from '../../src/export/html/markup';
 import { renderNote, type RenderedBlock } from '../../src/export/render';
+import type { Neighbours } from '../../src/export/tree/noteTree';
 import { tokenDifferences } from '../../src/utils/difference';
 import { highlighter } from '../codeColours';
 import { make } from '../dom';
 import {
-  embeddedNote,
   fileBehind,
-  noteBehind,
   onAnswers,
   onDemand,
   remembering,
+  UsedAnswers,
 } from '../links/lookups';
 import { say } from '../settings';
 import { remoteImage } from './remoteImages';
@@ -24,23 +25,18 @@ function elementOf(html: string) {
   return content.childNodes.length === 1 ? content : make('div', {}, content);
 }
 
-/** Markdown as the renderer draws it, with a child for each block. It draws again when the host has more to tell. */
-export class Rendered extends HTMLElement {
-  blocks: RenderedBlock[] = [];
-  private note?: { id: string; format: 'markdown'; body: string };
-  private stopListening?: () => void;
-  /** One for each answer that the last drawing used. All are run, since a check also asks again. */
-  private checks: (() => boolean)[] = [];
+type Render = (options: MarkupOptions & Neighbours) => RenderedBlock[];
 
-  constructor(look = '') {
-    super();
-    // Browsers also make one, with no arguments, to copy a selection, and then allow no attributes.
-    if (look) this.className = `note ${look}`;
-  }
+/** The renderer's output, with a child for each block. It draws again when the host has more to tell. */
+export class Rendered extends HTMLElement {
+  private blocks: string[] = [];
+  private render: Render = () => [];
+  private used = new UsedAnswers();
+  private stopListening?: () => void;
 
   connectedCallback() {
     this.stopListening = onAnswers(() => {
-      if (this.checks.filter(hasChanged => hasChanged()).length) this.draw();
+      if (this.used.haveChanged()) this.show(this.render);
     });
   }
 
@@ -48,45 +44,26 @@ export class Rendered extends HTMLElement {
     this.stopListening?.();
   }
 
-  show(id: string, body: string) {
-    if (body === this.note?.body) return;
-    this.note = { id, format: 'markdown', body };
-    this.draw();
-  }
-
-  private watched<Question extends unknown[], Answer>(
-    ask: (...question: Question) => Answer,
-  ) {
-    return (...question: Question) => {
-      const answer = ask(...question);
-      this.checks.push(() => ask(...question) !== answer);
-      return answer;
-    };
-  }
-
   /** Blocks that are the same stay, so that a video plays on while the text around it is edited. */
-  private draw() {
-    if (!this.note) return;
-    const before = this.blocks.map(({ html }) => html);
-    this.checks = [];
-    this.blocks = renderNote(this.note, {
+  show(render: Render) {
+    const { noting, neighbours } = (this.used = new UsedAnswers());
+    const before = this.blocks;
+    this.render = render;
+    this.blocks = render({
+      ...neighbours,
       medium: 'preview',
-      noteBehind: this.watched(noteBehind),
-      fileBehind: this.watched(fileBehind),
-      embeddedNote: this.watched(embeddedNote),
-      remoteImage: this.watched(remoteImage),
-      typesetMath: (tex, display) => this.watched(typesetter)()?.(tex, display),
-      colourCode: (code, language) =>
-        this.watched(highlighter)()?.(code, language),
+      fileBehind: noting(fileBehind),
+      remoteImage: noting(remoteImage),
+      typesetMath: (tex, display) => noting(typesetter)()?.(tex, display),
+      colourCode: (code, language) => noting(highlighter)()?.(code, language),
       labels: {
         loadImage: say('loadImage'),
         missingFile: say('missingFile'),
         backToText: say('backToText'),
       },
-    });
-    const after = this.blocks.map(({ html }) => html);
+    }).map(({ html }) => html);
     const children = [...this.children];
-    for (const { from, to, insert } of tokenDifferences(before, after)) {
+    for (const { from, to, insert } of tokenDifferences(before, this.blocks)) {
       children.slice(from, to).forEach(child => child.remove());
       for (const html of insert)
         this.insertBefore(elementOf(html), children[to] ?? null);
@@ -95,3 +72,14 @@ export class Rendered extends HTMLElement {
 }
 
 customElements.define('quipu-rendered', Rendered);
+
+/** `inline` stands among words, `wide` takes the width of its line, and `block` stands for whole lines. */
+export type Shape = 'inline' | 'wide' | 'block';
+
+/** Some Markdown of a note, to stand inside its editor. */
+export function renderedPiece(id: string, body: string, shape: Shape) {
+  const piece = new Rendered();
+  piece.className = `note piece ${shape}`;
+  piece.show(options => renderNote({ id, format: 'markdown', body }, options));
+  return piece;
+}

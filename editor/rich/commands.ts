@@ -28,7 +28,7 @@ const itemType = (editor: Editor) =>
     ? 'taskItem'
     : 'listItem';
 
-export const COMMANDS: Record<
+const COMMANDS: Record<
   Command,
   (chain: ChainedCommands, editor: Editor) => ChainedCommands
 > = {
@@ -72,6 +72,9 @@ export const COMMANDS: Record<
   undo: chain => chain.undo(),
   redo: chain => chain.redo(),
 };
+
+export const runInRich = (editor: Editor, command: Command) =>
+  COMMANDS[command](editor.chain(), editor).run();
 
 export function activeStyles(editor: Editor): Style[] {
   const { selection, storedMarks, schema } = editor.state;

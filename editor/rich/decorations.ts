@@ -7,7 +7,7 @@ import type { Span } from '../../src/notes/types';
 import { codeColours } from '../codeColours';
 import { childAt } from '../dom';
 import { tagAttributes, wikiAttributes } from '../links/attributes';
-import { Rendered } from '../preview/rendered';
+import { renderedPiece } from '../preview/rendered';
 import { say } from '../settings';
 
 /** How many positions beyond the window are decorated. ProseMirror's cost for a key is blocks times decorations. */
@@ -52,12 +52,7 @@ function linkDecorations(
 }
 
 function embedDecoration(noteId: string, source: string, at: number) {
-  const draw = () => {
-    const element = new Rendered('piece wide');
-    element.show(noteId, source);
-    return element;
-  };
-  return Decoration.widget(at, draw, {
+  return Decoration.widget(at, () => renderedPiece(noteId, source, 'wide'), {
     key: `${noteId} ${source}`,
     side: 1,
     ignoreSelection: true,

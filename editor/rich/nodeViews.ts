@@ -2,7 +2,7 @@ import type { Node } from '@tiptap/pm/model';
 import type { NodeViewConstructor } from '@tiptap/pm/view';
 import { blocksToMarkdown } from '../../src/notes/rich/toMarkdown';
 import { closestTo, make } from '../dom';
-import { Rendered } from '../preview/rendered';
+import { renderedPiece } from '../preview/rendered';
 import { say } from '../settings';
 import { writeNode } from './json';
 import { MEDIA_TAGS } from './schema';
@@ -10,14 +10,10 @@ import { ownStep } from './typing';
 
 const mediaView =
   (noteId: () => string): NodeViewConstructor =>
-  node => {
-    const dom = new Rendered('piece block');
-    dom.show(noteId(), blocksToMarkdown([writeNode(node)]));
-    return {
-      dom,
-      stopEvent: event => closestTo(event, 'audio, video') !== null,
-    };
-  };
+  node => ({
+    dom: renderedPiece(noteId(), blocksToMarkdown([writeNode(node)]), 'block'),
+    stopEvent: event => closestTo(event, 'audio, video') !== null,
+  });
 
 /** As the preview draws a task. Unlike Tiptap's own, ticking it does not bring up the keyboard. */
 const taskView: NodeViewConstructor = (first, view, position) => {

@@ -19,7 +19,7 @@ import { updateCompletion } from '../links/completion';
 import { onAnswers } from '../links/lookups';
 import { textboxAttributes } from '../settings';
 import { alignmentOf, spanOfSpot } from '../spots';
-import { activeStyles, COMMANDS } from './commands';
+import { activeStyles, runInRich } from './commands';
 import { decorating, followWindow } from './decorations';
 import { flash, flashing } from './flash';
 import { readDocument, writeNode } from './json';
@@ -151,8 +151,7 @@ export class RichNote extends NoteEditor {
     if (view.hasFocus()) view.dispatch(view.state.tr.scrollIntoView());
   }
 
-  run = (command: Command) =>
-    void COMMANDS[command](editor.chain(), editor).run();
+  run = (command: Command) => void runInRich(editor, command);
 
   setWebLink(href: string | null) {
     const chain = editor.chain().extendMarkRange('link');
@@ -239,6 +238,12 @@ export class RichNote extends NoteEditor {
     if (how.moveCursor) edit.scrollIntoView();
     view.dispatch(how.joined ? joinedStep(edit) : ownStep(edit));
     return { from: start, to: end };
+  }
+
+  erase({ from, to }: Span) {
+    view.dispatch(
+      ownStep(view.state.tr.delete(from, to)).setMeta('addToHistory', false),
+    );
   }
 
   sourceIn = (span: Span) => sourceIn(view.state.doc, span);

@@ -1,10 +1,16 @@
-import { Extension, InputRule } from '@tiptap/core';
-import { closeHistory } from '@tiptap/pm/history';
+import { Extension, InputRule, type Editor } from '@tiptap/core';
+import {
+  closeHistory,
+  isHistoryTransaction,
+  undoDepth,
+} from '@tiptap/pm/history';
 import { Fragment, Slice, type Schema } from '@tiptap/pm/model';
 import { Selection, type Transaction } from '@tiptap/pm/state';
 import type { EditorProps, EditorView } from '@tiptap/pm/view';
 import { offerFiles } from '../paste/files';
 import { cleanHtml, clipboardKind } from '../paste/html';
+import { STYLE_KEYS } from '../shortcuts';
+import { runInRich } from './commands';
 
 const LONG_AGO = 1;
 
@@ -102,6 +108,12 @@ export const RichTyping = Extension.create({
   ],
 
   addKeyboardShortcuts: () => ({
+    ...Object.fromEntries(
+      Object.entries(STYLE_KEYS).map(([key, style]) => [
+        key,
+        ({ editor }: { editor: Editor }) => runInRich(editor, style),
+      ]),
+    ),
     'Mod-Enter': ({ editor: { state, view } }) => {
       const { $from } = state.selection;
       const item = $from.depth > 1 && $from.node(-1);
@@ -119,11 +131,16 @@ export const RichTyping = Extension.create({
     },
   }),
 
-  // Each paste, cut and drop is an undo step of its own.
-  dispatchTransaction: ({ transaction, next }) =>
-    next(
-      /paste|cut|drop/.test(String(transaction.getMeta('uiEvent')))
-        ? ownStep(transaction)
-        : transaction,
-    ),
+  dispatchTransaction({ transaction: edit, next }) {
+    const { editor } = this;
+    const steps = () => undoDepth(editor.state) as number;
+    const before = steps();
+    // Each paste, cut and drop is an undo step of its own.
+    const alone = /paste|cut|drop/.test(String(edit.getMeta('uiEvent')));
+    next(alone ? ownStep(edit) : edit);
+    // A step whose text was erased stays in the history, where it would take a press to no effect.
+    if (isHistoryTransaction(edit) && edit.doc.eq(edit.before)) {
+      runInRich(editor, steps() < before ? 'undo' : 'redo');
+    }
+  },
 });

@@ -76,6 +76,19 @@ body[data-mode='split'] {
   color: var(--muted);
 }
 
+.preview quipu-rendered {
+  display: block;
+}
+
+/* A leaf that is not drawn yet. */
+.preview quipu-rendered:empty {
+  height: 600em;
+}
+
+.preview .note > :first-child > :first-child {
+  margin-top: 0;
+}
+
 [data-mode='split'] .preview {
   border-left: 1px solid var(--line);
 }

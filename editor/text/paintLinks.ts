@@ -16,10 +16,13 @@ export function widened({ state: { doc } }: Painter, visible: readonly Span[]) {
 }
 
 /** Shows what an image or an embed stands for, after its source. */
-export function paintEmbed(painter: Painter, span: Span) {
-  const source = painter.text(span);
+export function paintEmbed(
+  painter: Painter,
+  span: Span,
+  source = painter.text(span),
+) {
   const line = painter.state.doc.lineAt(span.to);
-  const shape = line.text.trim() === source ? 'wide' : 'inline';
+  const shape = line.text.trim() === painter.text(span) ? 'wide' : 'inline';
   painter.attach(span.to, new RenderedWidget(painter.noteId, source, shape));
 }
 

@@ -1,9 +1,6 @@
 import { WidgetType, type EditorView } from '@codemirror/view';
 import { closestTo } from '../dom';
-import { Rendered } from '../preview/rendered';
-
-/** `inline` stands among words, `wide` takes the width of its line, and `block` stands for whole lines. */
-type Shape = 'inline' | 'wide' | 'block';
+import { renderedPiece, type Shape } from '../preview/rendered';
 
 /** A piece of Markdown, drawn as the preview draws it. A click on it puts the cursor in its source. */
 export class RenderedWidget extends WidgetType {
@@ -24,8 +21,7 @@ export class RenderedWidget extends WidgetType {
   }
 
   toDOM(view: EditorView) {
-    const element = new Rendered(`piece ${this.shape}`);
-    element.show(this.noteId, this.source);
+    const element = renderedPiece(this.noteId, this.source, this.shape);
     element.onmousedown = event => {
       if (closestTo(event, 'audio, video, button, summary')) return;
       event.preventDefault();

@@ -14,6 +14,7 @@ import {
   Annotation,
   Compartment,
   EditorState,
+  Transaction,
   type Extension,
   type StateEffect,
 } from '@codemirror/state';
@@ -35,7 +36,13 @@ import type {
 import { toLf } from '../../src/notes/lineEnds';
 import type { Span } from '../../src/notes/types';
 import { trimCommonEnds, wordDifferences } from '../../src/utils/difference';
-import { NoteEditor, REACH, UNDO_STEPS, type Body } from '../noteEditor';
+import {
+  NoteEditor,
+  REACH,
+  READING_LINE,
+  UNDO_STEPS,
+  type Body,
+} from '../noteEditor';
 import { updateCompletion } from '../links/completion';
 import { keptLength } from '../passages';
 import { offerFiles } from '../paste/files';
@@ -44,6 +51,7 @@ import { alignmentOf, spanOfSpot } from '../spots';
 import { edit, onOwnLines, ownStep } from './edits';
 import { flash, flashing } from './flash';
 import { revealing, unfocused } from './revealed';
+import { headingBefore, surveying } from './survey';
 
 const fromHost = Annotation.define<true>();
 const configurable = new Compartment();
@@ -92,6 +100,8 @@ export abstract class TextNote extends NoteEditor {
   protected abstract extensions(): Extension;
   /** The extensions that follow the appearance. */
   protected abstract options(): Extension;
+  /** Whether a cursor at this place is in code or in a comment. */
+  protected abstract isLiteral(at: number): boolean;
 
   show() {
     const state =
@@ -100,6 +110,7 @@ export abstract class TextNote extends NoteEditor {
         doc: this.firstText,
         extensions: [
           this.listeners(),
+          surveying(this.format, () => this.scrolled()),
           this.extensions(),
           basics,
           configurable.of(this.configuration()),
@@ -109,6 +120,7 @@ export abstract class TextNote extends NoteEditor {
     const { body: parent } = document;
     this.view = new EditorView({ state, parent, scrollTo: this.scrolledTo });
     this.resizes.observe(this.view.contentDOM);
+    requestAnimationFrame(() => this.view.dom.isConnected && this.scrolled());
   }
 
   hide() {
@@ -224,6 +236,13 @@ export abstract class TextNote extends NoteEditor {
     return { from: span.from, to: end };
   }
 
+  erase({ from, to }: Span) {
+    this.view.dispatch({
+      changes: { from, to },
+      annotations: Transaction.addToHistory.of(false),
+    });
+  }
+
   writeSource(span: Span, source: string) {
     const changes = wordDifferences(this.textIn(span), toLf(source)).map(
       ({ from, to, insert }) => ({
@@ -254,10 +273,6 @@ export abstract class TextNote extends NoteEditor {
     return from + keptLength(this.textIn({ from, to: from + limit }));
   }
 
-  protected isLiteral(_at: number) {
-    return false;
-  }
-
   protected showSpan({ from, to }: Span, y: 'start' | 'center') {
     this.view.dispatch({
       selection: { anchor: to },
@@ -266,7 +281,13 @@ export abstract class TextNote extends NoteEditor {
   }
 
   protected scrolled() {
-    this.reportScroll(this.view.scrollDOM, -1);
+    const { view } = this;
+    const reading = view.lineBlockAtHeight(READING_LINE - view.documentTop).to;
+    this.reportReading(view.scrollDOM, reading);
+  }
+
+  protected reportReading(scroller: Element, at: number) {
+    this.reportScroll(scroller, headingBefore(this.view.state, at));
   }
 
   protected updated({ transactions, docChanged, selectionSet }: ViewUpdate) {

@@ -1,7 +1,5 @@
 import { findMentions, linkMention } from '../notes/links/mentions';
-import { bodyOf } from '../notes/parts';
-import { blocksOf } from '../notes/rich/file';
-import { blocksToMarkdown } from '../notes/rich/toMarkdown';
+import { readableBody } from '../notes/readable';
 import { wholeCharacter } from '../notes/splice';
 import type { NoteText } from '../notes/types';
 
@@ -12,9 +10,6 @@ interface Said {
 
 /** The longest message that a user can send. */
 export const QUESTION_LIMIT = 4000;
-
-const wordsOf = (note: NoteText) =>
-  note.format === 'rich' ? blocksToMarkdown(blocksOf(note.text)) : bodyOf(note);
 
 /** The newest messages that fit, starting with one of the user's, as some models demand. */
 function latestOf(history: readonly Said[], room: number, most: number) {
@@ -40,7 +35,7 @@ export function fitTurn(
 ) {
   const notes = attached.map(note => ({
     title: note.title,
-    text: wordsOf(note),
+    text: readableBody(note),
   }));
   const sum = (texts: string[]) =>
     texts.reduce((total, text) => total + text.length, 0);

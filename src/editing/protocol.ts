@@ -147,7 +147,7 @@ export interface PageCalls {
     appearance: Appearance;
     /** The locale `page`, with its placeholders left in. */
     strings: Record<string, string>;
-    /** Keys to hand to the host, such as `Mod-k`, `Mod-Shift-f` or `Escape`. */
+    /** Keys to hand to the host, such as `Mod-k` or `Mod-Shift-f`. */
     shortcuts: string[];
   }): void;
   /** A note that was open before keeps its undo steps, cursor and scroll; a body that differs is one undoable edit. */

@@ -131,12 +131,22 @@ for (const format of NOTE_FORMATS) {
       await host.type('{Mod+z}');
       await host.holds('Today: buy flour.');
 
-      await say(3, 'Need it');
-      await host.type(' (twice)');
+      await say(3, 'Need', 'Need it');
+      await host.page.keyboard.insertText(' (twice)');
       await say(3, 'Knead it well');
-      await host.type('!' + '{ArrowLeft}'.repeat(13) + 'very ');
-      await say(3, 'Knead it well today');
-      await host.holds('Today: buy flour. Knead it very well today (twice)!');
+      await host.type('{Mod+z}');
+      await host.holds('Today: buy flour. (twice)');
+      await host.type('{Mod+z}{Mod+z}');
+      await host.holds('Today:');
+      await host.type('{Mod+Shift+Z}'.repeat(3) + '{End}');
+      await host.holds('Today: buy flour. Knead it well (twice)');
+
+      await say(4, 'then rest');
+      await host.type('!' + '{ArrowLeft}'.repeat(5) + 'do ');
+      await say(4, 'then rest it');
+      await host.holds(
+        'Today: buy flour. Knead it well (twice) then do rest it!',
+      );
     });
 
     test('replaces only the part that was sent to the assistant, after more typing or a cut', async () => {
@@ -215,6 +225,16 @@ for (const format of NOTE_FORMATS) {
       );
       await host.page.getByRole('img', { name: 'Cord' }).click();
       await host.hears('showImage', { label: 'Cord' });
+    });
+
+    test('has no links in code, and lets Tab out of the text after Escape', async () => {
+      const host = await start();
+      await host.open(format, '[[A]] `[[B]]`\n\n```\n\n[[C]] #d\n```\n\n- e');
+      const links = () => host.body.locator('a, .tag').allTextContents();
+      expect(await links()).toEqual(['A']);
+      await host.type('{Enter}{Enter}```{Enter}[[F]]{Escape}{Tab}');
+      await host.hears('focused', { focused: false });
+      await eventually(async () => expect(await links()).toEqual(['A']));
     });
 
     test('changes in no way while read-only, and still forwards shortcuts', async () => {

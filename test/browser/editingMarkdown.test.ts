@@ -32,6 +32,18 @@ test('marks show only on the line with the cursor, and code holds no links', asy
   await host.hears('followUrl', 'https://example.org');
 });
 
+test('a link or an image by label is drawn once the label is defined', async () => {
+  const host = await start();
+  const uses = '[a][One] [two][] [two] [b][none] ![Cord][pic]';
+  const labels = ['[one]: https://example.org', '[pic]: <a b.png>'];
+  await host.open('markdown', [uses, '', ...labels].join('\n'));
+  await host.page.getByRole('img', { name: 'Cord' }).waitFor();
+  await host.type('{Enter}[two]: Two.md');
+  await shows(host, ['a two two [b][none] ', '', ...labels, '[two]: Two.md']);
+  await host.page.getByRole('link', { name: 'a', exact: true }).click();
+  await host.hears('followUrl', 'https://example.org');
+});
+
 test('lists continue and nest, brackets pair, and keys style the text', async () => {
   const host = await start();
   const expected = {
@@ -48,6 +60,7 @@ test('lists continue and nest, brackets pair, and keys style the text', async ()
     '```{Enter}a{Enter}```{Enter}b': '```\na\n```\nb',
     'a {Mod+b}b {Mod+b}c{Mod+i}{Mod+i}': 'a **b** c',
     '{Mod+b}{Mod+i}a{Mod+i}{Mod+b} b': '***a*** b',
+    '{Mod+Shift+H}a{End} {Mod+Shift+C}b': '==a== `b`',
     'word{Shift+Home}=={End}': '==word==',
     'a b{Shift+Home}{Mod+b}{Mod+i}{Mod+b}': '*a b*',
     '| a | b |{Enter}|-|-|{Enter}| 1 | 2 |{Tab}3{Tab}4':
@@ -145,6 +158,30 @@ test('the preview follows typing, scrolls in step, and a cycle of embeds stops',
       Math.abs((await host.body.getByText('Part 20').boundingBox())!.y),
     ).toBeLessThan(80),
   );
+});
+
+test('a long note is drawn as it is read, with its footnotes, its tasks and all of it in a copy', async () => {
+  const host = await start();
+  const note = (mark: string) =>
+    `${'Words.\n\n'.repeat(2000)}- [${mark}] Middle[^1]\n\n${'Words.\n\n'.repeat(2000)}[^1]: Aside`;
+  const inView = (text: string) =>
+    eventually(async () => {
+      const box = await preview(host).getByText(text).boundingBox();
+      expect(Math.abs(box!.y - 450)).toBeLessThan(450);
+    });
+  await host.configure({ mode: 'read' });
+  await host.open('markdown', note(' '));
+  await host.type('{End}');
+  await preview(host).getByRole('link', { name: 'Back to the text' }).click();
+  await inView('Middle');
+  await preview(host).getByRole('checkbox').click();
+  await host.holds(note('x'));
+  await preview(host).getByRole('link', { name: '1' }).click();
+  await inView('Aside');
+  const drawn = () => preview(host).locator('p').count();
+  expect(await drawn()).toBeLessThan(4000);
+  await host.type('{Mod+a}{Mod+c}');
+  expect(await drawn()).toBe(4002);
 });
 
 test('script in a note never runs, and a remote image loads only when asked for', async () => {

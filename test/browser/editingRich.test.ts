@@ -29,6 +29,7 @@ test('Markdown shortcuts make blocks and marks, which the toolbar is told of', a
     ['a **b** `c` {Mod+i}d', 'a **b** `c` *d*', ['italic']],
     ['- a{Enter}{Tab}b', '- a\n  - b', ['bulletList']],
     ['- [ ] a{Mod+Enter}{Enter}b', '- [x] a\n- [ ] b', ['taskList']],
+    ['{Mod+Shift+H}a{Mod+Shift+H} {Mod+Shift+C}b', '==a== `b`', ['code']],
     ['> a', '> a', ['blockquote']],
     ['```js{Enter}[[a', '```js\n[[a\n```', ['codeBlock']],
     [

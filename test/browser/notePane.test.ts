@@ -10,6 +10,7 @@ import {
   menuItem,
   noteBody,
   noteTitle,
+  tile,
   type Device,
 } from '../support/steps';
 
@@ -121,6 +122,33 @@ test('the toolbar shows the active marks and leaves the cursor in the text', asy
   await page.getByRole('button', { name: 'Bold', pressed: true }).waitFor();
   await button(page, 'Checklist').tap();
   await fileIs(page, 'Note', '- [ ] plain **strong**');
+});
+
+test('by keyboard alone, the text keeps the keys through modes, sheets and links, and Tab goes out and in', async () => {
+  const page = await app.open('desktop');
+  await importNotes(page, { 'One.md': '[[Two]]', 'Two.md': 'second' });
+  const frame = page.frameLocator('iframe');
+  const body = noteBody(page);
+  await tile(page, 'One').focus();
+  for (const [key, focused] of [
+    ['Enter', body],
+    ['ControlOrMeta+e', frame.getByRole('region', { name: 'Preview' })],
+    ['ControlOrMeta+e', body],
+    ['ControlOrMeta+Shift+Y', button(page, 'Close')],
+    ['Escape', body],
+    ['Tab', button(page, 'Link to a note')],
+    ['Shift+Tab', body],
+    ['ArrowUp', noteTitle(page)],
+    ['End', noteTitle(page)],
+    ['ArrowDown', body],
+    ['ControlOrMeta+Enter', body.filter({ hasText: 'second' })],
+  ] as const) {
+    await page.keyboard.press(key);
+    await eventually(async () => {
+      const has = await focused.evaluate(part => part.matches(':focus'));
+      expect({ key, has }).toEqual({ key, has: true });
+    });
+  }
 });
 
 test('Contents jumps to a heading, and the title gives way until the note is back at its top', async () => {

@@ -11,7 +11,7 @@ export default {
   changes_other:
     'Restoring makes {{count, number}} changes to the current text.',
   same: 'This snapshot is the same as the current text.',
-  sameWords: 'The words are the same. Only the formatting differs.',
+  sameWords: 'It reads the same. Only the spacing or the format differs.',
   blank: 'The note was empty.',
   empty: {
     title: 'No snapshots yet',

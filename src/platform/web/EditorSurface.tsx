@@ -35,6 +35,8 @@ export default function EditorSurface({
       ref={frame}
       title={label}
       src="/editor/index.html"
+      // Without one, a closing dialog that hands the focus back would take the frame out of the tab order.
+      tabIndex={0}
       allow="fullscreen"
       style={frameStyle}
     />

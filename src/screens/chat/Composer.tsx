@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -9,16 +10,18 @@ import { QUESTION_LIMIT } from '../../assist/chat';
 import IconButton from '../../components/IconButton';
 import { useOnline } from '../../hooks/useOnline';
 import { useLook, useStyles, type Look } from '../../theme/look';
+import { scalable } from '../../theme/scalable';
 import { useSize } from '../../theme/size';
 import { fonts, radius, space } from '../../theme/tokens';
 import type { ChatState } from './useChat';
 
 export default function Composer({ chat }: { chat: ChatState }) {
   const { t } = useTranslation();
-  const { colors } = useLook();
+  const { colors, dark } = useLook();
   const styles = useStyles(styleSheet);
   const online = useOnline();
   const desktop = useSize() === 'desktop';
+  const [focused, setFocused] = useState(false);
   const question = chat.draft.trim();
   const ready = online && question !== '' && !chat.busy;
   const send = () => ready && void chat.ask(question);
@@ -32,16 +35,20 @@ export default function Composer({ chat }: { chat: ChatState }) {
   }
 
   return (
-    <View style={styles.composer}>
+    <View style={[styles.composer, focused && styles.focused]}>
       <TextInput
         multiline
         autoFocus={desktop}
         aria-label={t('assist.chat.message')}
         placeholder={t(online ? 'assist.chat.message' : 'suggest.offline')}
         placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        keyboardAppearance={dark ? 'dark' : 'light'}
         maxLength={QUESTION_LIMIT}
         value={chat.draft}
         onChangeText={chat.setDraft}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         onKeyPress={desktop ? sendOnEnter : undefined}
         style={styles.input}
       />
@@ -70,7 +77,11 @@ const styleSheet = ({ colors }: Look) =>
       borderColor: colors.outline,
       backgroundColor: colors.card,
     },
-    input: {
+    focused: {
+      borderColor: colors.accent,
+      boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+    },
+    input: scalable({
       flex: 1,
       minWidth: 0,
       maxHeight: 140,
@@ -79,5 +90,5 @@ const styleSheet = ({ colors }: Look) =>
       color: colors.text,
       fontFamily: fonts.sans,
       fontSize: 16,
-    },
+    }),
   });

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { StyleSheet, Text as Span } from 'react-native';
 import type { MarkdownToken } from '../../notes/markdownTokens';
 import { useStyles, type Look } from '../../theme/look';
+import { scalable } from '../../theme/scalable';
 import { fonts } from '../../theme/tokens';
 
 export type Follow = (link: { note: string } | { url: string }) => void;
@@ -68,10 +69,10 @@ const styleSheet = ({ colors }: Look) =>
       backgroundColor: colors.warningFill,
       color: colors.onWarningFill,
     },
-    code: {
+    code: scalable({
       fontFamily: fonts.mono,
       fontSize: 13,
       backgroundColor: colors.hover,
-    },
+    }),
     link: { color: colors.accent, textDecorationLine: 'underline' },
   });

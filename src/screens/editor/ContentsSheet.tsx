@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
+import LongList from '../../components/LongList';
 import Sheet from '../../components/Sheet';
 import ContentsRow from './ContentsRow';
 import { useContents } from './useContents';
@@ -41,7 +41,7 @@ export default function ContentsSheet({ note, onClose }: NoteSheetProps) {
       {rows.length <= MANY ? (
         rows.map(draw)
       ) : (
-        <FlashList data={rows} renderItem={({ item }) => draw(item)} />
+        <LongList data={rows} renderItem={({ item }) => draw(item)} />
       )}
     </Sheet>
   );

@@ -84,7 +84,6 @@ export default function EditorPane({ noteId, place, visible }: Props) {
             format={note.format}
             readOnly={readOnly}
             layout={layout}
-            commands={commands}
           />
         )}
       </View>

@@ -123,7 +123,7 @@ export function useNoteCommands(layout: PaneLayout): readonly Command[] {
         menu,
         label: t('history.title'),
         icon: 'history',
-        shortcut: 'Mod-Shift-h',
+        shortcut: 'Mod-Shift-y',
         run: () => showSheet(HistorySheet),
       },
       {

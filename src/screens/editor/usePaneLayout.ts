@@ -40,6 +40,7 @@ export function usePaneLayout(format: NoteFormat | undefined) {
     const scale = (textSize * fontScale) / 16;
     return {
       phone: size === 'phone',
+      width: card,
       compact: card < LEAST_FOR_FULL_BAR,
       cramped,
       canSplit,

@@ -35,8 +35,8 @@ export default function NoteHeading({ note, readOnly, layout }: Props) {
   const session = useEditorSession();
   const title = useRef<TextInput>(null);
   const [height, setHeight] = useState(0);
-  const [naming, setNaming] = useState(false);
-  const lift = useHeadingFolded(layout) && !naming ? -height : 0;
+  const [focused, setFocused] = useState(false);
+  const lift = useHeadingFolded(layout) && !focused ? -height : 0;
   const folding = useAnimatedStyle(
     () => ({ marginTop: withTiming(lift, { duration: 160 }) }),
     [lift],
@@ -77,6 +77,8 @@ export default function NoteHeading({ note, readOnly, layout }: Props) {
     >
       <Animated.View style={folding}>
         <View
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           onLayout={event => setHeight(event.nativeEvent.layout.height)}
           style={[
             styles.column,
@@ -95,7 +97,6 @@ export default function NoteHeading({ note, readOnly, layout }: Props) {
             untitled={untitled}
             readOnly={readOnly}
             large={!layout.compact}
-            onFocusChange={setNaming}
           />
           <TagLine note={note} readOnly={readOnly} />
           <FileWarning note={note} readOnly={readOnly} />

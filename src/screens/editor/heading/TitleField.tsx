@@ -1,12 +1,19 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputKeyPressEvent,
+} from 'react-native';
 import Text from '../../../components/Text';
 import { useEditorSession } from '../../../context/OpenNoteContext';
 import { explain } from '../../../locales/explain';
 import { LIMITS } from '../../../notes/limits';
 import type { Note } from '../../../store/types';
 import { useLook } from '../../../theme/look';
+import { scalable } from '../../../theme/scalable';
 import { typography } from '../../../theme/tokens';
 import { useTitleDraft } from './useTitleDraft';
 
@@ -17,18 +24,23 @@ interface Props {
   untitled: boolean;
   readOnly: boolean;
   large: boolean;
-  onFocusChange: (focused: boolean) => void;
 }
+
+/** A title is large already, and at twice the size would break inside its words. */
+const MOST_SCALE = 1.4;
 
 /** A long title is set smaller, so that it leaves room for the note. */
 function typeFor(length: number, large: boolean) {
   const fontSize =
     (length > 100 ? 17 : length > 44 ? 21 : 28) + (large ? 5 : 0);
-  return {
-    fontSize,
-    lineHeight: Math.round(fontSize * 1.28),
-    letterSpacing: fontSize * -0.02,
-  };
+  return scalable(
+    {
+      fontSize,
+      lineHeight: Math.round(fontSize * 1.28),
+      letterSpacing: fontSize * -0.02,
+    },
+    MOST_SCALE,
+  );
 }
 
 export default function TitleField({
@@ -37,12 +49,20 @@ export default function TitleField({
   untitled,
   readOnly,
   large,
-  onFocusChange,
 }: Props) {
   const { t } = useTranslation();
   const { colors, dark } = useLook();
   const session = useEditorSession();
   const { text, error, type, finish } = useTitleDraft(note);
+
+  // Only a browser reports the arrow keys.
+  function leaveDownwards(event: TextInputKeyPressEvent) {
+    const { selectionEnd } = event.target as { selectionEnd?: number };
+    if (event.nativeEvent.key === 'ArrowDown' && selectionEnd === text.length) {
+      event.preventDefault();
+      session.focus('start');
+    }
+  }
 
   return (
     <View>
@@ -57,6 +77,7 @@ export default function TitleField({
         value={text}
         readOnly={readOnly}
         maxLength={LIMITS.titleLength}
+        maxFontSizeMultiplier={MOST_SCALE}
         multiline
         scrollEnabled={false}
         selectTextOnFocus={untitled}
@@ -65,11 +86,8 @@ export default function TitleField({
         // A browser submits a multi-line field only with this. A phone goes by `submitBehavior`.
         blurOnSubmit
         onChangeText={typed => type(typed.replace(/[\r\n]+/g, ' '))}
-        onFocus={() => onFocusChange(true)}
-        onBlur={() => {
-          onFocusChange(false);
-          void finish();
-        }}
+        onKeyPress={leaveDownwards}
+        onBlur={() => void finish()}
         onSubmitEditing={() => {
           if (text.trim()) session.focus(note.wordCount ? 'start' : undefined);
           void finish();

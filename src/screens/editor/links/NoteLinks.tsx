@@ -17,7 +17,7 @@ import { useLook } from '../../../theme/look';
 import { space } from '../../../theme/tokens';
 import RelatedNotes from '../../suggest/RelatedNotes';
 import LinkGroup from './LinkGroup';
-import { useBacklinkCount, whenOthersChange } from './queries';
+import { useBacklinkCount, whenLinksChange, whenOthersChange } from './queries';
 import ReferrerCard from './ReferrerCard';
 import { useFollowing } from './useFollowing';
 
@@ -107,8 +107,10 @@ function Outgoing({ noteId, ground }: Props) {
   const { colors } = useLook();
   const { follow } = useFollowing();
   const [shown, setShown] = useState(PAGE);
-  const links = useStoreQuery(['outgoing', noteId], ws =>
-    outgoingLinks(ws, noteId),
+  const links = useStoreQuery(
+    ['outgoing', noteId],
+    ws => outgoingLinks(ws, noteId),
+    whenLinksChange,
   ).data;
   if (!links?.length) return null;
   return (

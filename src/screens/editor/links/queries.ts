@@ -8,9 +8,14 @@ export const whenOthersChange = (noteId: string) => ({
     subject === 'notes' && !(typed && noteIds.includes(noteId)),
 });
 
+export const whenLinksChange = {
+  staleAfter: ({ subject, wordsOnly }: StoreChange) =>
+    (subject === 'notes' || subject === 'folders') && !wordsOnly,
+};
+
 export const useBacklinkCount = (noteId: string) =>
   useStoreQuery(
     ['backlinkCount', noteId],
     ws => countBacklinks(ws, noteId),
-    whenOthersChange(noteId),
+    whenLinksChange,
   ).data;

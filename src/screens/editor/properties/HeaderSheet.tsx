@@ -8,6 +8,7 @@ import { useOverlay } from '../../../context/OverlayContext';
 import { mergeText } from '../../../editing/merge';
 import { readHeader } from '../../../notes/header/read';
 import { headerOf, withHeader } from '../../../notes/parts';
+import { scalable } from '../../../theme/scalable';
 import { typography } from '../../../theme/tokens';
 import { useNoteEdit } from '../useNoteEdit';
 import type { NoteSheetProps } from '../useNoteSheet';
@@ -76,5 +77,5 @@ export default function HeaderSheet({ note, onClose }: NoteSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  yaml: { ...typography.code, height: 220 },
+  yaml: { ...scalable(typography.code), height: 220 },
 });
