@@ -1,4 +1,8 @@
+import fc from 'fast-check';
 import { convertNote } from '../../src/notes/convert';
+import { parseQuery, type SearchTerm } from '../../src/notes/search/query';
+import { searchTokens } from '../../src/notes/search/tokens';
+import { matchTitles } from '../../src/store/completion';
 import { addNote, saveNote } from '../../src/store/notes';
 import { searchNotes } from '../../src/store/search';
 import { addFiles } from '../../src/store/takeFiles';
@@ -74,4 +78,69 @@ test('pages of a common word hold every note once: titles first, then the newest
   } while (after);
   expect(seen.slice(0, 3)).toEqual(['Commons', '699', '698']);
   expect([seen.length, new Set(seen).size]).toEqual([700, 700]);
+});
+
+test('whatever is typed finds just the notes that hold its words, and marks them', async () => {
+  const pieces = [
+    ...'tea te Téa NEAR OR c C++ c# 10 ß ss ё е 图 书 น้ำ 한 ﬁ fi ㍿ 🎉'.split(
+      ' ',
+    ),
+    ...'    ""--*^:()+{}\\%\'“’\0\n\u0301\u200d',
+  ];
+  const textOf = (maxLength: number, ...more: string[]) =>
+    fc.string({
+      unit: fc.constantFrom(...pieces, ...more),
+      maxLength,
+      size: 'max',
+    });
+  const texts = fc.sample(textOf(40), {
+    seed: 5,
+    numRuns: 40,
+  });
+  const ws = await freshWorkspace(
+    Object.fromEntries(texts.map((text, n) => [`x${n}.txt`, `. ${text}`])),
+  );
+  const holds = (text: string) => (term: SearchTerm) =>
+    ` ${searchTokens(text).join(' ')} `.includes(
+      ` ${term.tokens.join(' ')}${term.prefix ? '' : ' '}`,
+    );
+
+  await fc.assert(
+    fc.asyncProperty(textOf(6, '\ud83d', 'tag:', 'folder:'), async typed => {
+      const { items } = await searchNotes(ws, typed, { limit: 40 });
+      await matchTitles(ws, typed);
+      const { terms, excluded, ...filters } = parseQuery(typed);
+      if (terms.length === 0 || Object.values(filters).flat().length > 0)
+        return;
+      expect(items.map(hit => hit.key - 1).sort((a, b) => a - b)).toEqual(
+        texts.flatMap((text, n) =>
+          terms.every(holds(text)) && !excluded.some(holds(text)) ? n : [],
+        ),
+      );
+      expect(
+        items
+          .filter(hit => hit.excerpt.marks.length === 0)
+          .map(hit => hit.snippet),
+      ).toEqual([]);
+    }),
+    { seed: 5, numRuns: 400 },
+  );
+});
+
+test('a query can have 500 characters, whatever they fold into', async () => {
+  const ws = await freshWorkspace(files);
+  for (const piece of ['tag:a ', 'folder:a ', 'a-', '的', 'ﷺ', '㌖']) {
+    const typed = piece.repeat(500).slice(0, 500);
+    expect(await titles(ws, typed)).toEqual([]);
+    await expect(matchTitles(ws, `${typed.slice(301)}z`)).resolves.toEqual([]);
+  }
+  await expect(titles(ws, 'a'.repeat(501))).rejects.toThrow('tooLong');
+});
+
+test('a word with accents is quoted from far down a long note', async () => {
+  const ws = await freshWorkspace({
+    'A.md': `${'Привет мир. '.repeat(5000)}Ёлка`,
+  });
+  const [{ excerpt }] = (await searchNotes(ws, 'елка')).items;
+  expect(excerpt.text.slice(excerpt.marks[0].from)).toBe('Ёлка');
 });

@@ -208,3 +208,12 @@ describe('replace-all that is cut short', () => {
     ).toMatch(/^teh \d+ teh$/);
   });
 });
+
+test('a replacement that would make a note too large is refused before it is made', async () => {
+  const ws = await freshWorkspace({ 'A.md': 'a '.repeat(20_000), 'B.md': 'a' });
+  await expect(replaceAll(ws, 'a', 'x'.repeat(100_000))).rejects.toMatchObject({
+    reason: 'notes.refused.tooLarge',
+    values: { inNote: 'A' },
+  });
+  expect(await textOf(ws, 'B')).toBe('a');
+});

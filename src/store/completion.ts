@@ -35,7 +35,7 @@ const EACH_WAY = 40;
 
 /** Queries for the keys of notes that may match. Each stops after a few, whatever the library's size. */
 function waysToMatch(ws: WorkspaceStore, query: string) {
-  const words = searchTokens(query);
+  const words = [...new Set(searchTokens(query))];
   const start = nameKey(query);
   const byStart = {
     sql: `SELECT key FROM notes WHERE ${LIVE} AND title_key >= ? AND title_key < ? ORDER BY title_key`,

@@ -13,11 +13,13 @@ interface Token extends Span {
 }
 
 const WORD = new RegExp(
-  `([a-zA-Z\\d]{1,500}(?![a-zA-Z\\d+#]|[^\\0-\\x7f]))|[${SINGLES}][\\u3099\\u309a\\uff9e\\uff9f]?|(?:(?![${SINGLES}])[\\p{L}\\p{M}\\p{N}\\xad]|\\u200c|\\u200d){1,500}(?:\\+\\+|#(?![a-zA-Z\\xc0-\\u024f]))?`,
+  `([a-zA-Z\\d]{1,500}(?![a-zA-Z\\d+#]|[^\\0-\\x7f]))|[${SINGLES}][\\u3099\\u309a\\uff9e\\uff9f]?|(?:(?![${SINGLES}])[\\p{L}\\p{M}\\p{N}\\xad]|\\u200c|\\u200d){1,500}(?:\\+\\+|#(?![a-zA-Z\\xc0-\\u024f]))?|\\p{So}`,
   'gu',
 );
 const LEAD = 40;
 const LENGTH = 180;
+/** Of a note's characters, word by word, for an excerpt. */
+const MOST_READ = 20_000;
 
 function makePatterns(terms: readonly SearchTerm[]) {
   const spelled = terms.map(
@@ -116,15 +118,28 @@ function lineAt(
   return { text: line, marks: findTerms(line, terms) };
 }
 
-/** One line of a text from just before a match, or null if there is none. */
+const withoutAccents = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC');
+
+/** One line of a text from just before a match, or null if none is found. */
 export function searchExcerpt(
   text: string,
   terms: readonly SearchTerm[],
 ): SearchExcerpt | null {
   if (!terms.length) return null;
-  const at = text.search(patternsOf(terms).asSpelled);
-  const quick = at >= 0 && lineAt(text, at, terms);
-  if (quick && quick.marks.length > 0) return quick;
-  const [first] = findTerms(text, terms, 1);
-  return first ? lineAt(text, first.from, terms) : null;
+  const { asSpelled } = patternsOf(terms);
+  // From the quickest way to the surest. The line's own marks tell whether a way was right.
+  for (const placeOfMatch of [
+    () => text.search(asSpelled),
+    () => withoutAccents(text).search(asSpelled),
+    () => findTerms(text.slice(0, MOST_READ), terms, 1).at(0)?.from ?? -1,
+  ]) {
+    const at = placeOfMatch();
+    const line = at >= 0 && lineAt(text, at, terms);
+    if (line && line.marks.length > 0) return line;
+  }
+  return null;
 }
