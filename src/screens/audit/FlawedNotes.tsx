@@ -1,7 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
+import LongList from '../../components/LongList';
+import NotePicker from '../../components/NotePicker';
 import Pending from '../../components/Pending';
 import Text from '../../components/Text';
 import Tick from '../../components/Tick';
@@ -18,7 +19,6 @@ import { useSelection } from '../library/useSelection';
 import { useOrganizeItem } from '../suggest/useOrganizeItem';
 import AllClear from './AllClear';
 import Finding from './Finding';
-import NotePicker from '../../components/NotePicker';
 
 const MEND_ICONS = {
   untagged: 'tag',
@@ -94,12 +94,11 @@ export default function FlawedNotes({ flaw }: { flaw: NoteFlaw }) {
             : t(`tools.audit.${flaw}.about`)}
         </Text>
       </Tick>
-      <FlashList
+      <LongList
         data={list.items}
         keyExtractor={note => note.id}
         onEndReached={list.loadMore}
         onEndReachedThreshold={3}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: note }) => (
           <Finding
             title={note.title}

@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
+import LongList from '../../components/LongList';
+import NotePicker from '../../components/NotePicker';
 import Pending from '../../components/Pending';
 import Text from '../../components/Text';
 import { useOverlay } from '../../context/OverlayContext';
@@ -19,7 +20,6 @@ import { followLink } from '../../store/notes';
 import { space } from '../../theme/tokens';
 import AllClear from './AllClear';
 import Finding from './Finding';
-import NotePicker from '../../components/NotePicker';
 
 export default function MissingNotes() {
   const { t } = useTranslation();
@@ -59,12 +59,11 @@ export default function MissingNotes() {
       <Text variant="small" color="muted" style={styles.about}>
         {t('tools.audit.unresolved.about')}
       </Text>
-      <FlashList
+      <LongList
         data={list.items}
         keyExtractor={missing => missing.leaf}
         onEndReached={list.loadMore}
         onEndReachedThreshold={3}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <Finding
             title={item.target}

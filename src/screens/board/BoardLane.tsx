@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import LongList from '../../components/LongList';
 import Pending from '../../components/Pending';
 import Text from '../../components/Text';
 import { useStyles, type Look } from '../../theme/look';
@@ -56,13 +56,12 @@ function BoardLane({
         {/* The list takes the whole height, and the ground behind it only that of the cards. */}
         <View style={[styles.ground, styles.bottom, { height }, tint]} />
         {cards.items ? (
-          <FlashList
+          <LongList
             data={cards.items}
             keyExtractor={note => note.id}
             onEndReached={cards.loadMore}
             onEndReachedThreshold={3}
             overrideProps={{ initialDrawBatchSize: A_SCREENFUL }}
-            maintainVisibleContentPosition={{ disabled: true }}
             onContentSizeChange={(_, all) => setHeight(all)}
             ListHeaderComponent={
               landing ? (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
@@ -17,12 +17,12 @@ import ViewFrame from '../../components/ViewFrame';
 import { useFilter } from '../../context/FilterContext';
 import { useNewNote } from '../../hooks/useNewNote';
 import { useStorePages } from '../../hooks/useStoreQuery';
+import { useToday } from '../../hooks/useToday';
 import { pageNotes } from '../../store/lists';
 import { useSize } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import MonthCard from './MonthCard';
 import { spellDay } from './months';
-import { useToday } from './useToday';
 
 export default function CalendarScreen() {
   const { t } = useTranslation();
@@ -34,6 +34,10 @@ export default function CalendarScreen() {
   const today = useToday();
   const [picked, setPicked] = useState<string | null>(null);
   const day = picked ?? today;
+  const pick = useCallback(
+    (next: string) => setPicked(next === today ? null : next),
+    [today],
+  );
   const list = useStorePages(['calendar.day', filter, day], (ws, after) =>
     pageNotes(ws, {
       filter: { ...filter, from: day, to: day },
@@ -52,7 +56,7 @@ export default function CalendarScreen() {
       day={day}
       today={today}
       roomy={!phone && width > 760 && height > 600}
-      onPick={next => setPicked(next === today ? null : next)}
+      onPick={pick}
     />
   );
 

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AccentFill from '../../components/AccentFill';
@@ -18,18 +18,19 @@ interface Props {
   /** It belongs to the month before or after. */
   outside: boolean;
   roomy: boolean;
-  onPress: () => void;
+  onPick: (day: string) => void;
   ref?: Ref<View>;
 }
 
-export default function DayCell({
+function DayCell({
   day,
   notes,
   chosen,
   isToday,
   outside,
   roomy,
-  ...tap
+  onPick,
+  ref,
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
@@ -63,7 +64,8 @@ export default function DayCell({
 
   return (
     <Tap
-      {...tap}
+      ref={ref}
+      onPress={() => onPick(day)}
       aria-label={spoken(
         t('views.calendar.day', {
           count,
@@ -118,6 +120,8 @@ export default function DayCell({
     </Tap>
   );
 }
+
+export default memo(DayCell);
 
 const styleSheet = ({ colors, dark }: Look) =>
   StyleSheet.create({

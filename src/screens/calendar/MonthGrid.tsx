@@ -92,7 +92,7 @@ export default function MonthGrid({
                 isToday={each === today}
                 outside={!isSameMonth(each, day)}
                 roomy={roomy}
-                onPress={() => onPick(each)}
+                onPick={onPick}
               />
             ) : (
               <View key={each} style={styles.weekday} />

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
-
 import CardSlice from '../../components/CardSlice';
+import LongList from '../../components/LongList';
 import Pending from '../../components/Pending';
 import TagChip from '../../components/TagChip';
 import Tap from '../../components/Tap';
@@ -124,16 +123,14 @@ export default function MatchList({ survey, replacement, choices }: Props) {
   }
 
   return (
-    <FlashList
+    <LongList
       key={JSON.stringify(search)}
       data={rows}
       keyExtractor={keyOf}
       getItemType={row => row.kind}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (
         <CardSlice first={item.kind === 'title'} last={item.kind === 'end'}>
           {draw(item)}

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
+import LongList from '../../components/LongList';
 import Marked from '../../components/Marked';
 import NoteTile from '../../components/NoteTile';
 import SectionTitle from '../../components/SectionTitle';
@@ -18,20 +19,16 @@ interface Props {
   onMore: () => void;
 }
 
-const UNANCHORED = { disabled: true };
-
 function HitList({ hits, ref, picked, onOpen, onMore }: Props) {
   const { t } = useTranslation();
   const menu = useNoteMenu();
   return (
-    <FlashList
+    <LongList
       ref={ref}
       data={hits}
       extraData={picked}
       onEndReached={onMore}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={UNANCHORED}
-      keyboardShouldPersistTaps="handled"
       // In a browser this would take the focus from the field at any scroll, also one by the arrow keys.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={styles.content}

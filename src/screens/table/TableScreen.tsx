@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import ComposeButton from '../../components/ComposeButton';
+import LongList from '../../components/LongList';
 import NoNotes from '../../components/NoNotes';
 import Pending from '../../components/Pending';
 import { useNoteMenu } from '../../components/useNoteActions';
@@ -90,21 +90,20 @@ export default function TableScreen() {
             style={styles.table}
           >
             <TableHead order={order} shift={shift} onSort={sortBy} />
-            {rows.items ? (
-              <FlashList
+            {rows.items && (
+              <LongList
                 key={JSON.stringify([filter, order])}
                 role="rowgroup"
                 data={rows.items}
                 keyExtractor={note => note.id}
                 onEndReached={rows.loadMore}
                 onEndReachedThreshold={5}
-                maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={phone ? styles.clearOfButton : undefined}
                 renderItem={({ item }) => (
                   <TableRow note={item} shift={shift} onMenu={noteMenu} />
                 )}
               />
-            ) : null}
+            )}
           </View>
         </Animated.ScrollView>
       )}
