@@ -59,3 +59,14 @@ body {
 :is(input, textarea, iframe, [tabindex='-1']):focus-visible {
   outline: none;
 }
+
+/* For each key in the editor, a browser goes through all rows that could be scrolled to, in every pane. */
+@media not (any-pointer: coarse) {
+  [data-resting] {
+    scrollbar-gutter: stable;
+  }
+
+  [data-resting]:not(:hover, :focus-within) {
+    overflow: hidden;
+  }
+}

@@ -5,6 +5,7 @@ import { useToday } from '../hooks/useToday';
 import { periodOf } from '../locales/dates';
 import { showNote } from '../navigation/go';
 import type { NoteSummary } from '../store/types';
+import { restingScroller } from '../theme/restingScroller';
 import { space } from '../theme/tokens';
 import LongList from './LongList';
 import NoteTile, { type NoteTileProps } from './NoteTile';
@@ -83,6 +84,7 @@ export default function NoteList({
 
   return (
     <LongList<Line>
+      {...restingScroller}
       {...list}
       ref={scroller}
       data={lines}

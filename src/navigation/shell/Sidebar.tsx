@@ -7,6 +7,7 @@ import { useFilter, type SharedFilter } from '../../context/FilterContext';
 import { useWorkspaceDetails } from '../../context/WorkspaceContext';
 import { useAuditBadge } from '../../screens/audit/useAuditCounts';
 import SyncButton from '../../screens/sync/SyncButton';
+import { restingScroller } from '../../theme/restingScroller';
 import { useStretch } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import { goTo, showView } from '../go';
@@ -127,6 +128,7 @@ function Sidebar({ here, onLeave }: Props) {
         <ComposeButton on="desktop" />
       </View>
       <FlatList
+        {...restingScroller}
         data={branches}
         initialNumToRender={30}
         keyExtractor={({ folder }) => folder.id}

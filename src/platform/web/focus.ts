@@ -13,38 +13,60 @@ export const inTextField = ({ target }: Event) =>
 
 const REMEMBERED = 30;
 
-/** Where the focus has been, the latest first. A list's row stands for a control of its that is drawn anew. */
-let trail: { control: HTMLElement; row: Element | null }[] = [];
+interface Stop {
+  control: HTMLElement;
+  /** A list's row stands for a control of its that is drawn anew. */
+  row: Element | null;
+}
 
-/** Gives a focus that is lost back to the page: where it last was there, or else at its start. */
+/** Where the focus has been outside dialogs, the latest first. */
+let trail: Stop[] = [];
+let inDialog = false;
+
+function noteFocus() {
+  const control = document.activeElement as HTMLElement;
+  if (control === document.body) return;
+  inDialog = control.closest('[aria-modal]') !== null;
+  const row = control.closest('[data-row]');
+  if (!inDialog) trail = [{ control, row }, ...trail.slice(0, REMEMBERED)];
+}
+
+/** Gives a lost focus back: to what had it before a dialog, else to where it last was on the page, else to the page's start. */
 function regainFocus() {
   const held = document.activeElement;
   if (held && held !== document.body && shows(held)) return;
   const main = document.querySelector<HTMLElement>('[role=main]');
+  // On a touch screen, text that got the focus would bring up the keyboard.
+  const anywhere = inDialog && matchMedia('(pointer: fine)').matches;
   const before = trail
-    .map(({ control, row }) =>
-      row && !control.isConnected ? controlsIn(row).at(0) : control,
+    .flatMap(({ control, row }) =>
+      row && !control.isConnected ? controlsIn(row) : control,
     )
     .find(
       control =>
-        // A field would bring up a touch screen's keyboard.
-        control?.matches('[tabindex="0"]') &&
-        main?.contains(control) &&
+        (anywhere || control.matches('[role=main] [tabindex="0"]')) &&
         shows(control),
     );
   (before ?? main)?.focus({ preventScroll: true });
 }
 
-window.addEventListener('focusin', ({ target }) => {
-  const control = target as HTMLElement;
-  const row = control.closest('[data-row]');
-  trail = [{ control, row }, ...trail.slice(0, REMEMBERED)];
-});
+/** By the next frame a closing dialog has let go of the focus, and a new page may have taken it. */
+const regainSoon = () => requestAnimationFrame(regainFocus);
 
-// By the next frame a closing dialog has let go of the focus, and the page may have taken it.
-window.addEventListener('keyup', () => requestAnimationFrame(regainFocus));
+window.addEventListener('focusin', noteFocus);
+// All that tells of the focus going into the editor's frame.
+window.addEventListener('blur', () => setTimeout(noteFocus));
+window.addEventListener('keyup', regainSoon, true);
+window.addEventListener('click', () => inDialog && regainSoon(), true);
+
+/** Sends the focus back to where it was before it came to this part of the page. */
+export function leave(part: HTMLElement) {
+  trail = trail.filter(({ control }) => control !== part);
+  part.blur();
+  regainFocus();
+}
 
 export function showPage(title: string) {
   document.title = title;
-  requestAnimationFrame(regainFocus);
+  regainSoon();
 }
