@@ -7,7 +7,7 @@ import { readEnvironment } from '../server/settings/read';
 import { nameKey, noteFileName, safeName } from '../src/notes/names';
 import type { AskModel } from '../src/store/suggest';
 import { addFiles } from '../src/store/takeFiles';
-import { tally } from '../src/suggest/tally';
+import { tally } from '../src/utils/tally';
 import { scratchWorkspace } from './scratchWorkspace';
 
 export const query = z.object({ body: z.string() });

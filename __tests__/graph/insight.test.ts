@@ -3,7 +3,7 @@ import { landmarksOf } from '../../src/graph/landmarks';
 import { type ColorBy, legendOf, NEUTRAL } from '../../src/graph/legend';
 import { buildNetwork, shortestPath } from '../../src/graph/network';
 import { countShown, narrowed, shownNodes } from '../../src/graph/shown';
-import { tally } from '../../src/graph/tally';
+import { commonestFirst } from '../../src/utils/tally';
 import { stepToward } from '../../src/graph/walk';
 import { seededRandom } from '../../src/utils/random';
 import { atlasOf } from '../support/graphs';
@@ -60,7 +60,7 @@ test('the topics of a large library are found', () => {
   }
   const { groups } = legendOf(atlasOf({ n: 3000, edges }), 'cluster', 12);
   const right = groups.map(
-    ({ nodes }) => tally(nodes.map(node => node % 8))[0][1],
+    ({ nodes }) => commonestFirst(nodes.map(node => node % 8))[0][1],
   );
   expect(groups).toHaveLength(8);
   expect(right.reduce((a, b) => a + b)).toBeGreaterThan(0.95 * 3000);

@@ -8,7 +8,7 @@ import { mirrorToMatch } from './layout/turn';
 import { pullAlong, setDown, towOf } from './layout/tow';
 import { degreesOf, neighboursOf } from './network';
 import { isOrphan, isWritten, type NodeKey, type NoteGraph } from './noteGraph';
-import { tally } from './tally';
+import { commonestFirst } from '../utils/tally';
 
 /** A graph with a place for every node. */
 export interface Atlas {
@@ -129,7 +129,9 @@ function* joinClusters({ graph, clusters }: Atlas): Work<boolean> {
     const around = neighboursOf(graph.written, node).map(
       other => clusters[other],
     );
-    const [commonest] = tally(around.filter(found => found !== NO_CLUSTER));
+    const [commonest] = commonestFirst(
+      around.filter(found => found !== NO_CLUSTER),
+    );
     if (!commonest) return false;
     clusters[node] = commonest[0];
     yield;

@@ -6,11 +6,12 @@ import { distanceBetween, type Points } from './geometry';
 import {
   busiestFirst,
   degreeOf,
+  groupNodes,
   islandsOf,
   neighboursOf,
   type Network,
 } from './network';
-import { groupNodes, tally } from './tally';
+import { commonestFirst } from '../utils/tally';
 
 export const NO_CLUSTER = -1;
 
@@ -79,7 +80,7 @@ function* numbered(network: Network, found: Int32Array, before?: Int32Array) {
   const taken = new Set([NO_CLUSTER]);
   const kept = [];
   for (const [, nodes] of groups) {
-    const had = tally(before ? nodes.map(node => before[node]) : []);
+    const had = commonestFirst(before ? nodes.map(node => before[node]) : []);
     const number = had.find(([old]) => !taken.has(old))?.[0] ?? NO_CLUSTER;
     taken.add(number);
     kept.push(number);

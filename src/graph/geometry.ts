@@ -28,6 +28,11 @@ export const copyPoints = ({ x, y }: Points): Points => ({
   y: y.slice(),
 });
 
+export const scaled = ({ x, y }: Points, by: number): Points => ({
+  x: x.map(value => value * by),
+  y: y.map(value => value * by),
+});
+
 export const pointOf = ({ x, y }: Points, node: number): Point => ({
   x: x[node],
   y: y[node],

@@ -1,7 +1,7 @@
 import type { Clustered } from './atlas';
 import { degreeOf, neighboursOf } from './network';
 import { isOrphan, isWritten } from './noteGraph';
-import { tally } from './tally';
+import { commonestFirst } from '../utils/tally';
 
 const LISTED = 5;
 const LEAST_HUB_LINKS = 3;
@@ -20,7 +20,7 @@ function bridgesAmong(
 ): Bridge[] {
   const weighed = [...nodes].flatMap(node => {
     const around = neighboursOf(graph.written, node);
-    const [main, second] = tally(around.map(other => clusters[other]));
+    const [main, second] = commonestFirst(around.map(other => clusters[other]));
     if (!second) return [];
     const weight = second[1] ** 2 / around.length;
     return [{ node, weight, a: main[0], b: second[0] }];

@@ -1,8 +1,8 @@
 import type { Clustered } from './atlas';
 import { NO_CLUSTER } from './clusters';
-import { maskOf, neighboursOf } from './network';
+import { groupNodes, maskOf, neighboursOf } from './network';
 import type { GraphNote, NoteGraph } from './noteGraph';
-import { groupNodes, tally } from './tally';
+import { commonestFirst } from '../utils/tally';
 
 export type ColorBy = 'cluster' | 'tag' | 'folder';
 
@@ -31,7 +31,9 @@ const rankedNotes = ({ ranked, notes }: NoteGraph) =>
   ranked.subarray(0, notes.length);
 
 const tallyTags = (notes: GraphNote[]) =>
-  tally(notes.filter(note => note.tags.length > 0).flatMap(note => note.tags));
+  commonestFirst(
+    notes.filter(note => note.tags.length > 0).flatMap(note => note.tags),
+  );
 
 const tagTotals = ({ notes }: NoteGraph) => new Map(tallyTags(notes));
 

@@ -159,6 +159,19 @@ export function maskOf(size: number, nodes: ArrayLike<number>): Uint8Array {
   return mask;
 }
 
+/** The nodes under each key, in their order, the largest group first. */
+export function groupNodes<Key>(
+  nodes: Int32Array,
+  keyOf: (node: number) => Key,
+): [Key, number[]][] {
+  const groups = new Map<Key, number[]>();
+  nodes.forEach(node => {
+    const key = keyOf(node);
+    if (!groups.get(key)?.push(node)) groups.set(key, [node]);
+  });
+  return [...groups].sort((a, b) => b[1].length - a[1].length);
+}
+
 /** A shortest chain of nodes from one to the other, or null. Of equal chains it takes that through quieter notes, which says more than one through an index. */
 export function shortestPath(network: Network, from: number, to: number) {
   const { hops } = hopsFrom(network, to);

@@ -10,7 +10,7 @@ import type { Library } from '../suggest/library/Library';
 import { PRIORS, type Weights } from '../suggest/priors';
 import { relatedTo } from '../suggest/related';
 import type { Asked } from '../suggest/subject';
-import { sumOf } from '../suggest/tally';
+import { sumOf } from '../utils/tally';
 import { givenTitle } from '../suggest/titles/style';
 import { observable } from '../utils/observable';
 import { finishInSlices } from '../utils/work';

@@ -7,7 +7,7 @@ import { evidenceFor, type Evidence } from './tags/evidence';
 import { tagKey } from './tags/fold';
 import { newTagCandidates } from './tags/newTags';
 import { reasonFor, type Reason } from './tags/reasons';
-import { highest, sumOf } from './tally';
+import { highest, sumOf } from '../utils/tally';
 import {
   chancesOf,
   materialOf,

@@ -19,7 +19,7 @@ import {
 } from './appraise';
 import { logit, sigmoid } from './logistic';
 import { foldTag, tagKey } from './tags/fold';
-import { highest, sumOf } from './tally';
+import { highest, sumOf } from '../utils/tally';
 import { termsOf } from './text/terms';
 import { promiseOf } from './titles/drafts';
 import { modelTitles } from './titles/fromModel';

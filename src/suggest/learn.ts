@@ -11,7 +11,7 @@ import {
 import { subjectOf, withoutTitleLine, type Asked } from './subject';
 import { evidenceFor } from './tags/evidence';
 import { newTagCandidates } from './tags/newTags';
-import { highest, sumOf } from './tally';
+import { highest, sumOf } from '../utils/tally';
 import { readProse } from './text/prose';
 import { termsOf } from './text/terms';
 import {

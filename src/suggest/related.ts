@@ -3,7 +3,7 @@ import type { Library } from './library/Library';
 import { rarity } from './library/postings';
 import { subjectOf, type Asked } from './subject';
 import { isSimilar } from './tags/reasons';
-import { highest } from './tally';
+import { highest } from '../utils/tally';
 import { keywordsOf } from './titles/keywords';
 import { linesOf, wordSplitter } from './titles/words';
 

@@ -3,7 +3,7 @@ import type { NoteText } from '../notes/types';
 import { entriesFor } from './library/entries';
 import type { KnownNote, Library } from './library/Library';
 import { vectorOf, type Vector } from './library/postings';
-import { countsOf } from './tally';
+import { countsOf } from '../utils/tally';
 import { readProse, unmarked, type Prose } from './text/prose';
 import { termsOf, type Term } from './text/terms';
 

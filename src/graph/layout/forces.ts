@@ -1,14 +1,9 @@
-import {
-  blankPoints,
-  distanceBetween,
-  type Points,
-  radiusFor,
-  TURN,
-} from '../geometry';
+import { blankPoints, type Points, scaled, TURN } from '../geometry';
 import { degreeOf, type Network } from '../network';
 import { inBatches, type Work } from '../../utils/work';
 import { gatherKin } from './kin';
 import { Repulsion } from './repulsion';
+import { roomyScale } from './scale';
 import { meanLinkLength } from './sketch';
 
 const MOMENTUM = 0.6;
@@ -16,9 +11,6 @@ const STEP = 0.9;
 const LONGEST_STRIDE = 0.5;
 /** Past this distance gravity grows steeply, so that a few stragglers do not shrink the rest of the picture. */
 const RIM = 2.2;
-/** The share of nodes that have room where the forces leave them. The rest are nudged aside. */
-const ROOMY = 0.7;
-
 const MOST_SLACK = 0.55;
 
 /** A graph whose links are short beside its width, as a tree's are, would be small knots far apart unless it were pressed together harder. */
@@ -166,22 +158,6 @@ class Forces {
   }
 }
 
-/** The scale at which most nodes have room beside their nearest fellow, taken from the cells that hold just two. */
-function roomyScale(network: Network, { lows, highs, centres }: Repulsion) {
-  const { size } = network;
-  const gap = 6 + 40 / Math.sqrt(size);
-  const scales = [];
-  for (let cell = size; cell < lows.length; cell++) {
-    const a = lows[cell];
-    const b = highs[cell];
-    if (a >= size || b >= size) continue;
-    const room =
-      radiusFor(degreeOf(network, a)) + radiusFor(degreeOf(network, b)) + gap;
-    scales.push(room / Math.max(distanceBetween(centres, a, b), 1 / size));
-  }
-  return Float64Array.from(scales).sort()[Math.floor(scales.length * ROOMY)];
-}
-
 /** Settles the sketch of a connected network, and returns it in the map's units. */
 export function* relax(
   network: Network,
@@ -189,18 +165,18 @@ export function* relax(
   random: () => number,
 ): Work<Points> {
   const { size } = network;
-  const passes = Math.min(4 * size, 120, Math.max(28, 1500 / Math.sqrt(size)));
+  const passes = Math.min(120, Math.max(28, 1500 / Math.sqrt(size)));
   const forces = new Forces(network, start);
   yield* forces.pass(0, 0);
   for (let pass = 0; pass < passes; pass++) {
     yield* forces.pass(1 - pass / passes, random() * TURN);
     yield pass / passes;
   }
-  const scale = roomyScale(network, forces.repulsion);
-  yield* gatherKin(network, forces.repulsion.centres, random);
-  const { x, y } = forces.repulsion.centres;
-  return {
-    x: x.subarray(0, size).map(value => value * scale),
-    y: y.subarray(0, size).map(value => value * scale),
-  };
+  const { centres } = forces.repulsion;
+  const scale = roomyScale(network, centres, forces.repulsion.closestPairs());
+  yield* gatherKin(network, centres, random);
+  return scaled(
+    { x: centres.x.subarray(0, size), y: centres.y.subarray(0, size) },
+    scale,
+  );
 }

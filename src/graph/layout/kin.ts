@@ -49,7 +49,7 @@ export function* gatherKin(
   random: () => number,
 ): Work {
   const { size } = network;
-  if (size > LARGEST || size < 4) return;
+  if (size > LARGEST) return;
   const words = Math.ceil(size / 32);
   const kin = yield* kinTable(network, words);
   const reaches = new Float64Array(size);

@@ -10,7 +10,14 @@ import {
 } from '../network';
 import { relax } from './forces';
 import { Ground } from './ground';
-import { centre, type Island, MARGIN, onRings, packIslands } from './packing';
+import {
+  centre,
+  type Island,
+  marginFor,
+  onRings,
+  packIslands,
+} from './packing';
+import { fitPairs, SMALL } from './pairs';
 import { sketch } from './sketch';
 import { turnLengthwise } from './turn';
 
@@ -19,8 +26,9 @@ export const ORPHAN_ROOM = 11;
 /** The width over the height of the map's pane on a wide screen. */
 export const WIDE = 1.1;
 
-/** Where the ring of orphans begins, around linked notes that reach this far. */
-export const rimAround = (radius: number) => radius * 1.02 + MARGIN;
+/** Where the ring of orphans begins, around so many linked notes that reach this far. */
+export const rimAround = (count: number, radius: number) =>
+  radius * 1.02 + 2 * marginFor(count);
 
 /** Lays out each island around the origin. */
 function* shapeIslands(network: Network, points: Points): Work<Island[]> {
@@ -30,7 +38,8 @@ function* shapeIslands(network: Network, points: Points): Work<Island[]> {
   let done = 0;
   for (const nodes of islandsOf(network)) {
     const part = partOf(network, nodes, numbering);
-    const work = relax(part, yield* sketch(part, random), random);
+    const settle = part.size <= SMALL ? fitPairs : relax;
+    const work = settle(part, yield* sketch(part, random), random);
     let step = work.next();
     for (; !step.done; step = work.next()) {
       yield step.value
@@ -43,7 +52,7 @@ function* shapeIslands(network: Network, points: Points): Work<Island[]> {
       points.x[node] = x[at];
       points.y[node] = y[at];
     });
-    islands.push({ nodes, room: centre(points, nodes) + MARGIN });
+    islands.push({ nodes, room: centre(points, nodes) + marginFor(part.size) });
     done += part.size;
   }
   return islands;
@@ -56,7 +65,7 @@ function ringOrphans(
   aspect: number,
 ) {
   const inner = linked.length
-    ? rimAround(centre(points, linked, aspect))
+    ? rimAround(linked.length, centre(points, linked, aspect))
     : (Math.min(orphans.length, 12) * 2 * ORPHAN_ROOM) / TURN;
   const radii = new Array<number>(orphans.length).fill(ORPHAN_ROOM);
   onRings(inner, radii, aspect).forEach((spot, at) => {

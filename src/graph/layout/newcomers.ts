@@ -82,7 +82,7 @@ export function* placeNewcomers(
   }
 
   const centre = ovalAround(points, land(), aspect);
-  const rim = rimAround(centre.radius) + ORPHAN_ROOM;
+  const rim = rimAround(land().length, centre.radius) + ORPHAN_ROOM;
   for (const node of waiting().filter(other => isWritten(graph, other))) {
     put(node, around(centre, rim, node, aspect), ELBOW_ROOM);
     yield;

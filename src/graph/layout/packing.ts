@@ -10,7 +10,10 @@ import {
 const BEARINGS = 72;
 /** Up to this many islands are tucked into the bays of the widest. More go on rings. */
 const MOST_TUCKED = 16;
-export const MARGIN = 20;
+
+/** The space around an island of so many nodes. A small one is nearly all coast, and needs more if its own notes are to be each other's nearest. */
+export const marginFor = (size: number) =>
+  16 + Math.min(12 * size, 90 / Math.sqrt(size));
 
 export interface Island {
   nodes: Int32Array;
@@ -64,7 +67,8 @@ export function onRings(
       used += arc;
     }
     const spare = (TURN - used) / arcs.length;
-    let angle = -arcs[0] / 2;
+    // None stands at either end of the long axis, where the middle island comes closest.
+    let angle = TURN / arcs.length / (arcs.length % 2 ? 4 : 2) - arcs[0] / 2;
     for (const arc of arcs) {
       const reach = inner + radii[centres.length];
       centres.push({
@@ -92,7 +96,7 @@ function inBays(
   const coast = headings.map(() => ({
     x: 0,
     y: 0,
-    room: MARGIN + mainland.room / 12,
+    room: marginFor(mainland.nodes.length) + mainland.room / 12,
   }));
   mainland.nodes.forEach(node => {
     const turn = Math.atan2(y[node], x[node]) / TURN + 1;

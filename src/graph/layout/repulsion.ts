@@ -17,8 +17,8 @@ export class Repulsion {
   readonly masses: Float64Array;
   /** The push on a unit of mass. */
   readonly pushes: Points;
-  readonly lows: Int32Array;
-  readonly highs: Int32Array;
+  private readonly lows: Int32Array;
+  private readonly highs: Int32Array;
   private readonly size: number;
   private readonly radii: Float64Array;
   private readonly turned: Points;
@@ -54,6 +54,17 @@ export class Repulsion {
         this.pushWithin(root - at, near, soft * soft);
       }
     });
+  }
+
+  /** The nodes of each cell that holds just two. */
+  closestPairs() {
+    const { size, lows, highs } = this;
+    const found: [number, number][] = [];
+    for (let cell = size; cell < lows.length; cell++) {
+      if (lows[cell] < size && highs[cell] < size)
+        found.push([lows[cell], highs[cell]]);
+    }
+    return found;
   }
 
   private turn(cos: number, sin: number) {

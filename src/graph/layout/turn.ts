@@ -10,8 +10,12 @@ const sumOfProducts = (
     0,
   );
 
-/** Turns a layout about the origin so that its longer axis is x. */
+/** Turns a layout about its middle so that its longer axis is x. */
 export function turnLengthwise({ x, y }: Points) {
+  for (const axis of [x, y]) {
+    const middle = axis.reduce((sum, value) => sum + value) / axis.length;
+    axis.forEach((value, node) => (axis[node] = value - middle));
+  }
   const spread = sumOfProducts(x, x) - sumOfProducts(y, y);
   const angle = Math.atan2(2 * sumOfProducts(x, y), spread) / 2;
   const cos = Math.cos(angle);

@@ -1,6 +1,6 @@
 import { nameKey } from '../../notes/names';
 import { inBatches, type Work } from '../../utils/work';
-import { tally } from '../tally';
+import { tally } from '../../utils/tally';
 import { TERM_COUNT, type Term } from '../text/terms';
 import { countIn, isInTitle, termIn } from './entries';
 import {

@@ -1,5 +1,5 @@
 import { inBatches, type Work } from '../../utils/work';
-import { sumOf } from '../tally';
+import { sumOf } from '../../utils/tally';
 import { TERM_COUNT, type Term } from '../text/terms';
 import { countIn, termIn, USE, USE_BITS, weightOf } from './entries';
 

@@ -3,7 +3,7 @@ import { countAt, rarity } from '../library/postings';
 import { logit, type Signals } from '../logistic';
 import type { TagSignal } from '../priors';
 import type { Subject } from '../subject';
-import { highest, sumOf } from '../tally';
+import { highest, sumOf } from '../../utils/tally';
 import { isHeading } from '../text/prose';
 import { termsOf } from '../text/terms';
 import { leafOf, tagsByName } from './fold';

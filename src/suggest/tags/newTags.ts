@@ -1,6 +1,6 @@
 import { logit, type Signals } from '../logistic';
 import type { NewTagSignal } from '../priors';
-import { highest, sumOf } from '../tally';
+import { highest, sumOf } from '../../utils/tally';
 import { HAS_PAIRED } from '../text/terms';
 import type { Chances, Material } from '../titles/drafts';
 import { textOf, type Phrase } from '../titles/phrases';

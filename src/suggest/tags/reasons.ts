@@ -1,6 +1,6 @@
 import type { KnownNote } from '../library/Library';
 import type { Subject } from '../subject';
-import { highest } from '../tally';
+import { highest } from '../../utils/tally';
 import type { Evidence } from './evidence';
 import { sampleOf } from './votes';
 

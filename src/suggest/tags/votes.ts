@@ -3,7 +3,7 @@ import type { KnownNote, Neighbour } from '../library/Library';
 import { cosinesAmong } from '../library/postings';
 import { solve } from '../logistic';
 import type { Subject } from '../subject';
-import { sumOf, tally } from '../tally';
+import { sumOf, tally } from '../../utils/tally';
 
 export type Votes = Map<string, number>;
 

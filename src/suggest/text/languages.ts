@@ -25,7 +25,7 @@ import {
   ukr,
   vie,
 } from 'stopword';
-import { highest, tally } from '../tally';
+import { highest, tally } from '../../utils/tally';
 
 /** `other` is any small word that has no place inside a noun phrase: pronouns, auxiliaries, adverbs. */
 export type SmallWord = 'article' | 'preposition' | 'and' | 'other';

@@ -2,7 +2,7 @@ import type { Neighbour } from '../library/Library';
 import { chanceOf, logit, type Signals } from '../logistic';
 import type { TitleSignal, WordSignal } from '../priors';
 import type { Subject } from '../subject';
-import { highest, sumOf } from '../tally';
+import { highest, sumOf } from '../../utils/tally';
 import { framed, framesOf, suits } from './frames';
 import { keywordSignals, keywordsOf, type Keyword } from './keywords';
 import { phrasesOf, type Phrase } from './phrases';

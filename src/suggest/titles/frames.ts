@@ -1,5 +1,5 @@
 import type { Neighbour } from '../library/Library';
-import { sumOf } from '../tally';
+import { sumOf } from '../../utils/tally';
 import { phraseKey, type Phrase } from './phrases';
 import { capitalised } from './style';
 import { isApart, isSmall, type Word } from './words';

@@ -4,7 +4,7 @@ import { holderCount, rarity } from '../library/postings';
 import type { Signals } from '../logistic';
 import type { WordSignal } from '../priors';
 import type { Subject } from '../subject';
-import { sumOf, tally } from '../tally';
+import { sumOf, tally } from '../../utils/tally';
 import { isHeading } from '../text/prose';
 import { HAS_PAIRED, type Term } from '../text/terms';
 import { isApart, isSmall, type Line, type Word } from './words';

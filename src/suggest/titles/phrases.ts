@@ -1,5 +1,5 @@
 // The stretches of a note that could stand alone as a title.
-import { sumOf } from '../tally';
+import { sumOf } from '../../utils/tally';
 import type { Language } from '../text/languages';
 import { isHeading, unmarked } from '../text/prose';
 import type { Keyword } from './keywords';

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../notes/limits';
 import { chanceOf, type Signals } from '../logistic';
 import type { TitleSignal } from '../priors';
-import { highest, sumOf } from '../tally';
+import { highest, sumOf } from '../../utils/tally';
 import { draftsOf, type Chances, type Material } from './drafts';
 import { textOf, type Phrase } from './phrases';
 import { inStyle, saysSomething } from './style';

@@ -12,6 +12,10 @@ export function countsOf<Key>(keys: Iterable<Key>): Map<Key, number> {
   return counts;
 }
 
+/** Each distinct key with the number of times that it occurs, the commonest first. */
+export const commonestFirst = <Key>(keys: Iterable<Key>) =>
+  Array.from(countsOf(keys)).sort((a, b) => b[1] - a[1]);
+
 /** The keys with the highest counts, highest first. */
 export const highest = <Key>(counts: Iterable<[Key, number]>, most: number) =>
   Array.from(counts)
