@@ -23,7 +23,8 @@ const tidy = (name: string) => name.replace(/\s+/g, ' ').trim();
 /** A title as it was typed, made ready to store. Refuses an empty or overlong one. */
 export function cleanTitle(typed: string): string {
   const title = tidy(typed.replace(/\p{Cc}/gu, ' ')).normalize('NFC');
-  if (!title) throw new Refusal('notes.refused.emptyTitle');
+  if (!/[^\s\p{Cf}]/u.test(title))
+    throw new Refusal('notes.refused.emptyTitle');
   if (Array.from(title).length > LIMITS.titleLength) {
     throw new Refusal('notes.refused.longTitle', { limit: LIMITS.titleLength });
   }
@@ -43,14 +44,17 @@ function fitStem(stem: string): string {
   return kept.trimEnd().replace(/\.$/, '-') + suffix;
 }
 
-/** A title or a folder's name in a form that every drive and share accepts, without an extension. */
-export function safeName(title: string): string {
+/** A name in letters that every drive and share accepts. */
+export function safeSpelling(title: string): string {
   const name = tidy(title.normalize('NFC').replaceAll(': ', ' - '))
     .replace(FORBIDDEN, '-')
     .replace(/_(vti)(?=_)/gi, '-$1')
     .replace(RESERVED, '$&-');
-  return fitStem(name || '-');
+  return name || '-';
 }
+
+/** The same, cut short to leave room for an extension. */
+export const safeName = (title: string) => fitStem(safeSpelling(title));
 
 /** Appends a suffix such as " (2)", shortening the title if both do not fit. */
 export function titleWithSuffix(title: string, suffix: string): string {
