@@ -2,6 +2,7 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import type { Page } from 'playwright-core';
 import { appUnderTest } from '../support/app';
+import { importNotes } from '../support/importing';
 import {
   backToLibrary,
   button,
@@ -260,4 +261,45 @@ test('a menu is worked by keys alone, and gives the focus back', async () => {
   await focusIsOn('Sort by date created');
   await page.keyboard.press('Escape');
   await focusIsOn('Library options');
+});
+
+test('keys walk a long list in its order, select a run of notes, and undo', async () => {
+  const page = await app.open('desktop');
+  const titles = Array.from({ length: 40 }, (_, n) => `Note ${n + 10}`);
+  await importNotes(page, Object.fromEntries(titles.map(t => [`${t}.md`, t])));
+  await button(page, 'Library options').click();
+  await menuItem(page, 'Sort by title').click();
+  const focused = page.locator(':focus');
+  const ticked = page.getByRole('checkbox', { checked: true });
+
+  await tile(page, titles[0]).focus();
+  for (const title of titles.slice(1, 25)) {
+    await tile(page, title).waitFor();
+    await page.keyboard.press('ArrowDown');
+    await tile(page, title).and(focused).waitFor();
+  }
+  await page.keyboard.press('Shift+Enter');
+  await ticked.and(focused).waitFor();
+  for (const key of ['Shift+Tab', 'Shift+Tab', 'Shift+Enter'])
+    await page.keyboard.press(key);
+  await page.getByText('3 selected').waitFor();
+  await page.keyboard.press('Escape');
+
+  await fromMenuOf(tile(page, titles[22]).and(focused), 'Move to Trash');
+  await button(page, 'Undo').waitFor();
+  await button(page, 'Search 39 notes').waitFor();
+  await page.keyboard.press('ControlOrMeta+z');
+  await button(page, 'Search 40 notes').waitFor();
+});
+
+test('the list’s dates turn over at midnight', async () => {
+  const page = await app.open('desktop', {
+    timezoneId: 'UTC',
+    prepare: fresh => fresh.clock.install({ time: '2026-03-04T23:00Z' }),
+  });
+  await writeNote(page, 'Plain', 'Late');
+  await page.getByRole('heading', { name: 'Today' }).waitFor();
+  await page.clock.fastForward('01:30:00');
+  await page.getByRole('heading', { name: 'Yesterday' }).waitFor();
+  await tile(page, 'Late').getByText('Mar 4').waitFor();
 });

@@ -36,3 +36,31 @@ export async function setTextScale(page: Page, scale: number) {
     fontSizes: { standard: 16 * scale },
   });
 }
+
+/** Words that an edge cuts off, with neither an ellipsis nor a way to scroll to the rest. */
+export const wordsCutOff = (page: Page) =>
+  page.evaluate(() => {
+    const root = [...document.querySelectorAll('#root, [aria-modal]')].pop()!;
+    return [...root.querySelectorAll<HTMLElement>('[dir=auto]')].flatMap(
+      text => {
+        const seen = text.checkVisibility({ visibilityProperty: true });
+        if (!seen || !text.innerText || text.closest('[role=application]'))
+          return [];
+        const box = text.getBoundingClientRect();
+        let [across, down] = [true, true];
+        for (let up = text.parentElement; up; up = up.parentElement) {
+          const { overflowX, overflowY } = getComputedStyle(up);
+          across &&= !/auto|scroll/.test(overflowX);
+          down &&= !/auto|scroll/.test(overflowY) && !('resting' in up.dataset);
+          if (overflowX === 'visible') continue;
+          const edge = up.getBoundingClientRect();
+          const over = Math.max(
+            across ? Math.max(edge.left - box.left, box.right - edge.right) : 0,
+            down ? Math.max(edge.top - box.top, box.bottom - edge.bottom) : 0,
+          );
+          if (over > 3) return [`cut off: ${text.innerText.slice(0, 60)}`];
+        }
+        return [];
+      },
+    );
+  });

@@ -15,7 +15,7 @@ export async function enterMailedCode(
   email = freshEmail(),
 ) {
   await field(page, 'Email address').fill(email);
-  await button(page, 'Send code').click();
+  await field(page, 'Email address').press('Enter');
   await field(page, 'Sign-in code').waitFor();
   await field(page, 'Sign-in code').fill(server.mailbox.codeFor(email));
   await field(page, 'Sign-in code').waitFor({ state: 'hidden' });
