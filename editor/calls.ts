@@ -16,6 +16,13 @@ function ifWritable(noteId = openNote()?.id) {
   return note && note.id === noteId && !note.readOnly ? note : undefined;
 }
 
+/** What is added to a note whose cursor was never placed goes to its end. */
+function forAdding(noteId: string) {
+  const note = ifWritable(noteId);
+  if (note?.cursorIsAtStart() && !note.wasFocused) note.placeCursor('end');
+  return note;
+}
+
 export const calls: Handlers<PageCalls> = {
   configure(settings) {
     applySettings(settings);
@@ -32,7 +39,10 @@ export const calls: Handlers<PageCalls> = {
     const note = ifOpen(noteId);
     return note ? { number: note.number, body: note.body() } : null;
   },
-  focus: ({ at }) => openNote()?.focus(at),
+  focus({ at }) {
+    openNote()?.focus();
+    if (at) openNote()?.placeCursor(at);
+  },
   blur: dropFocus,
   run(command) {
     // Undo from a button should not bring up the keyboard.
@@ -49,14 +59,14 @@ export const calls: Handlers<PageCalls> = {
   },
   refresh: askAgain,
   insertMedia({ noteId, links }) {
-    const note = ifWritable(noteId);
+    const note = forAdding(noteId);
     if (links.length) note?.insertMedia(links);
     return note !== undefined;
   },
-  insertText: ({ noteId, text }) => ifWritable(noteId)?.insertSource(text),
+  insertText: ({ noteId, text }) => forAdding(noteId)?.insertSource(text),
   readFile: ({ id, from, to }) => readOffered(id, from, to),
   dictate({ noteId, utterance, text }) {
-    const note = ifWritable(noteId);
+    const note = forAdding(noteId);
     if (note) dictate(note, utterance, text.trim());
   },
   capture({ noteId, limit }) {

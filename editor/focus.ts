@@ -32,16 +32,15 @@ export const noteTypedIn = (event: Event) =>
 
 function reportFocus(event: FocusEvent) {
   const note = noteTypedIn(event);
-  const focused = event.type === 'focusin';
-  if (note) host.tell('focused', { noteId: note.id, focused });
+  if (!note) return;
+  note.wasFocused = true;
+  host.tell('focused', { noteId: note.id, focused: event.type === 'focusin' });
 }
 
 function reportLeavingTop(event: KeyboardEvent) {
   const note = !event.isComposing && noteTypedIn(event);
   if (!note || event.shiftKey || event.metaKey || event.altKey) return;
-  const { to } = note.selection();
-  if (to < 10 && !note.textIn({ from: 0, to }))
-    host.tell('leftTop', { noteId: note.id });
+  if (note.cursorIsAtStart()) host.tell('leftTop', { noteId: note.id });
 }
 
 export function watchFocus(noteOnShow: typeof openNote) {

@@ -34,6 +34,7 @@ export interface Caret {
 export abstract class NoteEditor {
   number = 0;
   readOnly = false;
+  wasFocused = false;
   /** Ranges that follow the edits. Text typed at either end stays outside. */
   readonly tracked = new Map<object, Span>();
   private readonly reported = new Map<string, string>();
@@ -51,7 +52,8 @@ export abstract class NoteEditor {
   /** One undo step, which the host is not told about. */
   abstract replace(body: Body): void;
   abstract toolbar(): ToolbarState;
-  abstract focus(at?: 'start' | 'end'): void;
+  abstract focus(): void;
+  abstract placeCursor(at: 'start' | 'end'): void;
   abstract revealCursor(): void;
   abstract run(command: Command): void;
   abstract setWebLink(href: string | null): void;
@@ -81,6 +83,11 @@ export abstract class NoteEditor {
   abstract writeSourceAfter(span: Span, source: string): void;
   /** The end of as much of a range as has a source of at most `limit` characters. */
   abstract cutAt(span: Span, limit: number): number;
+
+  cursorIsAtStart() {
+    const { to } = this.selection();
+    return to < 10 && !this.textIn({ from: 0, to });
+  }
 
   /** Makes the next reports go out even if they are the same as the last. */
   forgetReports() {

@@ -89,9 +89,9 @@ export class MarkdownNote extends TextNote {
     return { ...super.toolbar(), active: activeStyles(this.view.state) };
   }
 
-  focus(at?: 'start' | 'end') {
+  focus() {
     if (this.mode === 'read') this.preview!.scroller.focus();
-    else super.focus(at);
+    else super.focus();
   }
 
   jump(spot: Spot) {

@@ -137,14 +137,13 @@ export class RichNote extends NoteEditor {
     canRedo: redoDepth(view.state) > 0,
   });
 
-  focus(at?: 'start' | 'end') {
+  focus = () => view.focus();
+
+  placeCursor(at: 'start' | 'end') {
     const { doc, tr } = view.state;
     const edge = doc.resolve(at === 'end' ? doc.content.size : 0);
-    const selection =
-      at && Selection.findFrom(edge, at === 'end' ? -1 : 1, true);
-    if (selection) view.dispatch(tr.setSelection(selection));
-    view.focus();
-    if (selection) this.revealCursor();
+    const selection = Selection.findFrom(edge, at === 'end' ? -1 : 1, true);
+    if (selection) view.dispatch(tr.setSelection(selection).scrollIntoView());
   }
 
   revealCursor() {

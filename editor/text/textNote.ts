@@ -150,12 +150,13 @@ export abstract class TextNote extends NoteEditor {
     return { active: [], href: null, canUndo, canRedo };
   }
 
-  focus(at?: 'start' | 'end') {
-    if (at) {
-      const anchor = at === 'start' ? 0 : this.view.state.doc.length;
-      this.view.dispatch({ selection: { anchor }, scrollIntoView: true });
-    }
+  focus() {
     this.view.focus();
+  }
+
+  placeCursor(at: 'start' | 'end') {
+    const anchor = at === 'start' ? 0 : this.view.state.doc.length;
+    this.view.dispatch({ selection: { anchor }, scrollIntoView: true });
   }
 
   revealCursor() {

@@ -120,7 +120,7 @@ for (const format of NOTE_FORMATS) {
 
     test('revises dictated words in place, keeps typed text, and undoes an utterance at once', async () => {
       const host = await start();
-      await host.open(format, 'Today:');
+      await host.open(format, 'Today:', { focus: false });
       const say = async (utterance: number, ...guesses: string[]) => {
         for (const text of guesses)
           await host.ask('dictate', { noteId: host.noteId, utterance, text });
@@ -128,6 +128,7 @@ for (const format of NOTE_FORMATS) {
       await say(1, 'by', 'by flower', 'buy flower', 'buy flour.');
       await say(2, 'Than', 'Than bake', 'Then bake', 'Then bake it');
       await host.holds('Today: buy flour. Then bake it');
+      await host.ask('focus', {});
       await host.type('{Mod+z}');
       await host.holds('Today: buy flour.');
 

@@ -142,6 +142,7 @@ test('by keyboard alone, the text keeps the keys through modes, sheets and links
     ['End', noteTitle(page)],
     ['ArrowDown', body],
     ['ControlOrMeta+Enter', body.filter({ hasText: 'second' })],
+    ['Escape', page.getByRole('main').locator('button:focus')],
   ] as const) {
     await page.keyboard.press(key);
     await eventually(async () => {

@@ -93,6 +93,7 @@ export default {
   links: {
     title: 'Links',
     backlinks: 'Backlinks',
+    chip: 'Backlinks ({{count, number}})',
     counted: '{{title}} · {{count, number}}',
     none: 'No note links here yet. Type [[ in another note and pick this one.',
     mentions: 'Mentions',

@@ -1,6 +1,13 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import type { Envelope } from '../../editing/channel';
 import type { EditorSurfaceProps } from '../ports/editorSurface';
+import { leave } from './focus';
+
+/** An open list of links takes the key before it gets here. */
+const leaveOnEscape = (frame: HTMLIFrameElement) =>
+  frame.contentWindow?.addEventListener('keydown', ({ key, isComposing }) => {
+    if (key === 'Escape' && !isComposing) leave(frame);
+  });
 
 /** Messages cross as events and not by `postMessage`, which a key can overtake and which copies the whole note. */
 export default function EditorSurface({
@@ -37,6 +44,7 @@ export default function EditorSurface({
       src="/editor/index.html"
       // Without one, a closing dialog that hands the focus back would take the frame out of the tab order.
       tabIndex={0}
+      onLoad={event => leaveOnEscape(event.currentTarget)}
       allow="fullscreen"
       style={frameStyle}
     />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -90,5 +91,6 @@ const styleSheet = ({ colors }: Look) =>
       color: colors.text,
       fontFamily: fonts.sans,
       fontSize: 16,
+      ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
     }),
   });

@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { CHAT_LIMITS } from '../../../contract/assist';
 import Chip from '../../components/Chip';
 import ChipRow from '../../components/ChipRow';
+import NotePicker from '../../components/NotePicker';
 import { useOverlay } from '../../context/OverlayContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { summariesOf } from '../../store/lists';
 import { relatedNotes } from '../../store/suggest';
 import { useSize } from '../../theme/size';
-import NotePicker from '../../components/NotePicker';
 
 const RELATED_SHOWN = 2;
+const SHEET_PADDING = 20;
 
 interface Props {
   noteId: string;
@@ -92,7 +93,9 @@ function ContextChips({ noteId, attached, onChange }: Props) {
   return desktop ? (
     <View style={styles.wrapped}>{chips}</View>
   ) : (
-    <ChipRow inset={0}>{chips}</ChipRow>
+    <View style={styles.toEdges}>
+      <ChipRow inset={SHEET_PADDING}>{chips}</ChipRow>
+    </View>
   );
 }
 
@@ -100,5 +103,6 @@ export default memo(ContextChips);
 
 const styles = StyleSheet.create({
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  toEdges: { marginHorizontal: -SHEET_PADDING },
   note: { maxWidth: 170 },
 });

@@ -5,6 +5,7 @@ import IconButton from '../../components/IconButton';
 import SectionTitle from '../../components/SectionTitle';
 import { useRunCommand } from '../../context/CommandContext';
 import type { Note } from '../../store/types';
+import { restingScroller } from '../../theme/restingScroller';
 import { space } from '../../theme/tokens';
 import NearbyPanel from '../graph/nearby/NearbyPanel';
 import ContentsRow from './ContentsRow';
@@ -44,6 +45,7 @@ export default function SidePane({ note }: { note: Note }) {
   const run = useRunCommand();
   return (
     <ScrollView
+      {...restingScroller}
       role="complementary"
       aria-label={t('editor.sidePane.label')}
       contentContainerStyle={styles.pane}
