@@ -8,7 +8,7 @@ import type { EditorSurface } from './editorSurface';
 import type { Files } from './files';
 import type { Sharing } from './sharing';
 import type { MapInput } from './mapInput';
-import type { Gradient, HardwareKeys, PaintFrame } from './shell';
+import type { AdSlot, Gradient, HardwareKeys, PaintFrame } from './shell';
 import type { Speech } from './speech';
 import type { Transfers } from './transfers';
 
@@ -31,6 +31,8 @@ export interface Adapters {
   sharing: Sharing;
   speech: Speech;
   transfers: Transfers;
+  /** Without one, the banner is our own, for Pro. */
+  AdSlot?: AdSlot;
   DatePicker: DatePicker;
   DragArea: DragArea;
   EditorSurface: EditorSurface;

@@ -18,3 +18,6 @@ export interface HardwareKeys {
 
 /** Colours what the system or the browser draws around the app. */
 export type PaintFrame = (look: Look, followsSystem: boolean) => void;
+
+/** What free users see under the Library's list. It is told nothing of the user or their notes. */
+export type AdSlot = ComponentType;
