@@ -310,6 +310,23 @@ test('a note nested past the limit is shown as it was typed, without its comment
   );
 });
 
+test.each([
+  [100, 100],
+  [101, 0],
+])('a list that is indented %i levels deep shows %i items', (length, items) => {
+  const lines = Array.from(
+    { length },
+    (_, level) => `${'\t'.repeat(level)}- a`,
+  );
+  expect(html(lines.join('\n')).split('<li>')).toHaveLength(items + 1);
+});
+
+test('a wide table whose rows lack nearly all their cells is shown as it was typed', () => {
+  const head = `${'|a'.repeat(200)}|\n${'|-'.repeat(200)}|\n`;
+  expect(html(`${head}|b|\n`)).toContain('<td>b</td>');
+  expect(html(head + '|b|\n'.repeat(200))).toMatch(/^<p>.*\|b\|<\/p>$/);
+});
+
 test('a rich note shows its marks, links, tasks and the text of unknown blocks', () => {
   const body = [
     ...markdownToBlocks('## H\n\n**a** [[B]] `#b`\n\n- [x] c'),

@@ -204,6 +204,11 @@ describe('a header', () => {
     });
   });
 
+  test('gives no tag of over 256 characters', () => {
+    const { tags } = parseNote(headed(`tags: [a, ${'b/'.repeat(129)}]`));
+    expect(tags).toEqual(['a']);
+  });
+
   test('with a mistake says on which line', () => {
     expect(parseNote(headed('a: 1\nb: c: d')).warning?.values.line).toBe(2);
   });

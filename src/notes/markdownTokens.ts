@@ -7,6 +7,7 @@ import {
   type TokenizerThis,
 } from 'marked';
 import { LIMITS } from './limits';
+import { scanText } from './scan/blocks';
 import { matchAt } from './splice';
 import { wikiLinkAt, type WikiLink } from './syntax';
 
@@ -160,17 +161,28 @@ const NO_EMPHASIS = new RegExp(`\\[\\[[^[\\]\\n]+\\]\\]|${MATH.source}`, 'g');
 // The first line of a callout, and lines over an empty list item.
 const NO_HEADING = /^(?:\[!\w|(?:[^-=\n].*\n){1,20}-[ \t]*(?:\n|$))/;
 
+const WIDE = /^.*\n(?:[ :-]*\|){32}/;
+
+/** Marked fills up short rows, so that a few kilobytes could ask for millions of cells. */
+const isMostlyMissing = ([whole, , rule, rows = '']: RegExpExecArray) =>
+  rule.split('|').length * rows.split('\n').length > 10 * whole.length;
+
 const marked = new Marked({
   gfm: true,
   // A line that the writer ended stays ended, as in other note apps.
   breaks: true,
   extensions,
+  // False leaves the source to marked, and undefined says that it is no such block.
   tokenizer: {
     html(source) {
       const end = /^ {0,3}</.test(source) && endOfHtml(source);
       const raw = end && this.rules.block.html.exec(source.slice(0, end))?.[0];
       if (!raw) return false;
       return { type: 'html', block: true, pre: false, raw, text: raw };
+    },
+    table(source) {
+      const table = WIDE.test(source) && this.rules.block.table.exec(source);
+      return table && isMostlyMissing(table) ? undefined : false;
     },
     lheading: source => (NO_HEADING.test(source) ? undefined : false),
   },
@@ -180,14 +192,12 @@ const marked = new Marked({
   },
 });
 
-// Marked would read such a line once for each of its levels.
-const TOO_DEEP = new RegExp(
-  `^(?:[ \\t]{0,4}(?:>|[-+*] |\\d{1,9}[.)] )){${LIMITS.nesting + 1}}(?![-* ]*$)`,
-  'm',
-);
+// Marked would copy the text once for each of its levels.
+const MAY_BE_TOO_DEEP = new RegExp(`^[ \\t>*+\\d.)-]{${LIMITS.nesting}}`, 'm');
 
-/** Throws a RangeError where quotes or lists nest far too deeply. */
+/** Throws a RangeError where quotes or lists nest too deeply. */
 export function lexMarkdown(body: string): MarkdownToken[] {
-  if (TOO_DEEP.test(body)) throw new RangeError('Nested too deeply');
+  if (MAY_BE_TOO_DEEP.test(body) && scanText(body, 'markdown').isTooDeep)
+    throw new RangeError('Nested too deeply');
   return marked.lexer(body) as MarkdownToken[];
 }

@@ -148,7 +148,7 @@ class MarkdownReader {
           element(
             heads ? 'th' : 'td',
             this.inline(tokens),
-            align ? { align } : {},
+            align ? { align } : undefined,
           ),
         ),
       );
@@ -177,7 +177,8 @@ class MarkdownReader {
       }
       before = token.raw.slice(-4);
     }
-    return collector.parts;
+    // A copy has no spare room, which would double what a large table takes.
+    return collector.parts.slice();
   }
 
   private span(token: MarkdownToken): Part {

@@ -82,7 +82,8 @@ function withEmbeds(top: Part[], id: string, neighbours: Neighbours): Part[] {
 
     const { parts } = readContent(content, target);
     embedsLeft--;
-    textLeft -= wordsOf(parts).length;
+    textLeft -= (content.format === 'rich' ? wordsOf(parts) : content.body)
+      .length;
     const shown = anchor ? section(parts, anchor) : parts;
     if (shown.length === 0) return null;
     return { kind: 'embed', link, children: expand(shown, [...trail, place]) };
@@ -103,7 +104,9 @@ function withEmbeds(top: Part[], id: string, neighbours: Neighbours): Part[] {
     });
   }
 
-  return expand(top, [`${id}#`]);
+  let hasEmbeds = false;
+  visitParts(top, part => (hasEmbeds ||= part.kind === 'link' && part.embed));
+  return hasEmbeds ? expand(top, [`${id}#`]) : top;
 }
 
 /** Gives each heading an id of its own, leads each jump to its id, and numbers the footnotes. */

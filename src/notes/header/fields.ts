@@ -25,8 +25,13 @@ function textsOf(header: Header, { key, value }: HeaderEntry): string[] {
 
 export const TAG_COMMA = /[,，]/;
 
+/** As in the text. Each level of a nested tag is indexed, so one without end would take room by the square. */
+const LONGEST_TAG = 256;
+
 export const headerTag = (written: string) =>
-  normalizeTag(written.replace(/\[\[|\]\]/g, ''));
+  written.length > LONGEST_TAG
+    ? ''
+    : normalizeTag(written.replace(/\[\[|\]\]/g, ''));
 
 /** The tags under one key, as they are written. */
 export function writtenTags(header: Header, entry: HeaderEntry): string[] {

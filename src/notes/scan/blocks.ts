@@ -204,6 +204,10 @@ class BlockScanner {
         return true;
       }
     }
+    if (this.containers.length >= LIMITS.nesting) {
+      this.scan.isTooDeep ||=
+        this.body[this.at] === '>' || !!this.sees(LIST_MARK);
+    }
     return false;
   }
 

@@ -39,6 +39,8 @@ export interface BodyScan {
   emphasis: MarkPair[];
   /** Words that `markup` removes but a search should find. */
   hidden: string[];
+  /** Lists or quotes nest past the limit. */
+  isTooDeep?: boolean;
 }
 
 export const emptyScan = (): BodyScan => ({

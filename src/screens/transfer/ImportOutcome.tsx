@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
+import LongList from '../../components/LongList';
 import SectionTitle from '../../components/SectionTitle';
 import Text from '../../components/Text';
 import { useFilter } from '../../context/FilterContext';
@@ -80,7 +80,7 @@ export default function ImportOutcome({ report, onAgain }: Props) {
   );
 
   return (
-    <FlashList
+    <LongList
       data={skipped}
       ListHeaderComponent={summary}
       contentContainerStyle={styles.content}
