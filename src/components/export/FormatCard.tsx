@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AccentFill from '../../components/AccentFill';
-import Icon from '../../components/Icon';
-import Tap from '../../components/Tap';
-import Text from '../../components/Text';
+import AccentFill from '../AccentFill';
+import Icon from '../Icon';
+import Tap from '../Tap';
+import Text from '../Text';
 import type { Glyph } from '../../theme/glyphs';
 import { useStyles, type Look } from '../../theme/look';
 import { radius, space } from '../../theme/tokens';
