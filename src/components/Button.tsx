@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     minHeight: TOUCH,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,

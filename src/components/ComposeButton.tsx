@@ -28,7 +28,9 @@ export default function ComposeButton({ on = 'phone', start }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   const window = useWindowDimensions();
-  const width = Math.min(224 * useStretch(), window.width - 2 * space.md);
+  const stretch = useStretch();
+  const wordless = on === 'tablet' || (on === 'phone' && stretch > 1.2);
+  const width = Math.min(224 * stretch, window.width - 2 * space.md);
   const newNote = useNewNote();
   const button = useRef<View>(null);
   const [anchor, setAnchor] = useState<Anchor | null>(null);
@@ -50,13 +52,17 @@ export default function ComposeButton({ on = 'phone', start }: Props) {
         ref={button}
         aria-label={t('library.newNote')}
         aria-expanded={anchor !== null}
-        tooltip={on === 'tablet' ? t('library.newNote') : undefined}
+        tooltip={wordless ? t('library.newNote') : undefined}
         onPress={open}
-        style={[styles.button, styles[on]]}
+        style={[
+          styles.button,
+          on !== 'tablet' && styles[on],
+          wordless && styles.wordless,
+        ]}
       >
         {!tonal && <AccentFill />}
         <Icon name="plus" color={ink} />
-        {on !== 'tablet' && (
+        {!wordless && (
           <Text variant="button" color={ink}>
             {t('library.newNote')}
           </Text>
@@ -128,7 +134,7 @@ const styleSheet = ({ colors, dark }: Look) =>
       paddingEnd: 20,
       boxShadow: `0 4px 14px ${colors.shadow}`,
     },
-    tablet: { width: 56, justifyContent: 'center' },
+    wordless: { width: 56, paddingStart: 17 },
     desktop: { minHeight: 52, paddingHorizontal: 14 },
     choices: {
       position: 'absolute',

@@ -26,6 +26,7 @@ export default function EmptyState({
   const styles = useStyles(styleSheet);
   return (
     <ScrollView
+      tabIndex={children ? undefined : 0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.state}
     >

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFilter } from '../context/FilterContext';
 import { useNewNote } from '../hooks/useNewNote';
 import { goTo } from '../navigation/go';
+import { space, UNDER_COMPOSE } from '../theme/tokens';
 import Button from './Button';
 import EmptyState from './EmptyState';
 
@@ -26,6 +27,7 @@ export default function NoNotes() {
         kind="text"
         label={t(filtered ? 'library.noMatch.clear' : 'library.import')}
         onPress={() => (filtered ? only() : goTo('Import'))}
+        style={{ marginBottom: UNDER_COMPOSE - space.lg }}
       />
     </EmptyState>
   );

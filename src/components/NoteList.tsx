@@ -6,7 +6,7 @@ import { periodOf } from '../locales/dates';
 import { showNote } from '../navigation/go';
 import type { NoteSummary } from '../store/types';
 import { restingScroller } from '../theme/restingScroller';
-import { space } from '../theme/tokens';
+import { space, UNDER_COMPOSE } from '../theme/tokens';
 import LongList from './LongList';
 import NoteTile, { type NoteTileProps } from './NoteTile';
 import SectionTitle from './SectionTitle';
@@ -115,7 +115,6 @@ export default function NoteList({
 }
 
 const styles = StyleSheet.create({
-  // Room for the "New note" button.
-  content: { paddingBottom: 84 },
+  content: { paddingBottom: UNDER_COMPOSE },
   tile: { marginBottom: 10 },
 });

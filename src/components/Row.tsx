@@ -44,12 +44,27 @@ export default function Row({
     ground && { backgroundColor: colors[ground] },
     style,
   ];
+  const cramped = useCramped();
+  const value = typeof trailing === 'string' && (
+    <Text
+      variant="caption"
+      color={faint}
+      numberOfLines={1}
+      style={!cramped && styles.value}
+    >
+      {trailing}
+    </Text>
+  );
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} size={20} color={ink} />}
       <View style={styles.words}>
-        <Text variant={strong ? 'button' : 'row'} color={ink} numberOfLines={2}>
+        <Text
+          variant={strong ? 'button' : 'row'}
+          color={ink}
+          numberOfLines={cramped ? 5 : 2}
+        >
           {title}
         </Text>
         {detail ? (
@@ -57,19 +72,9 @@ export default function Row({
             {detail}
           </Text>
         ) : null}
+        {cramped && value}
       </View>
-      {typeof trailing === 'string' ? (
-        <Text
-          variant="caption"
-          color={faint}
-          numberOfLines={1}
-          style={styles.value}
-        >
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+      {value ? !cramped && value : trailing}
     </>
   );
   return tap.onPress ? (

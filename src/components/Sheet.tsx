@@ -56,7 +56,8 @@ export default function Sheet({
           aria-level={2}
           variant="heading"
           numberOfLines={2}
-          style={[styles.fill, icon && styles.afterIcon]}
+          maxFontSizeMultiplier={1.35}
+          style={[styles.title, icon && styles.afterIcon]}
         >
           {title}
         </Text>
@@ -108,6 +109,7 @@ const styles = StyleSheet.create({
     paddingStart: 22,
     paddingEnd: 12,
   },
+  title: { flex: 1, minWidth: 0 },
   afterIcon: { marginStart: space.sm },
   flush: { paddingBottom: space.sm },
   padded: {
@@ -119,6 +121,7 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: space.sm,
     paddingHorizontal: 20,

@@ -9,8 +9,15 @@ interface Props extends TextProps {
   color?: ColorRole;
 }
 
+/** Words that are large already grow less, as they do on Android. */
+const growthOf = (variant: TextVariant) =>
+  typography[variant].fontSize >= 20 ? 1.6 : undefined;
+
 const variants = Object.fromEntries(
-  Object.entries(typography).map(([name, face]) => [name, scalable(face)]),
+  (Object.keys(typography) as TextVariant[]).map(variant => [
+    variant,
+    scalable(typography[variant], growthOf(variant)),
+  ]),
 );
 
 export default function Text({
@@ -23,6 +30,10 @@ export default function Text({
   const most = rest.allowFontScaling === false ? 1 : rest.maxFontSizeMultiplier;
   const face = most ? scalable(typography[variant], most) : variants[variant];
   return (
-    <NativeText {...rest} style={[face, { color: colors[color] }, style]} />
+    <NativeText
+      maxFontSizeMultiplier={growthOf(variant)}
+      {...rest}
+      style={[face, { color: colors[color] }, style]}
+    />
   );
 }

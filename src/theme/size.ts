@@ -23,3 +23,11 @@ export const useSize = () => useSyncExternalStore(watchWindow, currentSize);
 /** How many times wider than usual a pane must be to hold the user's text size. */
 export const useStretch = () =>
   useSyncExternalStore(watchWindow, currentStretch);
+
+function isCramped() {
+  const { width, fontScale } = Dimensions.get('window');
+  return width / fontScale < 260;
+}
+
+/** The text is so large that a line holds only a few words, so what would stand side by side is stacked. */
+export const useCramped = () => useSyncExternalStore(watchWindow, isCramped);

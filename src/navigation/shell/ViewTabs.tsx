@@ -37,7 +37,7 @@ export default function ViewTabs({ here, style, tabStyle }: Props) {
               variant="tiny"
               color={active ? 'text' : 'muted'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.15}
               style={active && styles.activeLabel}
             >
               {t(`library.view.${name}`)}

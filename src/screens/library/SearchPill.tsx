@@ -8,7 +8,7 @@ import Text from '../../components/Text';
 import { useRunCommand } from '../../context/CommandContext';
 import { useWorkspaceDetails } from '../../context/WorkspaceContext';
 import { useStyles, type Look } from '../../theme/look';
-import { useSize } from '../../theme/size';
+import { useCramped, useSize } from '../../theme/size';
 import { radius, space } from '../../theme/tokens';
 import { spoken } from '../../utils/spoken';
 
@@ -17,6 +17,7 @@ export default function SearchPill() {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   const size = useSize();
+  const cramped = useCramped();
   const keyNames = useKeyNames();
   const run = useRunCommand();
   const count = useWorkspaceDetails().noteCount;
@@ -30,7 +31,7 @@ export default function SearchPill() {
           numberOfLines={1}
           style={styles.words}
         >
-          {t('library.searchCount', { count })}
+          {cramped ? t('library.search') : t('library.searchCount', { count })}
         </Text>
       </Tap>
       {size === 'tablet' && <CommandButton id="palette" />}

@@ -6,6 +6,7 @@ import ShortcutHint, { useKeyNames } from '../../components/ShortcutHint';
 import Tap from '../../components/Tap';
 import Text from '../../components/Text';
 import { useStyles, type Look } from '../../theme/look';
+import { useCramped } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import { spoken } from '../../utils/spoken';
 import type { PaletteRow } from './usePaletteRows';
@@ -36,6 +37,7 @@ function PaletteLine({
 }: Props) {
   const styles = useStyles(styleSheet);
   const keyNames = useKeyNames();
+  const roomy = !useCramped();
   const ink = active ? 'onTonal' : 'text';
   const faint = active ? 'onTonal' : 'muted';
   const ranges = (matched ? matched.split(',') : []).map(at => ({
@@ -62,7 +64,7 @@ function PaletteLine({
         numberOfLines={1}
         style={styles.label}
       />
-      {detail ? (
+      {detail && roomy ? (
         <Text
           variant="caption"
           color={faint}
@@ -72,7 +74,7 @@ function PaletteLine({
           {detail}
         </Text>
       ) : null}
-      {shortcut && <ShortcutHint shortcut={shortcut} color={faint} />}
+      {shortcut && roomy && <ShortcutHint shortcut={shortcut} color={faint} />}
     </Tap>
   );
 }

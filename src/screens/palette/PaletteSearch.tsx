@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import {
   Platform,
   ScrollView,
-  useWindowDimensions,
   View,
   type TextInputKeyPressEvent,
 } from 'react-native';
 import SearchBar from '../../components/SearchBar';
 import { useOverlay } from '../../context/OverlayContext';
+import { useStretch } from '../../theme/size';
 import { TOUCH } from '../../theme/tokens';
 import PaletteLine from './PaletteLine';
 import { usePaletteRows } from './usePaletteRows';
@@ -21,7 +21,7 @@ const LINES_ABOVE = 4;
 export default function PaletteSearch({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { attempt } = useOverlay();
-  const height = TOUCH * Math.max(1, useWindowDimensions().fontScale);
+  const height = TOUCH * useStretch();
   const scroller = useRef<ScrollView>(null);
   const [typed, setTyped] = useState('');
   const [active, setActive] = useState(0);

@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
   block: { gap: space.sm, paddingVertical: 10 },
   head: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
     justifyContent: 'space-between',
     paddingHorizontal: space.md,
   },
