@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Glyph } from '../theme/glyphs';
 import { useLook } from '../theme/look';
 import type { ColorRole } from '../theme/palette';
+import { useCramped } from '../theme/size';
 import { space, TOUCH } from '../theme/tokens';
 import Icon from './Icon';
 import Tap, { type TapProps } from './Tap';
