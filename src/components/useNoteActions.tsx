@@ -4,9 +4,11 @@ import type { GestureResponderEvent } from 'react-native';
 import { useOverlay, type MenuItem } from '../context/OverlayContext';
 import { useAction } from '../hooks/useAction';
 import { moveNotes, setFavorite } from '../store/edits';
+import { requireNote } from '../store/noteRows';
 import { tagNotes } from '../store/tags';
 import { trashNotes } from '../store/trash';
 import type { NoteSummary } from '../store/types';
+import ExportSheet from './export/ExportSheet';
 import FolderPicker from './FolderPicker';
 import TagPicker from './TagPicker';
 
@@ -81,15 +83,34 @@ export function useNoteActions() {
 
 /** Opens a note's context menu, with the caller's own items first. */
 export function useNoteMenu() {
-  const { menu } = useOverlay();
+  const { t } = useTranslation();
+  const { menu, present } = useOverlay();
+  const act = useAction();
   const actionsFor = useNoteActions();
   return useCallback(
-    (note: NoteSummary, from?: GestureResponderEvent, own: MenuItem[] = []) =>
+    (
+      { id, title, favorite }: NoteSummary,
+      from?: GestureResponderEvent,
+      own: MenuItem[] = [],
+    ) => {
+      const { trash, ...actions } = actionsFor([id], favorite);
+      const send: MenuItem = {
+        icon: 'share',
+        label: t('export.command'),
+        run: () =>
+          act(async ws => {
+            const note = await requireNote(ws.store, ws, id);
+            present(close => (
+              <ExportSheet visible note={note} onClose={close} />
+            ));
+          }),
+      };
       menu({
-        title: note.title,
+        title,
         from,
-        items: [...own, ...Object.values(actionsFor([note.id], note.favorite))],
-      }),
-    [actionsFor, menu],
+        items: [...own, ...Object.values(actions), send, trash],
+      });
+    },
+    [act, actionsFor, menu, present, t],
   );
 }
