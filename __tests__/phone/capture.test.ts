@@ -1,4 +1,5 @@
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { unlink } from 'react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { check, request } from 'react-native-permissions';
 import { keepListening } from '../../src/editing/dictation';
@@ -10,7 +11,9 @@ import { pause } from '../../src/utils/pause';
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-file-access', () => ({ Dirs: {} }));
 jest.mock('react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
   stat: async (path: string) => ({ size: path.length }),
+  unlink: jest.fn(),
 }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -20,12 +23,12 @@ jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock'),
 );
 jest.mock('react-native-nitro-sound', () => ({
-  createSound: () => ({
+  createSound: (uri = '') => ({
     addRecordBackListener: (listener: (meta: object) => void) =>
       listener({ currentMetering: -11 }),
     removeRecordBackListener() {},
-    startRecorder: async () => 'file:///files/sound_1.mp4',
-    stopRecorder: async () => 'file:///files/sound_1.mp4',
+    startRecorder: async (path: string) => (uri = `file://${path}`),
+    stopRecorder: async () => uri,
   }),
 }));
 // The library's own JavaScript runs, over a stand-in for its native half.
@@ -74,14 +77,16 @@ describe('the camera, the library and the recorder', () => {
     ]);
   });
 
-  test('a recording is named as sound, not as a video', async () => {
+  test('a recording is made in the cache, and one that is discarded is erased', async () => {
     const take = await nativeCapture.switchOn('audio');
     await take.record();
     expect(take.level()).toBeCloseTo(0.8);
     expect(await take.finish()).toMatchObject({
       path: 'take.m4a',
-      uri: 'file:///files/sound_1.mp4',
+      uri: 'file:///cache/take.m4a',
     });
+    await take.discard();
+    expect(unlink).toHaveBeenCalledWith('/cache/take.m4a');
   });
 });
 
@@ -158,6 +163,13 @@ describe('dictation', () => {
     expect(await ended).toBe('quiet');
     expect(said()).toEqual(['Buy flour']);
     expect(NativeModules.Voice.startSpeech).toHaveBeenCalledTimes(1);
+  });
+
+  test('iOS lets go of the microphone after a Stop that it does not answer', async () => {
+    const { ended, stop } = dictate();
+    stop();
+    expect(await ended).toBe('quiet');
+    expect(NativeModules.Voice.destroySpeech).toHaveBeenCalled();
   });
 
   test('a language that the device lacks is not sent away in its place', async () => {

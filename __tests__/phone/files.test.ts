@@ -6,7 +6,7 @@ import { pick, pickDirectory } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import manifest from '../../package.json';
-import { nativeFiles } from '../../src/platform/native/files';
+import { nativeFiles, refuseWhenFull } from '../../src/platform/native/files';
 import { WEB_FOLDER } from '../../src/platform/native/webFolder';
 import { attachmentUrl, resolveAttachments } from '../../src/store/attachments';
 import { exportZip } from '../../src/store/transfer/exportFiles';
@@ -105,4 +105,14 @@ test('backing out of the picker is no failure', async () => {
 
 test('the phones’ SQLite is built with full-text search', () => {
   expect(manifest['op-sqlite'].fts5).toBe(true);
+});
+
+test.each([
+  { message: 'write failed: ENOSPC (No space left on device)' },
+  { code: 'ENSCOCOAERRORDOMAIN640' },
+  { userInfo: { ExceptionReason: 'writeData: No space left on device' } },
+])('a full disk is named as such, from %j', error => {
+  expect(() => refuseWhenFull(error)).toThrow(
+    expect.objectContaining({ reason: 'store.refused.diskFull' }),
+  );
 });

@@ -29,6 +29,9 @@ const nothing = () => {};
 const emitter = { addListener: nothing, removeListeners: nothing };
 const subscribe = () => ({ remove: nothing });
 
+type Entry = { service: string };
+const keychain = new Map<string, { password: string }>();
+
 Object.assign(NativeModules, {
   HtmlToPdf: {},
   ImagePicker: {},
@@ -38,7 +41,17 @@ Object.assign(NativeModules, {
   RNCImageEditor: {},
   RNCWebViewModule: {},
   RNDocumentPicker: {},
-  RNKeychainManager: { getGenericPasswordForOptions: async () => false },
+  RNKeychainManager: {
+    getGenericPasswordForOptions: async ({ service }: Entry) =>
+      keychain.get(service) ?? false,
+    setGenericPasswordForOptions: async (
+      { service }: Entry,
+      _user: string,
+      password: string,
+    ) => keychain.set(service, { password }),
+    resetGenericPasswordForOptions: async ({ service }: Entry) =>
+      keychain.delete(service),
+  },
   RNShare: { getConstants: () => ({}) },
   Shortcuts: { setShortcuts: nothing, onShortcut: subscribe },
   Storefront: {
@@ -59,18 +72,22 @@ const asOnPhone = (row: SqlRow) =>
     ]),
   );
 
+export const openDatabases = new Set<object>();
+let starting: Promise<Sqlite3Static> | undefined;
+
 Object.assign(globalThis, {
   __OPSQLiteProxy: {
-    open() {
-      const opening = startSqlite().then(sqlite =>
-        statementRunner(sqlite, new sqlite.oo1.DB()),
+    open({ name }: { name: string }) {
+      const opening = (starting ??= startSqlite()).then(sqlite =>
+        statementRunner(sqlite, new sqlite.oo1.DB(name)),
       );
+      openDatabases.add(opening);
       return {
         async execute(sql: string, params?: SqlValue[]) {
           const [rows] = (await opening)([[sql, params]]);
           return { rows: rows.map(asOnPhone) };
         },
-        close: nothing,
+        close: () => openDatabases.delete(opening),
       };
     },
   },

@@ -1,4 +1,4 @@
-import { stat } from 'react-native-fs';
+import { CachesDirectoryPath, stat, unlink } from 'react-native-fs';
 import {
   launchCamera,
   launchImageLibrary,
@@ -12,6 +12,9 @@ import { placeOf, sourceAt } from './fileSources';
 
 /** The quietest sound that moves the meter, in decibels below full scale. */
 const FLOOR = 55;
+
+// Left to itself the library keeps every take, discarded or not, in a folder that iOS backs up.
+const TAKE = `${CachesDirectoryPath}/take.m4a`;
 
 const fileAt = async (uri: string, path: string) =>
   sourceAt(uri, {
@@ -58,14 +61,14 @@ function microphone(): Take {
         AudioSamplingRate: 44_100,
         AudioEncodingBitRate: 64_000,
       };
-      await sound.startRecorder(undefined, voice, true).catch(() => {
+      await sound.startRecorder(TAKE, voice, true).catch(() => {
         throw new Refusal('media.refused.busy');
       });
     },
     level: () => Math.min(1, Math.max(0, 1 + decibels / FLOOR)),
-    // Both systems write AAC in MP4, which Android names as if it were a video.
-    finish: async () => fileAt(await stop(), 'take.m4a'),
-    discard: async () => void (await stop()),
+    finish: async () => fileAt(await stop(), fileNameOf(TAKE)),
+    discard: async () =>
+      void (await Promise.allSettled([stop(), unlink(TAKE)])),
   };
 }
 

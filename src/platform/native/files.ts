@@ -26,10 +26,14 @@ const urlOf = (path: string) =>
   `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 export function refuseWhenFull(error: unknown): never {
-  const { code, message } = error as { code?: string; message?: string };
-  // 640 is Cocoa's NSFileWriteOutOfSpaceError.
+  const { code, message, userInfo } = error as {
+    code?: string;
+    message?: string;
+    userInfo?: { ExceptionReason?: string } | null;
+  };
+  // 640 is Cocoa's NSFileWriteOutOfSpaceError. When appending, iOS names the cause only as an exception's reason.
   const full = /ENOSPC|No space left|COCOAERRORDOMAIN640|enough space/i.test(
-    `${code} ${message}`,
+    `${code} ${message} ${userInfo?.ExceptionReason}`,
   );
   throw full ? new Refusal('store.refused.diskFull') : error;
 }

@@ -43,7 +43,11 @@ export const nativeSpeech: Speech = {
     let finish: (end: ListeningEnd) => void;
     const heard = new Promise<ListeningEnd>(resolve => (finish = resolve));
     const broke = () => finish('interrupted');
-    const stop = () => void started.then(() => Voice.stop()).catch(broke);
+    function stop() {
+      started.then(() => Voice.stop()).catch(broke);
+      // iOS ignores a stop that comes before it has begun, or in a language that it lacks, and would keep the microphone on.
+      if (ios) setTimeout(() => finish('quiet'), PAUSE_MS);
+    }
     const guess = ({ value }: SpeechResultsEvent) =>
       onGuess(0, value?.[0] ?? '');
 
