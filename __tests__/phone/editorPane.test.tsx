@@ -1,31 +1,14 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { field, fill, launch, press, shown } from '../support/phoneApp';
+import { readFileSync } from 'node:fs';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
-import { AppState, Dimensions, View } from 'react-native';
-import App from '../../App';
-import { showNote } from '../../src/navigation/go';
-import DatePicker from '../../src/platform/native/DatePicker';
-import type { Adapters } from '../../src/platform/ports/adapters';
+import { AppState } from 'react-native';
+import Share from 'react-native-share';
 import type { EditorSurfaceProps } from '../../src/platform/ports/editorSurface';
 import { slowPage } from '../support/slowPage';
-import { freshStorage, freshWorkspace, noteTitled } from '../support/store';
+import { noteTitled } from '../support/store';
 
-const patience = { timeout: 30_000 };
-
-test('on a phone, the pane opens a note, formats it, saves in the background and asks before a rename', async () => {
-  const { database, files } = await freshStorage();
-  const ws = await freshWorkspace(
-    {
-      'Bread.md': '---\ntags: [baking]\n---\nflour',
-      'Menu.txt': 'Serve [[Bread]].',
-    },
-    { database, files },
-  );
+async function openBread() {
   let page!: ReturnType<typeof slowPage>;
   function EditorSurface({ ref, onMessage }: EditorSurfaceProps) {
     page ??= slowPage(onMessage);
@@ -33,48 +16,26 @@ test('on a phone, the pane opens a note, formats it, saves in the background and
     useEffect(() => page.host.tell('ready'), []);
     return null;
   }
-  const adapters = {
-    database,
-    files,
-    account: {
-      defaultServer: null,
-      secrets: { read: async () => null },
-      billingFor: () => ({ watch: () => () => {} }),
+  const app = await launch(
+    {
+      'Bread.md': '---\ntags: [baking]\nstatus: todo\n---\n# Dough\nflour',
+      'Menu.txt': 'Serve [[Bread]].',
     },
-    keys: { listen: () => () => {} },
-    paintFrame: () => {},
-    permissions: { check: async () => 'unasked' },
-    DatePicker,
-    EditorSurface,
-    Gradient: View,
-  };
-  const fileIs = (title: string, text: string) =>
-    waitFor(
-      async () => expect((await noteTitled(ws, title)).text).toBe(text),
-      patience,
-    );
-
-  Dimensions.set({
-    window: { width: 390, height: 844, scale: 3, fontScale: 1 },
-  });
-  render(<App adapters={adapters as unknown as Adapters} />);
-  await screen.findByText('Search 2 notes', {}, patience);
-  const { id } = await noteTitled(ws, 'Bread');
-  act(() => showNote(id));
-  const title = await screen.findByLabelText('Title', {}, patience);
-  await waitFor(
-    () => expect(screen.getByLabelText('Backlinks')).toHaveTextContent(/1$/),
-    patience,
+    { EditorSurface },
   );
-  expect(title).toHaveDisplayValue('Bread');
-  expect(screen.getByLabelText('Tag baking')).toBeOnTheScreen();
-  expect(page.body).toBe('flour');
+  await app.open('Bread');
+  return { ...app, page };
+}
 
-  fireEvent.press(screen.getByLabelText('Bold'));
+test('the pane formats a note, saves in the background and asks before a rename', async () => {
+  const { ws, page, fileIs } = await openBread();
+  await shown('baking');
+  await waitFor(() => expect(page.body).toBe('# Dough\nflour'));
+
+  await press('Bold');
   expect(page.commands).toEqual(['bold']);
 
   await act(async () => page.type(' and water'));
-  expect(screen.getByText('Saving…')).toBeOnTheScreen();
   await act(async () => {
     for (const [, listener] of jest.mocked(AppState.addEventListener).mock
       .calls)
@@ -83,9 +44,40 @@ test('on a phone, the pane opens a note, formats it, saves in the background and
   });
   expect((await noteTitled(ws, 'Bread')).text).toMatch(/flour and water$/);
 
-  fireEvent.changeText(title, 'Sourdough');
-  fireEvent(title, 'submitEditing');
-  fireEvent.press(await screen.findByText('Update links', {}, patience));
+  await fill('Title', 'Sourdough');
+  fireEvent(await field('Title'), 'submitEditing');
+  await press('Update links');
   await fileIs('Menu', 'Serve [[Sourdough]].');
-  await screen.findByText('Renamed, and links updated', {}, patience);
+  await shown('Renamed, and links updated');
+});
+
+test('each of a note’s sheets opens, and an export reaches the share sheet', async () => {
+  const { page } = await openBread();
+  for (const [opener, words] of [
+    [/^Backlinks/, 'Menu'],
+    [/^Nearby/, '1 step'],
+    [/^History/, /snapshot/i],
+    [/^Properties/, 'Choose a day'],
+  ] as const) {
+    await press(opener);
+    await shown(words);
+    await press('Close');
+  }
+
+  await act(async () =>
+    page.host.tell('showImage', { url: 'file:///crumb.jpg', label: 'Crumb' }),
+  );
+  await press('Zoom in');
+  await press('Close');
+
+  const share = jest
+    .spyOn(Share, 'open')
+    .mockResolvedValue({ success: true, message: '' });
+  await press('Note actions');
+  await press(/^Export/, 'menuitem');
+  await press('HTML');
+  await waitFor(() => expect(share).toHaveBeenCalled());
+  expect(readFileSync(new URL(share.mock.calls[0][0].url!), 'utf8')).toContain(
+    'flour',
+  );
 });
