@@ -8,3 +8,7 @@ test.each([
 ])('a phone reads %s as a browser does', (text, html) => {
   expect(marked.parseInline(text)).toBe(html);
 });
+
+test('an expression of ours reaches Hermes as it was written', () => {
+  expect(String(/(?<word>\p{L}+)/gu)).toBe('/(?<word>\\p{L}+)/gu');
+});
