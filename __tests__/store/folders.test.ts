@@ -115,6 +115,13 @@ describe('folders', () => {
     expect(await tree(ws)).toEqual(['Trips 2', 'Trips/days 1']);
   });
 
+  test('a name of 80 characters is kept whole, and a longer one is refused', async () => {
+    const ws = await freshWorkspace();
+    expect((await addFolder(ws, '长'.repeat(80))).name).toHaveLength(80);
+    for (const name of ['x'.repeat(81), '🎉'.repeat(64)])
+      await expect(addFolder(ws, name)).rejects.toThrow('longName');
+  });
+
   test('a deleted folder tells how many notes it held, and all can be restored', async () => {
     const { ws, trips } = await withVault();
     expect((await trashFolder(ws, trips.id)).count).toBe(2);

@@ -45,6 +45,7 @@ test('a hit marks the words in its title and quotes those in its text', async ()
   expect(items[0].titleMarks).toEqual([{ from: 0, to: 5 }]);
   const { text, marks } = items[1].excerpt;
   expect(marks.map(({ from, to }) => text.slice(from, to))).toEqual(['green']);
+  expect(text).toBe('A long pause at four, with green tea and a biscuit.');
 });
 
 test('the index follows a save, and keeps workspaces apart', async () => {

@@ -1,5 +1,6 @@
+import { exceedsBytes } from '../notes/encoding';
 import { LIMITS } from '../notes/limits';
-import { nameKey, safeName } from '../notes/names';
+import { nameKey, safeSpelling } from '../notes/names';
 import { fileNameOf, folderOf, joinPath } from '../notes/paths';
 import { Refusal } from '../utils/refusal';
 import { applyWrites, planWrites } from './edits';
@@ -24,8 +25,17 @@ const subtreeOf = (ws: WorkspaceStore, path: string) => [
   ...Array<string>(3).fill(nameKey(path)),
 ];
 
-const folderName = (typed: string) =>
-  safeName(typedName(typed, LIMITS.folderNameLength));
+/** The most that a disk takes for one name. A character has up to four. */
+const NAME_BYTES = 255;
+
+function folderName(typed: string): string {
+  const name = safeSpelling(typedName(typed, LIMITS.folderNameLength));
+  if (exceedsBytes(name, NAME_BYTES))
+    throw new Refusal('store.refused.longName', {
+      limit: Math.floor(NAME_BYTES / 4),
+    });
+  return name;
+}
 
 const announce = (tx: Transaction, ws: WorkspaceStore) =>
   tx.announce({ workspaceId: ws.id, subject: 'folders', noteIds: [] });

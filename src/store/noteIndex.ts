@@ -1,4 +1,5 @@
 import { headerOf } from '../notes/parts';
+import { BREAK } from '../notes/search/highlight';
 import { indexText } from '../notes/search/tokens';
 import type { ParsedNote, PropertyValue } from '../notes/types';
 import type { SqlValue } from '../platform/ports/database';
@@ -57,7 +58,7 @@ export function searchableText({ searchText, properties }: ParsedNote): string {
     .filter(value => typeof value !== 'boolean')
     .flatMap(textsOf);
   return values.length > 0
-    ? `${searchText}\n${values.join(' · ')}`
+    ? searchText + BREAK + values.join(' · ')
     : searchText;
 }
 

@@ -105,11 +105,17 @@ export function findTerms(
   return merged(found);
 }
 
+/** In a text to quote from, it parts two things that one excerpt should not run together. */
+export const BREAK = '\f';
+
 function lineAt(
-  text: string,
-  first: number,
+  whole: string,
+  at: number,
   terms: readonly SearchTerm[],
 ): SearchExcerpt {
+  const start = whole.lastIndexOf(BREAK, at) + 1;
+  const [text] = whole.slice(start, at + LENGTH + 2).split(BREAK, 1);
+  const first = at - start;
   let from = wholeCharacter(text, Math.max(0, first - LEAD));
   if (from > 0) from += text.slice(from, first).search(/\s/) + 1;
   const to = wholeCharacter(text, from + LENGTH);
