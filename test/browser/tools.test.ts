@@ -1,10 +1,12 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import type { Locator, Page } from 'playwright-core';
+import { seriousFaults } from '../support/access';
 import { appUnderTest } from '../support/app';
 import {
   savedPaths,
   snapshotTexts,
+  stallStorage,
   watchStorage,
 } from '../support/deviceStorage';
 import { importNotes, type FileTree } from '../support/importing';
@@ -100,6 +102,29 @@ test('matches are replaced one at a time, by case, without a note, and in a link
   await button(page, 'Replace all').getByText('(2)').click();
   await fileIs(page, 'A', '$& one\nTeh two\n$& three\n[[teh x]]\n[[$& y]]');
   await fileIs(page, 'B', 'teh');
+});
+
+test('a long replace-all shows its progress, and Cancel takes back what it has written', async () => {
+  const page = await libraryOf(
+    'phone',
+    Object.fromEntries(
+      Array.from({ length: 120 }, (_, n) => [`N${n}.md`, 'teh']),
+    ),
+  );
+  await button(page, 'Library options').tap();
+  await menuItem(page, 'Find & Replace in all notes').tap();
+  await lookFor(page, 'teh', 'the');
+  const resume = await stallStorage(page, 'REPLACE INTO note_texts');
+  await button(page, 'Replace all').tap();
+  await page
+    .getByRole('progressbar', { name: 'Changing your notes' })
+    .waitFor();
+  expect(await seriousFaults(page)).toEqual([]);
+  await button(page, 'Cancel').tap();
+  await resume();
+  await page.getByText('Cancelled. Nothing was changed.').waitFor();
+  await fileIs(page, 'N0', 'teh');
+  expect(await snapshotTexts(page, 'N0')).toEqual([]);
 });
 
 test('replace-all in the open note reaches its unsaved typing, and both changes are kept', async () => {

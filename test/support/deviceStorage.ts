@@ -5,6 +5,7 @@ const TAP = `
   window.Worker = class extends Worker {
     #askers = [];
     #turn = Promise.resolve();
+    #stall = null;
     constructor(url, options) {
       super(url, options);
       if (!String(url).includes('databaseWorker')) return;
@@ -15,9 +16,12 @@ const TAP = `
       });
       window.storage = {
         ask: statement => new Promise(asker => this.#send([statement], asker)),
-        stall: () => void (this.#turn = new Promise(resume => (storage.resume = resume))),
+        stall: sql => void (this.#stall = { sql, over: new Promise(resume => (storage.resume = resume)) }),
       };
-      this.postMessage = request => void this.#turn.then(() => this.#send(request, null));
+      this.postMessage = request => {
+        if (this.#stall && String(request).includes(this.#stall.sql)) this.#turn = this.#stall.over;
+        this.#turn.then(() => this.#send(request, null));
+      };
     }
     #send(request, asker) {
       this.#askers.push(asker);
@@ -68,8 +72,8 @@ export async function fillDisk(page: Page) {
   return () => query(page, 'PRAGMA max_page_count = 1000000');
 }
 
-/** The database answers the app nothing until the result is called. */
-export async function stallStorage(page: Page) {
-  await page.evaluate('storage.stall()');
+/** The database answers the app nothing, from the next statement that holds `sql`, until the result is called. */
+export async function stallStorage(page: Page, sql = '') {
+  await page.evaluate(`storage.stall(${JSON.stringify(sql)})`);
   return () => page.evaluate('storage.resume()');
 }

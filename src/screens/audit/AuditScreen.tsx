@@ -21,6 +21,9 @@ const ICONS: Record<AuditList, Glyph> = {
   unresolved: 'circle-dashed',
 };
 
+/** The tabs stay in place, and must leave the list room. */
+const capped = { maxFontSizeMultiplier: 1.4 };
+
 export default function AuditScreen() {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
@@ -48,7 +51,11 @@ export default function AuditScreen() {
               style={[styles.tab, { flexBasis }, chosen && styles.chosen]}
             >
               <View style={styles.figure}>
-                <Text variant="title" color={chosen ? 'onTonal' : 'text'}>
+                <Text
+                  variant="title"
+                  color={chosen ? 'onTonal' : 'text'}
+                  {...capped}
+                >
                   {count?.toLocaleString() ?? '–'}
                 </Text>
                 <Icon
@@ -57,7 +64,7 @@ export default function AuditScreen() {
                   color={faint}
                 />
               </View>
-              <Text variant="label" color={faint}>
+              <Text variant="label" color={faint} {...capped}>
                 {t(`tools.audit.${list}.name`)}
               </Text>
             </Tap>

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Tap, { type TapProps } from '../../components/Tap';
 import Text from '../../components/Text';
 import { useStyles, type Look } from '../../theme/look';
-import { radius, space } from '../../theme/tokens';
+import { useStretch } from '../../theme/size';
+import { radius, space, TOUCH } from '../../theme/tokens';
 import { spoken } from '../../utils/spoken';
 
 interface Props extends Pick<TapProps, 'onPress' | 'onMenu'> {
@@ -14,6 +15,9 @@ interface Props extends Pick<TapProps, 'onPress' | 'onMenu'> {
   children: ReactNode;
 }
 
+/** With less room than this for the words, the buttons go under them. */
+const LEAST_WORDS = 125;
+
 export default function Finding({
   title,
   detail,
@@ -22,6 +26,7 @@ export default function Finding({
   ...tap
 }: Props) {
   const styles = useStyles(styleSheet);
+  const minWidth = LEAST_WORDS * useStretch();
   return (
     <View style={styles.card}>
       {leading}
@@ -29,7 +34,7 @@ export default function Finding({
         {...tap}
         testID="finding"
         aria-label={spoken(title, detail)}
-        style={styles.words}
+        style={[styles.words, { minWidth }]}
       >
         <Text variant="subheading" numberOfLines={2}>
           {title}
@@ -40,7 +45,7 @@ export default function Finding({
           </Text>
         ) : null}
       </Tap>
-      {children}
+      <View style={styles.mends}>{children}</View>
     </View>
   );
 }
@@ -49,6 +54,7 @@ const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
     card: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
       marginHorizontal: space.md,
       marginBottom: space.sm,
@@ -56,6 +62,12 @@ const styleSheet = ({ colors }: Look) =>
       paddingEnd: 14,
       borderRadius: radius.card,
       backgroundColor: colors.card,
+    },
+    mends: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: TOUCH,
+      marginStart: 'auto',
     },
     words: {
       flex: 1,

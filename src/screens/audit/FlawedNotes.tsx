@@ -159,5 +159,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.md,
   },
-  wide: { flexGrow: 1 },
+  wide: { flexGrow: 1, paddingHorizontal: 14 },
 });

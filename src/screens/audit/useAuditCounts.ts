@@ -1,10 +1,9 @@
+import { afterRefiling } from '../../hooks/useLibrary';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { auditCounts } from '../../store/audit';
 
 export const useAuditCounts = () =>
-  useStoreQuery(['audit'], auditCounts, {
-    staleAfter: ({ subject, wordsOnly }) => subject === 'notes' && !wordsOnly,
-  }).data;
+  useStoreQuery(['audit'], auditCounts, afterRefiling).data;
 
 /** How much there is to mend, for the sidebar. */
 export function useAuditBadge(): number | undefined {

@@ -96,7 +96,12 @@ function DayCell({
             {number}
             {count > 0 && <View style={styles.dot} />}
             {more && (
-              <Text variant="tiny" color="muted" style={styles.more}>
+              <Text
+                variant="tiny"
+                color="muted"
+                maxFontSizeMultiplier={1.2}
+                style={styles.more}
+              >
                 {more}
               </Text>
             )}

@@ -18,6 +18,7 @@ import { useOverlay } from '../../context/OverlayContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { busyDays } from '../../store/calendar';
 import { useStyles, type Look } from '../../theme/look';
+import { useStretch } from '../../theme/size';
 import { radius, space } from '../../theme/tokens';
 import MonthGrid, { type MonthProps } from './MonthGrid';
 import MonthPicker from './MonthPicker';
@@ -65,7 +66,8 @@ export default function MonthCard(props: MonthProps) {
     transform: [{ translateX: shift.value }],
   }));
 
-  const title = spellDay(first, { month: 'long', year: 'numeric' });
+  const month = useStretch() > 1 && !roomy ? 'short' : 'long';
+  const title = spellDay(first, { month, year: 'numeric' });
   return (
     <View style={[styles.card, roomy && styles.roomy]}>
       <View style={styles.head}>

@@ -70,6 +70,7 @@ export default function MonthGrid({
             key={each}
             variant="caption"
             color="muted"
+            maxFontSizeMultiplier={1.4}
             style={styles.weekday}
           >
             {spellDay(each, { weekday: roomy ? 'short' : 'narrow' })}

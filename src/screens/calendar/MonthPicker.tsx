@@ -49,7 +49,6 @@ export default function MonthPicker({ day, onPick, onClose }: Props) {
             key={first}
             kind={isSameMonth(first, day) ? 'main' : 'quiet'}
             label={spellDay(first, { month: 'short' })}
-            aria-label={spellDay(first, { month: 'long', year: 'numeric' })}
             style={styles.month}
             onPress={() => {
               onClose();

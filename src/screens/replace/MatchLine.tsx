@@ -17,7 +17,7 @@ export default function MatchLine({
 }: Props) {
   const styles = useStyles(styleSheet);
   return (
-    <Text variant="small" style={styles.line}>
+    <Text variant="small" numberOfLines={6} style={styles.line}>
       {text.slice(0, from)}
       <Span style={replacement ? styles.going : styles.found}>
         {text.slice(from, to)}

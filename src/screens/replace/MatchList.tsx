@@ -46,7 +46,7 @@ export default function MatchList({ survey, replacement, choices }: Props) {
             onChange={() => choices.toggleNote(note)}
             style={styles.fill}
           >
-            <Text variant="subheading" numberOfLines={1} style={styles.fill}>
+            <Text variant="subheading" numberOfLines={2} style={styles.fill}>
               {note.title}
             </Text>
             <TagChip

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
@@ -11,6 +11,7 @@ import Progress from '../../components/Progress';
 import Screen from '../../components/Screen';
 import Segmented from '../../components/Segmented';
 import type { RouteProps } from '../../navigation/routes';
+import { useSize } from '../../theme/size';
 import { space, TOUCH } from '../../theme/tokens';
 import MatchList from './MatchList';
 import Tally from './Tally';
@@ -29,6 +30,9 @@ const literally = {
 export default function ReplaceScreen({ route }: RouteProps<'Replace'>) {
   const { t } = useTranslation();
   const openId = route.params?.noteId;
+  const desktop = useSize() === 'desktop';
+  const second = useRef<TextInput>(null);
+  const main = useRef<View>(null);
   const [query, setQuery] = useState('');
   const [replacement, setReplacement] = useState('');
   const [matchCase, setMatchCase] = useState(false);
@@ -99,6 +103,7 @@ export default function ReplaceScreen({ route }: RouteProps<'Replace'>) {
     ) : (
       <Button
         icon="replace-all"
+        ref={main}
         aria-label={t('tools.replace.all')}
         label={
           choices.count
@@ -129,6 +134,9 @@ export default function ReplaceScreen({ route }: RouteProps<'Replace'>) {
               value={query}
               maxLength={LONGEST_QUERY}
               onChangeText={setQuery}
+              enterKeyHint="next"
+              blurOnSubmit={false}
+              onSubmitEditing={() => second.current?.focus()}
             />
           </View>
           <View style={styles.field}>
@@ -137,29 +145,32 @@ export default function ReplaceScreen({ route }: RouteProps<'Replace'>) {
               label={t('tools.replace.with')}
               value={replacement}
               onChangeText={setReplacement}
+              ref={second}
+              blurOnSubmit={!desktop}
+              onSubmitEditing={() => desktop && main.current?.focus()}
             />
           </View>
-        </View>
-        <View style={styles.line}>
-          {openId && (
-            <Segmented
-              label={t('tools.replace.scope')}
-              options={(['note', 'workspace'] as const).map(value => ({
-                value,
-                label: t(`tools.replace.${value}`),
-              }))}
-              value={scope}
-              onChange={next =>
-                setWidenedFrom(next === 'note' ? undefined : openId)
-              }
+          <View style={[styles.line, styles.options]}>
+            {openId && (
+              <Segmented
+                label={t('tools.replace.scope')}
+                options={(['note', 'workspace'] as const).map(value => ({
+                  value,
+                  label: t(`tools.replace.${value}`),
+                }))}
+                value={scope}
+                onChange={next =>
+                  setWidenedFrom(next === 'note' ? undefined : openId)
+                }
+              />
+            )}
+            <Chip
+              icon="case-sensitive"
+              label={t('tools.replace.matchCase')}
+              selected={matchCase}
+              onPress={() => setMatchCase(!matchCase)}
             />
-          )}
-          <Chip
-            icon="case-sensitive"
-            label={t('tools.replace.matchCase')}
-            selected={matchCase}
-            onPress={() => setMatchCase(!matchCase)}
-          />
+          </View>
         </View>
         {outcome && !running && (
           <Banner
@@ -179,12 +190,19 @@ export default function ReplaceScreen({ route }: RouteProps<'Replace'>) {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: 10, paddingHorizontal: space.md },
+  form: { gap: space.sm, paddingHorizontal: space.md },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: 10,
+  },
+  options: {
+    flexShrink: 1,
     alignItems: 'center',
-    gap: 10,
+    rowGap: 10,
+    minWidth: 140,
+    paddingVertical: space.sm,
   },
   field: { flexGrow: 1, flexBasis: 130 },
   action: { justifyContent: 'center', minHeight: TOUCH },

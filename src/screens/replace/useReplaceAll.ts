@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { replaceEverywhere, type TextSearch } from '../../store/replace';
 import type { Undoable } from '../../store/types';
@@ -11,6 +12,7 @@ interface Outcome extends Undoable {
 
 export function useReplaceAll() {
   const act = useAction();
+  const { toast } = useOverlay().shown;
   const [running, setRunning] = useState(false);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
@@ -34,6 +36,8 @@ export function useReplaceAll() {
     );
     setRunning(false);
     if (!done) return;
+    // The Undo of an earlier change would be taken for this one's.
+    toast.set(null);
     choices.tickLinks(false);
     setOutcome({
       matches: done.count,

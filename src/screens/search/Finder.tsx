@@ -175,6 +175,7 @@ export default function Finder({ asked }: Props) {
           maxLength={LONGEST_QUERY}
           onChangeText={type}
           onKeyPress={moveWithArrows}
+          blurOnSubmit={!desktop}
           onSubmitEditing={submit}
           style={styles.field}
         />

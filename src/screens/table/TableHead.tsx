@@ -6,16 +6,17 @@ import Text from '../../components/Text';
 import type { TableColumn, TableOrder } from '../../store/table';
 import { useStyles, type Look } from '../../theme/look';
 import { radius, TOUCH } from '../../theme/tokens';
-import { cells, ROW_INSET, tableColumns } from './columns';
+import { type Cells, ROW_INSET, tableColumns } from './columns';
 import TitleCell, { type Shift } from './TitleCell';
 
 interface Props {
   order: TableOrder;
+  cells: Cells;
   shift: Shift;
   onSort: (column: TableColumn) => void;
 }
 
-export default function TableHead({ order, shift, onSort }: Props) {
+export default function TableHead({ order, cells, shift, onSort }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   const way = order.descending ? 'descending' : 'ascending';
@@ -26,6 +27,7 @@ export default function TableHead({ order, shift, onSort }: Props) {
         const head = {
           role: 'columnheader' as const,
           'aria-sort': sorted ? way : undefined,
+          style: [cells[column], styles.bare],
           children: (
             <Tap
               accessibilityHint={sorted ? t(`views.table.${way}`) : undefined}
@@ -50,9 +52,9 @@ export default function TableHead({ order, shift, onSort }: Props) {
           ),
         };
         return column === 'title' ? (
-          <TitleCell key={column} {...head} shift={shift} style={styles.bare} />
+          <TitleCell key={column} {...head} shift={shift} />
         ) : (
-          <View key={column} {...head} style={[cells[column], styles.bare]} />
+          <View key={column} {...head} />
         );
       })}
     </View>

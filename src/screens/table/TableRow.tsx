@@ -11,18 +11,19 @@ import type { TableColumn } from '../../store/table';
 import type { NoteSummary } from '../../store/types';
 import { useStyles, type Look } from '../../theme/look';
 import { TOUCH } from '../../theme/tokens';
-import { cells, ROW_INSET } from './columns';
+import { type Cells, ROW_INSET } from './columns';
 import TitleCell, { type Shift } from './TitleCell';
 
 const TAGS_SHOWN = 2;
 
 interface Props {
   note: NoteSummary;
+  cells: Cells;
   shift: Shift;
   onMenu: (note: NoteSummary, from: GestureResponderEvent) => void;
 }
 
-function TableRow({ note, shift, onMenu }: Props) {
+function TableRow({ note, cells, shift, onMenu }: Props) {
   const styles = useStyles(styleSheet);
   const moreTags = note.tags.length - TAGS_SHOWN;
   const fact = (column: TableColumn, text: string) => (
@@ -40,7 +41,7 @@ function TableRow({ note, shift, onMenu }: Props) {
       onMenu={from => onMenu(note, from)}
       style={styles.row}
     >
-      <TitleCell role="rowheader" shift={shift}>
+      <TitleCell role="rowheader" shift={shift} style={cells.title}>
         <Text variant="label" numberOfLines={1} style={styles.title}>
           {note.title}
         </Text>

@@ -1,6 +1,12 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import ComposeButton from '../../components/ComposeButton';
 import LongList from '../../components/LongList';
 import NoNotes from '../../components/NoNotes';
@@ -18,7 +24,7 @@ import {
 import { useStyles, type Look } from '../../theme/look';
 import { useSize } from '../../theme/size';
 import { radius, space } from '../../theme/tokens';
-import { LEAST_WIDTH, tableColumns } from './columns';
+import { layOutColumns, tableColumns } from './columns';
 import TableHead from './TableHead';
 import TableRow from './TableRow';
 
@@ -39,6 +45,11 @@ export default function TableScreen() {
     { enabled: known },
   );
 
+  const { fontScale, width } = useWindowDimensions();
+  const { cells, leastWidth } = useMemo(
+    () => layOutColumns(fontScale, width),
+    [fontScale, width],
+  );
   const [scrolled] = useState(() => new Animated.Value(0));
   const [narrow, setNarrow] = useState(phone);
   const shift = narrow ? scrolled : undefined;
@@ -79,17 +90,22 @@ export default function TableScreen() {
             { useNativeDriver: Platform.OS !== 'web' },
           )}
           onLayout={({ nativeEvent }) =>
-            setNarrow(nativeEvent.layout.width < LEAST_WIDTH)
+            setNarrow(nativeEvent.layout.width < leastWidth)
           }
           style={styles.card}
-          contentContainerStyle={styles.sheet}
+          contentContainerStyle={[styles.sheet, { width: leastWidth }]}
         >
           <View
             role="table"
             aria-label={t('library.view.Table')}
             style={styles.table}
           >
-            <TableHead order={order} shift={shift} onSort={sortBy} />
+            <TableHead
+              order={order}
+              cells={cells}
+              shift={shift}
+              onSort={sortBy}
+            />
             {rows.items && (
               <LongList
                 key={JSON.stringify([filter, order])}
@@ -100,7 +116,12 @@ export default function TableScreen() {
                 onEndReachedThreshold={5}
                 contentContainerStyle={phone ? styles.clearOfButton : undefined}
                 renderItem={({ item }) => (
-                  <TableRow note={item} shift={shift} onMenu={noteMenu} />
+                  <TableRow
+                    note={item}
+                    cells={cells}
+                    shift={shift}
+                    onMenu={noteMenu}
+                  />
                 )}
               />
             )}
@@ -125,7 +146,7 @@ const styleSheet = ({ colors }: Look) =>
       borderRadius: radius.card,
       backgroundColor: colors.card,
     },
-    sheet: { flexGrow: 1, width: LEAST_WIDTH },
+    sheet: { flexGrow: 1 },
     table: { flex: 1 },
     clearOfButton: { paddingBottom: 84 },
     waiting: { position: 'absolute', inset: 0, top: 56 },

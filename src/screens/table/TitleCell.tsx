@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, type ViewProps } from 'react-native';
 import { useStyles, type Look } from '../../theme/look';
-import { cells, ROW_INSET } from './columns';
+import { ROW_INSET } from './columns';
 
 /** How far the table is scrolled sideways, where it is wider than its window. */
 export type Shift = Animated.Value | undefined;
@@ -18,7 +18,6 @@ export default function TitleCell({ shift, style, ...view }: Props) {
     <Animated.View
       {...view}
       style={[
-        cells.title,
         shift && [styles.pinned, { transform: [{ translateX: shift }] }],
         style,
       ]}

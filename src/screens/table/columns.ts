@@ -1,38 +1,43 @@
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import type { TableColumn } from '../../store/table';
 
-const cell = (
-  flexBasis: number,
-  flexGrow = 0,
-  justifyContent: ViewStyle['justifyContent'] = 'flex-start',
-) =>
-  ({
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent,
-    gap: 5,
-    flexBasis,
-    flexGrow,
-    minWidth: 0,
-    paddingHorizontal: 10,
-  }) satisfies ViewStyle;
+/** Each column's least width at the usual text size, and its share of any more room. */
+const SIZES: Record<TableColumn, [least: number, share: number]> = {
+  title: [170, 4],
+  folder: [140, 1],
+  tags: [210, 1.5],
+  created: [116, 0],
+  updated: [116, 0],
+  words: [88, 0],
+};
 
-/** The place of each column's cells, in the header and in every row. */
-export const cells = {
-  title: cell(170, 4),
-  folder: cell(140, 1),
-  tags: cell(210, 1.5),
-  created: cell(116),
-  updated: cell(116),
-  words: cell(88, 0, 'flex-end'),
-} satisfies Record<TableColumn, ViewStyle>;
-
-export const tableColumns = Object.keys(cells) as TableColumn[];
+export const tableColumns = Object.keys(SIZES) as TableColumn[];
 
 export const ROW_INSET = 6;
 
-/** A narrower window scrolls sideways. */
-export const LEAST_WIDTH = Object.values(cells).reduce(
-  (sum, { flexBasis }) => sum + flexBasis,
-  2 * ROW_INSET,
-);
+/** The place of each column's cells, in the header and in every row. */
+export type Cells = Record<TableColumn, ViewStyle>;
+
+/** A window narrower than `leastWidth` scrolls sideways. */
+export function layOutColumns(fontScale: number, windowWidth: number) {
+  const cells = {} as Cells;
+  let leastWidth = 2 * ROW_INSET;
+  for (const column of tableColumns) {
+    const [least, flexGrow] = SIZES[column];
+    // The titles stay while the rest scrolls, and must leave it room.
+    const most = column === 'title' ? windowWidth / 2 : Infinity;
+    const flexBasis = Math.min(least * fontScale, most);
+    leastWidth += flexBasis;
+    cells[column] = {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: column === 'words' ? 'flex-end' : 'flex-start',
+      gap: 5,
+      flexBasis,
+      flexGrow,
+      minWidth: 0,
+      paddingHorizontal: 10,
+    };
+  }
+  return { cells: StyleSheet.create(cells), leastWidth };
+}
