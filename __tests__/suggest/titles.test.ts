@@ -18,7 +18,19 @@ test.each([
     'Budget 2027',
   ],
   ['Groceries\n- milk\n- eggs', 'Groceries'],
-  ['- [ ] call the dentist\n- [x] pay rent', 'Call the dentist'],
+  ['- [ ] call the dentist\n- [x] pay rent', 'Call the dentist, pay rent'],
+  ['milk\neggs\nbread\nolive oil', 'Milk, eggs, bread'],
+  ['Why do smells bring back so much?', 'Why do smells bring back so much?'],
+  ['Ran 5 km in 27:30, a new personal best.', 'Ran 5 km in 27:30'],
+  [
+    'Today I learned that octopuses have three hearts and blue blood.',
+    'Octopuses have three hearts and blue blood',
+  ],
+  [
+    'I should really start saving for\na new bike, the old one is falling apart.',
+    'Start saving for a new bike',
+  ],
+  ['# ¿Qué es un quipu?\nCuerdas con nudos.', '¿Qué es un quipu?'],
   [
     'Raised the water to 78% and gave it a cold night in the fridge.',
     'Raised the water to 78%',
@@ -34,6 +46,18 @@ test.each([
   ],
 ])('%j is titled from its text', async (text, title) => {
   expect((await titlesFor(text))[0]).toBe(title);
+});
+
+test.each(['Dentist on Tuesday at 3pm', '내일 치과 예약 확인하기'])(
+  'the few words of %j make three titles',
+  async text => expect(await titlesFor(text)).toHaveLength(3),
+);
+
+test('no title stops short of its noun', async () => {
+  const titles = await titlesFor(
+    'We found a bug in the form of a loop. The bug is in a script to generate maps. That kind of bug hides, and the script runs for the rest of the day.',
+  );
+  expect(titles.join('\n')).not.toMatch(/(?:form|generate|rest)$|^Kind/m);
 });
 
 test('there are three different titles, and none is taken', async () => {

@@ -1,4 +1,6 @@
 import type { SuggestReply, SuggestRequest } from '../../contract/suggest';
+import { parseNote } from '../notes/parse';
+import type { NoteText } from '../notes/types';
 import {
   appraise,
   type Appraisal,
@@ -16,6 +18,7 @@ import { observable } from '../utils/observable';
 import { finishInSlices } from '../utils/work';
 import { loadNotes, requireNote } from './noteRows';
 import { readPreference, writePreference } from './preferences';
+import { candidatesFor, resolverOver } from './resolver';
 import { libraryOf } from './suggestIndex';
 import type { Note, WorkspaceStore } from './types';
 
@@ -108,13 +111,21 @@ export async function learnFromLibrary(ws: WorkspaceStore): Promise<void> {
   return learning.get(library);
 }
 
-export async function appraiseText(
-  ws: WorkspaceStore,
-  asked: Asked,
-): Promise<Appraisal> {
+async function appraised(ws: WorkspaceStore, asked: Asked) {
   const learned = await readLearned(ws);
   const library = await libraryOf(ws);
   return appraise(library, learned?.weights ?? priorsFor(library), asked);
+}
+
+/** For a text that is not in the workspace. */
+export async function appraiseText(
+  ws: WorkspaceStore,
+  note: NoteText,
+): Promise<Appraisal> {
+  const { links } = parseNote(note);
+  const resolve = resolverOver(await candidatesFor(ws.store, ws, links));
+  const linksTo = new Set(links.flatMap(link => resolve(link, '')?.id ?? []));
+  return appraised(ws, { ...note, linksTo: Array.from(linksTo) });
 }
 
 export async function appraiseNote(
@@ -122,7 +133,7 @@ export async function appraiseNote(
   id: string,
 ): Promise<Appraisal> {
   await ws.store.flush();
-  return appraiseText(
+  return appraised(
     ws,
     await askedAbout(ws, await requireNote(ws.store, ws, id)),
   );

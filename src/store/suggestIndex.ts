@@ -9,6 +9,7 @@ import { givenTitle } from '../suggest/titles/style';
 import { observable, type Observable } from '../utils/observable';
 import { finishInSlices, inBatches } from '../utils/work';
 import { isDiskFull } from './connection';
+import { noteIdsIn } from './lists';
 import { LIST, list } from './sql';
 import type { NoteSummary, Store, WorkspaceStore } from './types';
 
@@ -32,8 +33,12 @@ const FACTS =
   'n.id, n.title, n.tags, n.folder_id AS folderId, n.day, n.created_at AS createdAt';
 const WANTED = `${LIST} wanted CROSS JOIN notes n ON n.id = wanted.value AND n.deleted_at IS NULL`;
 
-const ROWS_AT_ONCE = 400;
+// A key that is pressed meanwhile waits for the lot or the slice that is under way.
+const SLICE_MS = 6;
+const ROWS_AT_ONCE = 200;
 const TEXTS_AT_ONCE = 40;
+/** Of a long note's text: enough for the part that is read, after its header and markup. */
+const TEXT_LENGTH = 4 * READ_LENGTH;
 /** For all notes together. Each takes eight bytes of memory. */
 const ENTRY_BUDGET = 2_400_000;
 const FEWEST_ENTRIES = 24;
@@ -112,7 +117,8 @@ async function takeTexts(
   const made: SqlValue[][] = [];
   for (let done = 0; done < ids.length; done += TEXTS_AT_ONCE) {
     const rows = await ws.store.all<FactsRow & NoteText & { revision: number }>(
-      `SELECT ${FACTS}, n.revision, n.format, t.text FROM ${WANTED} CROSS JOIN note_texts t ON t.note = n.key`,
+      `SELECT ${FACTS}, n.revision, n.format, iif(n.format = 'rich', t.text, substr(t.text, 1, ${TEXT_LENGTH})) AS text
+       FROM ${WANTED} CROSS JOIN note_texts t ON t.note = n.key`,
       [list(ids.slice(done, done + TEXTS_AT_ONCE))],
     );
     const take = (at: number) => {
@@ -129,7 +135,9 @@ async function takeTexts(
       gone.delete(row.id);
       made.push([row.revision, new Uint8Array(entries.buffer), row.id]);
     };
-    await finishInSlices(inBatches(rows.length, take, 1));
+    await finishInSlices(inBatches(rows.length, take, 1), {
+      sliceMs: SLICE_MS,
+    });
   }
   gone.forEach(id => library.remove(id));
   return made;
@@ -140,13 +148,16 @@ async function writeCache(
   rows: SqlValue[][],
 ): Promise<void> {
   try {
-    await ws.store.transaction(tx => {
-      for (const row of rows)
-        tx.run(
-          'REPLACE INTO suggest_entries SELECT key, ?, ? FROM notes WHERE id = ?',
-          row,
-        );
-    });
+    await ws.store.transaction(
+      tx => {
+        for (const row of rows)
+          tx.run(
+            'REPLACE INTO suggest_entries SELECT key, ?, ? FROM notes WHERE id = ?',
+            row,
+          );
+      },
+      { durable: false },
+    );
   } catch (error) {
     if (!isDiskFull(error)) throw error;
   }
@@ -154,13 +165,7 @@ async function writeCache(
 
 async function catchUp(ws: WorkspaceStore, index: Index): Promise<Library> {
   const { library, stale, progress } = index;
-  if (!index.loaded) {
-    const all = await ws.store.all<{ id: string }>(
-      'SELECT id FROM notes WHERE workspace = ? AND deleted_at IS NULL ORDER BY key',
-      [ws.key],
-    );
-    for (const { id } of all) stale.add(id);
-  }
+  if (!index.loaded) for (const id of await noteIdsIn(ws)) stale.add(id);
   const ids = Array.from(stale);
   const each = Math.floor(
     ENTRY_BUDGET / Math.max(library.notes.size, ids.length),

@@ -3,7 +3,6 @@ import { nameKey } from '../notes/names';
 import { onDevice, plausible, type Suggestions } from '../suggest/appraise';
 import { changesNothing, firstChoice, type Choice } from '../suggest/choice';
 import { isUntitled } from '../suggest/titles/style';
-import { pause } from '../utils/pause';
 import { LIST, list, pageOf } from './sql';
 import {
   appraiseNote,
@@ -37,6 +36,8 @@ export interface Proposal extends Pick<
   choice: Choice;
 }
 
+type Made = Omit<Proposal, 'position' | 'snippet'>;
+
 export interface QueueCounts {
   total: number;
   waiting: number;
@@ -45,6 +46,8 @@ export interface QueueCounts {
 }
 
 const PAGE = 30;
+/** Each lot that is stored makes the screen count the whole queue again. */
+const LOT_MS = 400;
 const FAILURES_IN_A_ROW = 3;
 /** A note whose header can't be read can't be given tags. */
 const WORKABLE =
@@ -116,19 +119,17 @@ export const allProposals = async (ws: WorkspaceStore) =>
   (await pageProposals(ws, { limit: (await queueCounts(ws)).open + 1 })).items;
 
 /** A note with nothing to suggest needs no review. */
-export function keepProposal(
-  ws: WorkspaceStore,
-  { id, title, suggestions, choice }: Omit<Proposal, 'position' | 'snippet'>,
-) {
-  const stored: Stored = { suggestions, choice, forTitle: title };
-  const isEmpty = suggestions.tags.length + suggestions.titles.length === 0;
-  return changeQueue(ws, tx =>
-    tx.run(
-      `UPDATE suggest_queue SET proposal = ?, settled = settled OR ? WHERE ${NOTES}`,
-      [JSON.stringify(stored), Number(isEmpty), list([id])],
-    ),
-  );
-}
+export const keepProposals = (ws: WorkspaceStore, proposals: readonly Made[]) =>
+  changeQueue(ws, tx => {
+    for (const { id, title, suggestions, choice } of proposals) {
+      const stored: Stored = { suggestions, choice, forTitle: title };
+      const isEmpty = suggestions.tags.length + suggestions.titles.length === 0;
+      tx.run(
+        `UPDATE suggest_queue SET proposal = ?, settled = settled OR ? WHERE ${NOTES}`,
+        [JSON.stringify(stored), Number(isEmpty), list([id])],
+      );
+    }
+  });
 
 async function settle(
   ws: WorkspaceStore,
@@ -210,22 +211,28 @@ export async function workThroughQueue(
     const suggestions = plausible({ tags: found.tags, titles });
     const choice = firstChoice(suggestions, title);
     promised.add(nameKey(choice.title ?? ''));
-    if (!cancelled())
-      await keepProposal(ws, { id, title, suggestions, choice });
+    return { id, title, suggestions, choice };
   }
 
+  const made: Made[] = [];
+  let keptAt = 0;
   const errors: unknown[] = [];
   let inARow = 0;
   for (const note of waiting) {
     if (cancelled() || inARow === FAILURES_IN_A_ROW) break;
     try {
-      await propose(note);
+      const proposal = await propose(note);
+      if (!cancelled()) made.push(proposal);
       inARow = 0;
     } catch (error) {
       errors.push(error);
       inARow++;
     }
-    await pause();
+    if (ask || Date.now() - keptAt > LOT_MS) {
+      await keepProposals(ws, made.splice(0));
+      keptAt = Date.now();
+    }
   }
+  await keepProposals(ws, made);
   if (errors.length && !cancelled()) throw errors.at(-1);
 }

@@ -130,10 +130,10 @@ export function* fitted(
   firmness: number,
 ): Work<Weights> {
   return {
-    tags: yield* fit(start.tags, lessons.tags, firmness),
+    // A note's candidates, and more so its drafts, overlap, so they are fewer examples than they seem.
+    tags: yield* fit(start.tags, lessons.tags, firmness * 2),
     newTags: yield* fit(start.newTags, lessons.newTags, firmness),
     words: yield* fit(start.words, lessons.words, firmness),
-    // A note's drafts overlap, so they are fewer examples than they seem.
     titles: yield* fit(start.titles, lessons.titles, firmness * 3),
   };
 }

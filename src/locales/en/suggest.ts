@@ -89,6 +89,9 @@ export default {
     otherTitle: 'Title: {{title}}',
     newTag: '{{tag}} · New',
     acceptAll: 'Accept all',
+    nothing:
+      'Nothing more to suggest. Tag a few similar notes, then try again.',
+    accepted_zero: 'Tick a tag or a title first',
     accepted_one: 'Organized 1 note',
     accepted_other: 'Organized {{count, number}} notes',
     dismissed: 'Suggestions dismissed',

@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
-import Text from '../../components/Text';
 import WordDiff from '../../components/WordDiff';
 import { explain } from '../../locales/explain';
 import type { Note } from '../../store/types';
 import { changeOf, type Choice } from '../../suggest/choice';
 import { wordDifferences } from '../../utils/difference';
+import OfferGroup from './OfferGroup';
 
 interface Props {
   note: Note;
@@ -31,14 +30,5 @@ export default function ChangePreview({ note, choice }: Props) {
       return <Banner kind="warning" message={explain(error)} />;
     }
   }, [note, choice]);
-  return (
-    <View role="group" aria-label={t('suggest.change')} style={styles.group}>
-      <Text variant="section" color="muted">
-        {t('suggest.change')}
-      </Text>
-      {content}
-    </View>
-  );
+  return <OfferGroup title={t('suggest.change')}>{content}</OfferGroup>;
 }
-
-const styles = StyleSheet.create({ group: { gap: 6, marginTop: 6 } });

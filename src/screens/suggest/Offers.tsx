@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import Text from '../../components/Text';
 import type { Suggestions } from '../../suggest/appraise';
 import type { Choice } from '../../suggest/choice';
 import { isUntitled } from '../../suggest/titles/style';
 import { toggled } from '../../utils/toggled';
+import OfferGroup from './OfferGroup';
 import OfferRow from './OfferRow';
 
 interface Props {
@@ -25,15 +25,7 @@ export default function Offers({
 }: Props) {
   const { t } = useTranslation();
   const titles = offers.titles.length > 0 && (
-    <View
-      key="titles"
-      role="radiogroup"
-      aria-label={t('suggest.titles')}
-      style={styles.group}
-    >
-      <Text variant="section" color="muted">
-        {t('suggest.titles')}
-      </Text>
+    <OfferGroup key="titles" role="radiogroup" title={t('suggest.titles')}>
       {offers.titles.map(({ title, source }) => (
         <OfferRow
           key={title}
@@ -50,18 +42,10 @@ export default function Offers({
         checked={choice.title === null}
         onPress={() => onChoose({ ...choice, title: null })}
       />
-    </View>
+    </OfferGroup>
   );
   const tags = (
-    <View
-      key="tags"
-      role="group"
-      aria-label={t('suggest.tags')}
-      style={styles.group}
-    >
-      <Text variant="section" color="muted">
-        {t('suggest.tags')}
-      </Text>
+    <OfferGroup key="tags" title={t('suggest.tags')}>
       {offers.tags.map(
         ({ tag, reason: { kind, count, other }, source, isNew }) => (
           <OfferRow
@@ -84,9 +68,7 @@ export default function Offers({
           {t('suggest.noTags')}
         </Text>
       )}
-    </View>
+    </OfferGroup>
   );
   return isUntitled(noteTitle) ? [titles, tags] : [tags, titles];
 }
-
-const styles = StyleSheet.create({ group: { gap: 6, marginTop: 6 } });

@@ -4,13 +4,13 @@ import { logit, type Signals } from '../logistic';
 import type { TagSignal } from '../priors';
 import type { Subject } from '../subject';
 import { highest, sumOf } from '../../utils/tally';
-import { isHeading } from '../text/prose';
-import { termsOf } from '../text/terms';
+import { termsOf, type Term } from '../text/terms';
 import { leafOf, tagsByName } from './fold';
-import { mentionFinder, whenNamed, type Mention } from './mentions';
+import { mentionFinder, type Mention } from './mentions';
 import {
   centreVotes,
   companyVotes,
+  likenessOfTags,
   ridgeVotes,
   sampleOf,
   sharesAmong,
@@ -43,7 +43,7 @@ const FROM_EACH_VOTE = 15;
 const NAMING_SAMPLE = 20;
 
 export function evidenceFor(subject: Subject): Evidence {
-  const { library, asked, self, prose, vector } = subject;
+  const { library, asked, self, prose, counts, vector } = subject;
   const { postings } = library;
   const own = asked.tags ?? [];
   const nameTerms = (tag: string) => termsOf(leafOf(tag), prose.language);
@@ -56,36 +56,10 @@ export function evidenceFor(subject: Subject): Evidence {
   const mentionsIn = mentionFinder(names);
   const inText = mentionsIn(prose.text);
   const inTitle = mentionsIn(asked.title ?? '');
-  const inHeadings = mentionsIn(
-    prose.passages
-      .filter(isHeading)
-      .map(({ text }) => text)
-      .join('\n'),
-  );
-  const mostNamed = Math.max(
-    1,
-    ...Array.from(inText.values(), ({ count }) => count),
-  );
-  const named: Votes = new Map(
-    highest(
-      Array.from(inText, ([tag, { count }]) => [tag, count]),
-      MOST_NAMED,
-    ).map(tag => {
-      const { notes, tagged } = whenNamed(
-        subject,
-        tag,
-        nameTerms(tag),
-        inText.get(tag)!.count,
-      );
-      return [tag, (tagged + 0.3) / (notes + 1.5)];
-    }),
-  );
-
-  const prominence = (tag: string) =>
-    Math.sqrt(inText.get(tag)?.count ?? 0) * (named.get(tag) ?? 0);
-  const mostProminent = Math.max(
-    ...Array.from(named.keys(), prominence),
-    Number.EPSILON,
+  const inCode = mentionsIn(prose.codeLanguages);
+  const named = highest(
+    Array.from(inText, ([tag, { count }]) => [tag, count]),
+    MOST_NAMED,
   );
 
   const neighbours = library.nearest(
@@ -107,12 +81,11 @@ export function evidenceFor(subject: Subject): Evidence {
   const taggedCount =
     library.taggedCount -
     subject.unseen.filter(({ tags }) => tags.length).length;
+  const likeness = likenessOfTags(subject);
+  const usualLikeness =
+    subject.likenesses.reduce((sum, one) => sum + one, FAINT) /
+    (library.notes.size - subject.unseen.length + 1);
   const votes = {
-    closest: sharesAmong(
-      near,
-      FAINT ** 3,
-      rank => neighbours[rank].likeness ** 3,
-    ),
     nearest: sharesAmong(
       near.slice(0, NEAREST),
       FAINT,
@@ -126,7 +99,7 @@ export function evidenceFor(subject: Subject): Evidence {
         Math.exp(-4 * distanceInTime(near[rank])),
     ),
     ridge: ridgeVotes(subject, neighbours),
-    centre: centreVotes(subject, used),
+    centre: centreVotes(likeness, used),
     latest: sharesAmong(around, 1, rank => 0.85 ** rank),
     lately: sharesAmong(around, 1, rank => 0.98 ** rank),
     linked: sharesAmong([...linksTo, ...linkedFrom], 1),
@@ -135,6 +108,13 @@ export function evidenceFor(subject: Subject): Evidence {
   };
   const bestCentre =
     FAINT + (votes.centre.get(highest(votes.centre, 1)[0]) ?? 0);
+
+  // Unlike the vector, this takes each repeat of a word at full weight.
+  const stressOn = (term: Term) =>
+    (counts.get(term) ?? 0) * rarity(postings, term);
+  const allStress = Math.sqrt(
+    sumOf(Array.from(counts.keys()), term => stressOn(term) ** 2),
+  );
 
   function signalsOf(tag: string): Signals<TagSignal> {
     const vote = (kind: keyof typeof votes) => votes[kind].get(tag) ?? 0;
@@ -147,42 +127,41 @@ export function evidenceFor(subject: Subject): Evidence {
       ({ place }) =>
         terms.length && terms.every(term => countAt(postings, place, term)),
     );
-    const meanOverName = (amount: (term: number) => number) =>
+    const meanOverName = (amount: (term: Term) => number) =>
       sumOf(terms, amount) / (terms.length || 1);
     return {
       always: 1,
       common: logit(share),
-      usedOnce: 1 / uses,
-      closest: Math.sqrt(vote('closest')),
+      nearest: vote('nearest'),
+      closestLately: Math.sqrt(vote('closestLately')),
       ridge: Math.sign(vote('ridge')) * Math.sqrt(Math.abs(vote('ridge'))),
       ridgeIfRare: vote('ridge') / Math.sqrt(share + 0.02) / 3,
-      nameCover: meanOverName(term => Number(vector.has(term))),
-      namedCentre: mention ? vote('centre') / bestCentre : 0,
-      namedCommon: mention ? logit(share) : 0,
-      namedLong: Number(!!mention && tag.includes('-')),
-      closestLately: Math.sqrt(vote('closestLately')),
-      nearest: vote('nearest'),
       centre: vote('centre') / bestCentre,
       centreCosine: vote('centre') * 3,
+      unusuallyAlike: Math.log(
+        ((likeness.get(tag) ?? 0) / usualLikeness + 2) / (uses + 2),
+      ),
       latest: Math.sqrt(vote('latest')),
       lately: logit(vote('lately') * 0.99 + 0.003),
       linked: linksTo.length + linkedFrom.length && vote('linked') - share,
       folder: inFolder.length && vote('folder') - share,
       withOwn: own.length && vote('withOwn') - share,
       alreadyTagged: Number(own.length > 0),
-      named: Number(!!mention),
-      namedMost: (mention?.count ?? 0) / mostNamed,
-      namedProminently: prominence(tag) / mostProminent,
-      namedAmongMany: mention ? Math.log(inText.size) : 0,
-      namedEarly: mention ? 1 / (1 + mention.at / 150) : 0,
-      namedInHeading: Number(inHeadings.has(tag)),
-      namedInTitle: Number(inTitle.has(tag)),
-      taggedWhenNamed: logit(named.get(tag) ?? 0.5),
-      usuallyNamed: naming.length / (sample.length + 1),
+      nameCover: meanOverName(term => Number(vector.has(term))),
+      nameWeight: Math.sqrt(meanOverName(stressOn) / (allStress || 1)),
       nameRarity: mention
         ? meanOverName(term => rarity(postings, term)) /
           Math.log(postings.noteCount + 2)
         : 0,
+      namedOften: Math.log(1 + (mention?.count ?? 0)),
+      namedEarly: mention ? 1 / (1 + mention.at / 150) : 0,
+      namedAmongMany: mention ? Math.log(inText.size) : 0,
+      namedCentre: mention ? vote('centre') / bestCentre : 0,
+      namedCommon: mention ? logit(share) : 0,
+      namedLong: Number(!!mention && tag.includes('-')),
+      namedInTitle: Number(inTitle.has(tag)),
+      namesCode: Number(inCode.has(tag)),
+      usuallyNamed: naming.length / (sample.length + 1),
     };
   }
 
@@ -190,7 +169,12 @@ export function evidenceFor(subject: Subject): Evidence {
   const voted = Object.values(votes).flatMap(vote =>
     highest(vote, FROM_EACH_VOTE),
   );
-  for (const tag of new Set([...named.keys(), ...inTitle.keys(), ...voted])) {
+  for (const tag of new Set([
+    ...named,
+    ...inTitle.keys(),
+    ...inCode.keys(),
+    ...voted,
+  ])) {
     if (used.has(tag) && !own.includes(tag))
       candidates.set(tag, signalsOf(tag));
   }

@@ -1,7 +1,4 @@
-import { countIn } from '../library/entries';
-import { countAt, holderCount, placeIn, usesOf } from '../library/postings';
-import type { Subject } from '../subject';
-import { HAS_PAIRED, wordKeys, type Term } from '../text/terms';
+import { HAS_PAIRED, wordKeys } from '../text/terms';
 import { joinedKey } from './fold';
 
 export interface Mention {
@@ -57,36 +54,4 @@ export function mentionFinder(names: Map<string, string[]>) {
     }
     return found;
   };
-}
-
-const NOTES_READ = 150;
-
-/** Of the latest tagged notes that hold a name's terms about as often as this one does, how many have the tag. */
-export function whenNamed(
-  { library, sees }: Subject,
-  tag: string,
-  terms: readonly Term[],
-  count: number,
-) {
-  const { postings, placed } = library;
-  const [rarest, ...others] = [...terms].sort(
-    (a, b) => holderCount(postings, a) - holderCount(postings, b),
-  );
-  let notes = 0;
-  let tagged = 0;
-  if (rarest === undefined) return { notes, tagged };
-  usesOf(postings, rarest)
-    .subarray(-NOTES_READ)
-    .forEach(use => {
-      const note = placed[placeIn(use)];
-      if (!note?.tags.length || !sees(note)) return;
-      const held = Math.min(
-        countIn(use),
-        ...others.map(term => countAt(postings, note.place, term)),
-      );
-      const weight = Math.min(held, count) / Math.max(held, count);
-      notes += weight;
-      if (note.tags.includes(tag)) tagged += weight;
-    });
-  return { notes, tagged };
 }

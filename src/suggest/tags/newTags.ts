@@ -11,7 +11,8 @@ import { taggedAround } from './votes';
 const CANDIDATES = 12;
 const HABIT_SAMPLE = 50;
 
-const isName = ({ words, whole }: Phrase) =>
+const isName = ({ kind, words, whole }: Phrase) =>
+  kind !== 'fragment' &&
   words.length <= 2 &&
   whole >= 0.5 &&
   words.every(({ role, text }) => role === 'content' && text.length > 1);

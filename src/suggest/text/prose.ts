@@ -26,8 +26,11 @@ const SIGNS = /[\ue000-\ue005]/g;
 
 const BULLET = /^[\s>]{0,40}(?:[-*+•]|\d{1,3}[.)])\s/;
 const WIKI_LINK = /!?\[\[(?:[^[\]|\n]{0,400}\|)?([^[\]\n]{1,400})\]\]/g;
-// A shorter line was ended by the writer, not by wrapping.
+// A shorter line was ended by the writer, not by wrapping, unless its sentence plainly goes on.
 const WRAPPED_LENGTH = 55;
+const UNFINISHED = /(?: \S{1,40}){3}$/;
+const GOES_ON = /^\ue000?\p{Ll}/u;
+const CODE_LANGUAGE = /^[\s>]{0,40}[`~]{3,20} ?([\w+#-]{1,20})/;
 
 export interface Passage {
   /** `top` is a heading of the first level. */
@@ -42,6 +45,8 @@ export interface Prose {
   text: string;
   /** Its headings, list items and paragraphs, each on one line. Code and tables are left out. */
   passages: Passage[];
+  /** What its code blocks say they are written in. */
+  codeLanguages: string;
 }
 
 export const unmarked = (text: string) => text.replace(SIGNS, '');
@@ -95,7 +100,7 @@ function signsFor(body: string, scan: BodyScan): TextEdit[] {
 
 function passagesOf(signed: string): Passage[] {
   const passages: Passage[] = [];
-  let wrapped: Passage | undefined;
+  let before = '';
   for (const line of signed.split('\n')) {
     const kind =
       line[0] in KINDS ? KINDS[line[0] as keyof typeof KINDS] : 'paragraph';
@@ -103,14 +108,16 @@ function passagesOf(signed: string): Passage[] {
       .replace(BULLET, '')
       .trim();
     if (kind === 'code' || !text) {
-      wrapped = undefined;
+      before = '';
       continue;
     }
-    if (wrapped && kind === 'paragraph') wrapped.text += ` ${text}`;
+    const continues =
+      kind === 'paragraph' &&
+      (before.length >= WRAPPED_LENGTH ||
+        (UNFINISHED.test(before) && GOES_ON.test(text)));
+    if (continues) passages[passages.length - 1].text += ` ${text}`;
     else passages.push({ kind, text });
-    const last = passages[passages.length - 1];
-    wrapped =
-      text.length >= WRAPPED_LENGTH && !isHeading(last) ? last : undefined;
+    before = isHeading(passages[passages.length - 1]) ? '' : text;
   }
   return passages;
 }
@@ -125,5 +132,12 @@ export function readProse(note: NoteText): Prose {
     .replace(WIKI_LINK, '$1')
     .normalize('NFC');
   const text = unmarked(signed);
-  return { language: languageOf(text), text, passages: passagesOf(signed) };
+  return {
+    language: languageOf(text),
+    text,
+    passages: passagesOf(signed),
+    codeLanguages: scan.code
+      .map(({ from }) => CODE_LANGUAGE.exec(body.slice(from, from + 80))?.[1])
+      .join(' '),
+  };
 }

@@ -89,6 +89,7 @@ export function draftsOf(material: Material, chances: Chances): Draft[] {
   const nouns = promised.filter(
     ({ kind, whole, words }) =>
       kind !== 'sentence' &&
+      kind !== 'fragment' &&
       whole >= 0.6 &&
       words.every(({ role }) => role !== 'other'),
   );

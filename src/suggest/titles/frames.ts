@@ -108,8 +108,10 @@ export function suits({ words, ending }: Phrase, frame: Frame): boolean {
     return (
       words.filter(isSmall).length + frame.words.filter(isSmall).length <= 2
     );
+  // What follows "Working at" in the writer's titles may always be a name.
+  const wantsName = frame.capitals === frame.notes;
   return frame.words.some(isSmall)
-    ? !words.some(isSmall)
+    ? !words.some(isSmall) && !(wantsName && /^\p{Ll}/u.test(words[0].text))
     : UNCASED.test(words[0].text);
 }
 

@@ -1,5 +1,5 @@
 // Without a grammar, where a noun phrase starts and ends is judged from the small words and signs around each word.
-import { looksLikeAdjective, looksLikeVerb } from '../text/english';
+import { isPortion, looksLikeAdjective, looksLikeVerb } from '../text/english';
 import { ENGLISH, type Language } from '../text/languages';
 import { closesPhrase, type Keyword } from './keywords';
 import { isApart, isSmall, type Word } from './words';
@@ -7,12 +7,18 @@ import { isApart, isSmall, type Word } from './words';
 export const MOST_WORDS = 9;
 export const LONGEST_TITLE = 90;
 const MOST_LINKS = 2;
-const UNLIKELY = 0.2;
+export const UNLIKELY = 0.2;
 /** One with a kana ending is the stem of a verb. */
 const LONE_KANJI = /^[\u4e00-\u9fff]$/;
 const KANJI = /[\u4e00-\u9fff]$/;
 const NEEDS_VERB = /^[をでに]$/;
 const ENDING = /^[いうえきくけげしすせっつてばびべみむめらりるれわ]/;
+
+/** A sign that makes the next word part of a piece of code, as in --force. */
+const GLUED = /[-=\\/$<{]$/;
+const RUSSIAN_ADJECTIVE = /[а-я]{3}(?:ы[ейх]|ыми|ая|ую|ого|ому|ной|ски[ех])$/;
+/** These go with a verb more often than with the noun before them. */
+const AFTER_VERB = /^(?:to|into|through|by|at|from)$/;
 
 const isVerb = (
   { text }: Word,
@@ -29,7 +35,7 @@ function sureOfStart(
   { hasCases }: Language,
 ): number {
   if (word.role !== 'content' || LONE_KANJI.test(word.text)) return 0;
-  if (word.edge !== 'none') return 1;
+  if (word.edge !== 'none') return GLUED.test(word.gap) ? UNLIKELY : 1;
   // What follows a number is often a unit, and what follows "we", "can" or "to" a verb.
   if (before.role === 'number') return UNLIKELY;
   if (before.role === 'other' || before.role === 'and' || before.key === 'to') {
@@ -44,23 +50,37 @@ function sureOfStart(
   return keyword.opens >= 2 ? (0.7 * keyword.opens) / keyword.uses : 0;
 }
 
-export function sureOfEnd(
-  word: Word,
-  next: Word | undefined,
+function sureOfEnd(
+  words: readonly Word[],
+  at: number,
   keyword: Keyword,
   language: Language,
 ): number {
+  const [before, word, next] = [words[at - 1], words[at], words.at(at + 1)];
+  const lowerCase = word.text.toLowerCase();
   if (language.capitalisesNouns && /^\p{Ll}+$/u.test(word.text)) return 0;
-  const { closes, takesObject, uses } = keyword;
+  const { closes, takesObject, uses, afterLink, capitalised } = keyword;
+  const mayBeVerb =
+    word.role === 'content' &&
+    word.edge === 'none' &&
+    afterLink + capitalised === 0;
   if (
     LONE_KANJI.test(word.text) ||
-    looksLikeAdjective(word.text) ||
+    looksLikeAdjective(lowerCase) ||
+    RUSSIAN_ADJECTIVE.test(lowerCase) ||
+    (mayBeVerb && before.key === 'to' && !word.text.endsWith('s')) ||
     isVerb(word, keyword) ||
     takesObject * 2 >= uses
   )
     return 0;
   if (!next || isApart(next) || (word.marked && !next.marked)) return 1;
-  if (next.key === 'to' || (KANJI.test(word.text) && ENDING.test(next.text)))
+  const isParticiple =
+    mayBeVerb && before.role === 'content' && word.text.endsWith('ing');
+  if (
+    isParticiple ||
+    next.key === 'to' ||
+    (KANJI.test(word.text) && ENDING.test(next.text))
+  )
     return 0.4;
   if (closesPhrase(next)) return 0.6 + (0.4 * closes) / (uses + 1);
   if (looksLikeVerb(next.text)) return 0.6;
@@ -89,14 +109,17 @@ export function nounPhrasesFrom(
   language: Language,
 ) {
   const found: { to: number; whole: number }[] = [];
-  let sure = isSmall(words[from])
-    ? 0
-    : sureOfStart(
-        words[from],
-        words[from - 1],
-        keywords.get(words[from].key)!,
-        language,
-      );
+  const isBeforeOf = (at: number) => words.at(at + 1)?.key === 'of';
+  const isAction = words[from].text.endsWith('ing');
+  let sure =
+    isSmall(words[from]) || (isBeforeOf(from) && isPortion(words[from].text))
+      ? 0
+      : sureOfStart(
+          words[from],
+          words[from - 1],
+          keywords.get(words[from].key)!,
+          language,
+        );
   let links = 0;
   let length = 0;
   let needsVerb = false;
@@ -110,15 +133,27 @@ export function nounPhrasesFrom(
     if (at > from) sure *= sureOfStep(word, words[at - 1], language);
     if (word.role === 'preposition' || word.role === 'and')
       sure *= ++links === MOST_LINKS ? 0.7 : 1;
+    if (
+      !isAction &&
+      AFTER_VERB.test(word.key) &&
+      !/^[\p{Lu}\d]/u.test(words.at(at + 1)?.text ?? '')
+    )
+      sure *= 0.4;
     if (!sure || links > MOST_LINKS || length > LONGEST_TITLE) break;
     needsVerb ||= NEEDS_VERB.test(word.text);
     if (isSmall(word)) continue;
     const keyword = keywords.get(word.key)!;
     const end =
-      sureOfEnd(word, words.at(at + 1), keyword, language) *
+      sureOfEnd(words, at, keyword, language) *
+      // "Bug in the form" is cut short, if "of" follows.
+      (isBeforeOf(at) && (links || isPortion(word.text)) ? 0 : 1) *
       (needsVerb && !KANJI.test(word.text) ? UNLIKELY : 1);
     if (end) found.push({ to: at + 1, whole: sure * end });
-    if (isVerb(word, keyword)) sure *= at === from ? 0.4 : UNLIKELY;
+    // As in "great with pasta".
+    const lacksNoun =
+      !end && !isAction && !links && words.at(at + 1)?.role === 'preposition';
+    if (lacksNoun) sure *= UNLIKELY;
+    else if (isVerb(word, keyword)) sure *= at === from ? 0.4 : UNLIKELY;
     needsVerb &&= !KANJI.test(word.text);
   }
   return found;

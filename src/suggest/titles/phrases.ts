@@ -2,18 +2,14 @@
 import { sumOf } from '../../utils/tally';
 import type { Language } from '../text/languages';
 import { isHeading, unmarked } from '../text/prose';
+import { mainClause, sentencesOf } from './clauses';
 import type { Keyword } from './keywords';
-import {
-  LONGEST_TITLE,
-  MOST_WORDS,
-  nounPhrasesFrom,
-  sureOfEnd,
-} from './nounPhrases';
+import { LONGEST_TITLE, MOST_WORDS, nounPhrasesFrom } from './nounPhrases';
 import { isApart, isSmall, type Line, type Word } from './words';
 
 export interface Phrase {
-  /** `opening` is a first line that was written as a title. `framed` is a phrase with the words of a `Frame`. */
-  kind: 'opening' | 'heading' | 'sentence' | 'phrase' | 'framed';
+  /** `opening` is a first line that was written as a title. `framed` is a phrase with the words of a `Frame`. `fragment` is the note's first few words, cut anywhere. */
+  kind: 'opening' | 'heading' | 'sentence' | 'phrase' | 'framed' | 'fragment';
   words: Word[];
   /** A closing bracket or question mark. */
   ending: string;
@@ -26,6 +22,10 @@ export interface Phrase {
 }
 
 const LONGEST_LINE = 14;
+const LONGEST_ENTRY = 4;
+const SENTENCES = 3;
+const OPENER = /[("'“‘«「《【¿]$/;
+const CLOSERS = /^[)\]"'”’»）」》】?？]{0,3}/;
 const NUMBERING =
   /^(?:\d{1,2}(?:\.\d{1,2})*|[ivx]{1,4}|[一二三四五六七八九十])$/i;
 
@@ -59,44 +59,44 @@ const isBalanced = (text: string) =>
     ([open, close]) => timesIn(text, open) === timesIn(text, close),
   );
 
-function kindOfLine(
-  { passage, words }: Line,
-  lines: readonly Line[],
-): Phrase['kind'] | null {
+const isBare = ({ passage, words }: Line) =>
+  /[\p{L}\p{N}]$/u.test(passage.text) &&
+  !words.slice(1).some(({ edge }) => edge === 'stop');
+
+/** The first few entries of a note that starts with a list of short ones, in a row. */
+function listedFirst(lines: readonly Line[]): Word[] {
+  const entries = lines.slice(0, 3);
+  const isEntry = (line: Line) =>
+    line.passage.kind === lines[0].passage.kind &&
+    line.words.length <= LONGEST_ENTRY &&
+    isBare(line);
+  if (entries.length < 2 || !entries.every(isEntry)) return [];
+  if (sumOf(entries, ({ words }) => words.length) > MOST_WORDS) entries.pop();
+  return entries.flatMap(({ words: [first, ...rest] }) => [
+    { ...first, gap: ', ' },
+    ...rest,
+  ]);
+}
+
+/** The signs after a line's last word. */
+const signsAfter = ({ passage }: Line) =>
+  /[^\p{L}\p{N}]*$/u.exec(unmarked(passage.text).slice(-4))![0];
+
+function kindOfLine(line: Line, lines: readonly Line[]): Phrase['kind'] | null {
+  const { passage, words } = line;
   const isFirst = passage === lines[0].passage;
   if (isHeading(passage)) {
     const isOnlyTop =
       passage.kind === 'top' &&
-      lines.every(
-        line => line.passage === passage || line.passage.kind !== 'top',
-      );
+      lines.every(other => other === line || other.passage.kind !== 'top');
     return isFirst && isOnlyTop ? 'opening' : 'heading';
   }
-  const isBare =
+  const isLabel =
     passage.kind === 'paragraph' &&
-    /[\p{L}\p{N}]$/u.test(passage.text) &&
-    !words.slice(1).some(({ edge }) => edge === 'stop');
-  return isFirst && isBare && words.length <= MOST_WORDS ? 'opening' : null;
-}
-
-const SHORTEST_CLAUSE = 4;
-
-/** A sentence up to the first noun after which it takes a turn. Empty if it takes none. */
-function firstClause(
-  words: Word[],
-  keywords: Map<string, Keyword>,
-  language: Language,
-): Word[] {
-  const end = words.findIndex((next, at) => {
-    const last = words[at - 1];
-    if (at < SHORTEST_CLAUSE || isSmall(last) || !next.gap) return false;
-    return (
-      next.role !== 'other' &&
-      next.role !== 'preposition' &&
-      sureOfEnd(last, next, keywords.get(last.key)!, language) >= 0.6
-    );
-  });
-  return words.slice(0, Math.max(0, end));
+    isBare(line) &&
+    words.length <= MOST_WORDS &&
+    !(/^\p{Ll}/u.test(passage.text) && listedFirst(lines).length);
+  return isFirst && isLabel ? 'opening' : null;
 }
 
 export function phrasesOf(
@@ -135,58 +135,59 @@ export function phrasesOf(
     known.whole = Math.max(known.whole, whole);
   }
 
-  function addWhole(kind: Phrase['kind'], words: Word[], ending = '') {
+  function addWhole(kind: Phrase['kind'], bare: Word[], ending = '') {
     if (
-      words.length > LONGEST_LINE ||
-      !words.some(({ role }) => role === 'content')
+      bare.length > LONGEST_LINE ||
+      !bare.some(({ role }) => role === 'content') ||
+      bare.some(({ size }) => size === Infinity)
     )
       return;
+    const [first, ...rest] = bare;
+    const opener = (kind !== 'sentence' && OPENER.exec(first.gap)?.[0]) || '';
+    const words = [{ ...first, text: opener + first.text }, ...rest];
     const text = textOf(words) + ending;
-    if (
-      text.length <= LONGEST_TITLE &&
-      isBalanced(text) &&
-      Number.isFinite(sumOf(words, ({ size }) => size))
-    )
+    if (text.length <= LONGEST_TITLE && isBalanced(text))
       add(kind, words, 1, ending);
   }
 
+  addWhole('sentence', listedFirst(lines));
   for (const line of lines) {
-    const { passage, words } = line;
     const kind = kindOfLine(line, lines);
     if (kind) {
-      const numbered =
-        words.length > 1 && NUMBERING.test(words[0].text) && isApart(words[1]);
+      const [first, second] = line.words;
+      const numbered = second && NUMBERING.test(first.text) && isApart(second);
       addWhole(
         kind,
-        words.slice(Number(numbered)),
-        /[)\]"”»）」》】?？]{0,3}$/.exec(unmarked(passage.text).slice(-3))?.[0],
+        line.words.slice(numbered ? 1 : 0),
+        CLOSERS.exec(signsAfter(line))?.[0],
       );
     }
-    words.forEach((word, from) => {
-      if (word.edge === 'stop') sentence++;
-      if (word.edge === 'stop' && !kind && sentence <= 3) {
-        const rest = words.slice(from, from + LONGEST_LINE + 1);
-        const length = rest.findIndex(
-          (next, at) => at > 0 && next.edge === 'stop',
-        );
-        const whole = length < 0 ? rest : rest.slice(0, length);
-        if (passage.kind === 'paragraph' || sentence === 1)
-          addWhole('sentence', whole);
-        if (
-          sentence === 1 &&
-          word.role !== 'other' &&
-          word.role !== 'preposition'
-        )
-          addWhole('sentence', firstClause(whole, keywords, language));
+    for (const { words, ending } of sentencesOf(line.words, signsAfter(line))) {
+      sentence++;
+      const most = line.passage.kind === 'paragraph' ? SENTENCES : 1;
+      if (kind !== 'heading' && sentence <= most) {
+        if (!kind) addWhole('sentence', words, ending);
+        if (!ending) addWhole('sentence', mainClause(words, language));
       }
-      for (const { to, whole } of nounPhrasesFrom(
-        words,
-        from,
-        keywords,
-        language,
-      ))
-        add('phrase', words.slice(from, to), whole);
-    });
+      for (let from = 0; from < words.length; from++) {
+        for (const { to, whole } of nounPhrasesFrom(
+          words,
+          from,
+          keywords,
+          language,
+        ))
+          add('phrase', words.slice(from, to), whole);
+      }
+    }
+  }
+  const start = lines.at(0)?.words.slice(0, LONGEST_ENTRY) ?? [];
+  for (let to = 2; to <= start.length && !isApart(start[to - 1]); to++) {
+    if (
+      !isSmall(start[0]) &&
+      !isSmall(start[to - 1]) &&
+      !phrases.has(phraseKey(start.slice(0, to)))
+    )
+      addWhole('fragment', start.slice(0, to));
   }
   return Array.from(phrases.values());
 }

@@ -71,8 +71,9 @@ export function styleFor(
   return { casing: casing ?? 'sentence', size: sizes[sizes.length >> 1] };
 }
 
-/** Not a name such as iPhone, node.js or v2. */
-const PLAIN_WORD = /^[("“«¿¡]?\p{Ll}[\p{Ll}'’-]*(?:['’]\p{L}+)?[)"”»,:?!]?$/u;
+/** Not a name such as iPhone, node.js, v2 or npm. */
+const PLAIN_WORD =
+  /^(?![b-df-hj-np-tv-xz]{2,}$)[("“«¿¡]?\p{Ll}[\p{Ll}'’-]*(?:['’]\p{L}+)?[)"”»,:?!]?$/u;
 
 export const capitalised = (word: string) =>
   PLAIN_WORD.test(word)
@@ -91,13 +92,14 @@ function cased(title: string, { casing }: Style, language: Language): string {
         ?.join('-') ?? title
     );
   const isMajor = (word: string) =>
-    (smallWord(word, language) ?? 'other') === 'other' ||
+    ((smallWord(word, language) ?? 'other') === 'other' &&
+      !/^\(?(?:as|but|n?or)$/.test(word)) ||
     word.length > 4 ||
     /^(?:my|y?our)$/.test(word);
   return title
     .split(' ')
-    .map((word, at) =>
-      at === 0 || (casing === 'title' && isMajor(word))
+    .map((word, at, { length }) =>
+      at === 0 || (casing === 'title' && (at === length - 1 || isMajor(word)))
         ? capitalised(word)
         : word,
     )

@@ -1,6 +1,7 @@
 import { holderCount } from '../library/postings';
 import type { Subject } from '../subject';
 import { chineseWords, hiraganaRole, isJapanese } from '../text/eastAsian';
+import { isAside } from '../text/english';
 import { ENGLISH, smallWord, type SmallWord } from '../text/languages';
 import {
   isHeading,
@@ -48,13 +49,13 @@ const WORD = new RegExp(
     '[\\u30a1-\\u30fc]{1,100}',
     `[${PAIRED}]{1,200}`,
     '\\b(?:Dr|Mrs?|Ms|Prof|St|vs|e\\.g|i\\.e)\\.',
+    '\\d{1,3}(?:[:,]\\d{2,3}){1,4}\\b',
     // An article or preposition that lost its vowel, as in l'eau.
     "[ldLD]['’](?=\\p{L})",
     `(?:(?<!\\S)\\.)?${SPACED}(?:['’./_&@-]${SPACED}){0,8}(?:\\+\\+|[#%](?!\\w))?`,
   ].join('|'),
   'gu',
 );
-const ADVERB = /^[a-z]{3,}(?<![pibf]|week|month|year|quarter)ly$/;
 const STOP = /[.!?]['"’”)]?\s|[。！？।|\t]/;
 const SIZED = new RegExp(
   `[${HAN}\\u3041-\\u30fc\\uac00-\\ud7a3]|[${PAIRED}]{1,5}|${SPACED}`,
@@ -75,6 +76,7 @@ export const isApart = (word: Word | undefined) =>
 
 function edgeOf(signedGap: string, gap: string): Word['edge'] {
   if (STOP.test(gap)) return 'stop';
+  if (/^['’] $/.test(gap)) return 'mark';
   if (gap.trim() || gap.length > 1) return 'pause';
   return signedGap === gap ? 'none' : 'mark';
 }
@@ -98,7 +100,7 @@ export function wordSplitter({
       const terms = termsOf(text, language);
       const lowerCase = text.toLowerCase().replace(/['’.]$/, '');
       const termless = /^\d/.test(text) ? 'number' : 'other';
-      const isAdverb = language === ENGLISH && ADVERB.test(text);
+      const isAdverb = language === ENGLISH && isAside(text);
       const role =
         smallWord(lowerCase, language) ??
         (terms.length && !isAdverb ? 'content' : termless);

@@ -1,9 +1,9 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
+import LongList from '../../../components/LongList';
 import Pending from '../../../components/Pending';
 import Progress from '../../../components/Progress';
 import Screen from '../../../components/Screen';
@@ -33,7 +33,6 @@ const watching = {
   staleAfter: ({ subject }: StoreChange) =>
     subject === 'proposals' || subject === 'notes',
 };
-const notAnchored = { disabled: true };
 
 function Start({
   organizing,
@@ -154,14 +153,13 @@ export default function OrganizeScreen({ route }: RouteProps<'Organize'>) {
       }
     >
       {counts ? (
-        <FlashList
+        <LongList
           data={open ? proposals.items : []}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <ProposalCard proposal={item} review={review} />
           )}
           onEndReached={proposals.loadMore}
-          maintainVisibleContentPosition={notAnchored}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <View style={styles.head}>

@@ -1,15 +1,21 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { suggestForNote } from '../../../../contract/suggest';
 import { useOverlay } from '../../../context/OverlayContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { useAiGate } from '../../../hooks/useAiGate';
 import { usePreference } from '../../../hooks/usePreference';
-import { queueNotes, workThroughQueue } from '../../../store/suggestQueue';
+import {
+  queueCounts,
+  queueNotes,
+  workThroughQueue,
+} from '../../../store/suggestQueue';
 
 /** Works through the queue for as long as the screen is there and the user has not cancelled. */
 export function useOrganizing() {
+  const { t } = useTranslation();
   const ws = useWorkspace();
-  const { attempt } = useOverlay();
+  const { attempt, toast } = useOverlay();
   const { offline, pro, admit, call } = useAiGate();
   const [wantsModel, setWantsModel] = usePreference('organize.askModel', true);
   const [run, setRun] = useState<{ withModel: boolean } | null>(null);
@@ -30,9 +36,15 @@ export function useOrganizing() {
         ? body => call(suggestForNote, { body, signal })
         : undefined,
       cancelled: () => signal.aborted,
-    }).then(end, end);
+    })
+      .then(async () => {
+        const { open, waiting } = await queueCounts(ws);
+        if (open + waiting === 0 && !signal.aborted)
+          toast(t('suggest.organize.nothing'));
+      })
+      .then(end, end);
     return () => controller.abort();
-  }, [call, run, ws]);
+  }, [call, run, t, toast, ws]);
 
   return {
     running: run !== null,

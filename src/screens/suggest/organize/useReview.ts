@@ -9,7 +9,7 @@ import {
   acceptProposals,
   allProposals,
   dismissProposal,
-  keepProposal,
+  keepProposals,
   type Proposal,
 } from '../../../store/suggestQueue';
 
@@ -50,7 +50,8 @@ export function useReview() {
     }
 
     return {
-      change: (proposal: Proposal) => attempt(() => keepProposal(ws, proposal)),
+      change: (proposal: Proposal) =>
+        attempt(() => keepProposals(ws, [proposal])),
       dismiss: (proposal: Proposal) =>
         void act(
           () => dismissProposal(ws, proposal),
