@@ -1,4 +1,5 @@
 import './gaps';
+import './gutter';
 import './keyboard/groups';
 import './keyboard/lists';
 import './keyboard/undo';

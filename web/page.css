@@ -66,6 +66,11 @@ body {
     scrollbar-gutter: stable;
   }
 
+  /* The scroll bar lies in the content's own padding. */
+  [data-resting] > * {
+    margin-inline-end: calc(-1 * var(--gutter));
+  }
+
   [data-resting]:not(:hover, :focus-within) {
     overflow: hidden;
   }

@@ -1,11 +1,12 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Anchor } from '../context/OverlayContext';
+import { useOverlay, type Anchor } from '../context/OverlayContext';
+import { useShown } from '../context/ShownContext';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { useNewNote, type NoteStart } from '../hooks/useNewNote';
 import { useLook, useStyles, type Look } from '../theme/look';
-import { useSize, useStretch, type Size } from '../theme/size';
+import { useLow, useSize, useStretch, type Size } from '../theme/size';
 import { radius, space } from '../theme/tokens';
 import AccentFill from './AccentFill';
 import { formatIcons, formatsOnOffer } from './formatIcons';
@@ -29,14 +30,25 @@ export default function ComposeButton({ on = 'phone', start }: Props) {
   const styles = useStyles(styleSheet);
   const window = useWindowDimensions();
   const stretch = useStretch();
-  const wordless = on === 'tablet' || (on === 'phone' && stretch > 1.2);
+  const tight = useLow() || stretch > 1.2;
+  const wordless = on === 'tablet' || (on === 'phone' && tight);
   const width = Math.min(224 * stretch, window.width - 2 * space.md);
   const newNote = useNewNote();
   const button = useRef<View>(null);
   const [anchor, setAnchor] = useState<Anchor | null>(null);
   const tonal = useLook().tone === 'chic' && on === 'phone';
   const covered = useKeyboardShown() && on === 'phone';
-  if (useSize() !== on || covered) return null;
+  const absent = useSize() !== on || covered;
+
+  const { floating } = useOverlay().shown;
+  const floats = useShown() && on === 'phone' && !absent;
+  useEffect(() => {
+    if (!floats) return;
+    floating.set(button.current);
+    return () => floating.set(null);
+  }, [floating, floats]);
+
+  if (absent) return null;
 
   const ink = tonal ? 'onTonal' : 'onAccent';
   const open = () => {
@@ -135,7 +147,7 @@ const styleSheet = ({ colors, dark }: Look) =>
       boxShadow: `0 4px 14px ${colors.shadow}`,
     },
     wordless: { width: 56, paddingStart: 17 },
-    desktop: { minHeight: 52, paddingHorizontal: 14 },
+    desktop: { minHeight: 52, paddingHorizontal: space.md },
     choices: {
       position: 'absolute',
       padding: 6,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Glyph } from '../theme/glyphs';
 import { useStyles, type Look } from '../theme/look';
+import { useLow, useStretch } from '../theme/size';
 import { space } from '../theme/tokens';
 import Icon from './Icon';
 import Text from './Text';
@@ -24,24 +25,28 @@ export default function EmptyState({
   children,
 }: Props) {
   const styles = useStyles(styleSheet);
+  const low = useLow();
+  const line = { maxWidth: 360 * useStretch(), textAlign: 'center' } as const;
   return (
     <ScrollView
       tabIndex={children ? undefined : 0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.state}
     >
-      <View style={[styles.badge, failure && styles.failure]}>
-        <Icon
-          name={icon}
-          size={32}
-          color={failure ? 'onDangerFill' : 'onTonal'}
-        />
-      </View>
-      <Text role="heading" aria-level={2} variant="heading" style={styles.line}>
+      {!low && (
+        <View style={[styles.badge, failure && styles.failure]}>
+          <Icon
+            name={icon}
+            size={32}
+            color={failure ? 'onDangerFill' : 'onTonal'}
+          />
+        </View>
+      )}
+      <Text role="heading" aria-level={2} variant="heading" style={line}>
         {title}
       </Text>
       {message ? (
-        <Text color="muted" style={styles.line}>
+        <Text color="muted" style={line}>
           {message}
         </Text>
       ) : null}
@@ -66,6 +71,5 @@ const styleSheet = ({ colors }: Look) =>
       backgroundColor: colors.tonal,
     },
     failure: { backgroundColor: colors.dangerFill },
-    line: { maxWidth: 360, textAlign: 'center' },
     actions: { gap: space.sm, marginTop: space.md },
   });

@@ -6,7 +6,7 @@ import { periodOf } from '../locales/dates';
 import { showNote } from '../navigation/go';
 import type { NoteSummary } from '../store/types';
 import { restingScroller } from '../theme/restingScroller';
-import { space, UNDER_COMPOSE } from '../theme/tokens';
+import { PANE_GAP, space, UNDER_COMPOSE } from '../theme/tokens';
 import LongList from './LongList';
 import NoteTile, { type NoteTileProps } from './NoteTile';
 import SectionTitle from './SectionTitle';
@@ -28,6 +28,8 @@ interface Props
   /** Set while notes are being selected. */
   selection?: ReadonlySet<string> | null;
   inset?: number;
+  /** It stands beside the editor, and has its scroll bar in the gap between them. */
+  beside?: boolean;
 }
 
 function withHeadings(
@@ -61,12 +63,14 @@ export default function NoteList({
   openId,
   selection,
   inset = space.md,
+  beside,
   onPress = open,
   onLongPress,
   onMenu,
   ...list
 }: Props) {
   const noteMenu = useNoteMenu();
+  const paddingEnd = inset + (beside ? PANE_GAP : 0);
   const today = useToday();
   const lines = useMemo(
     () => (datedBy ? withHeadings(notes, datedBy, today) : notes),
@@ -84,7 +88,7 @@ export default function NoteList({
 
   return (
     <LongList<Line>
-      {...restingScroller}
+      {...(beside && { ...restingScroller, style: styles.beside })}
       {...list}
       ref={scroller}
       data={lines}
@@ -93,7 +97,7 @@ export default function NoteList({
       onEndReachedThreshold={3}
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
-        <View style={{ paddingHorizontal: inset }}>
+        <View style={{ paddingStart: inset, paddingEnd }}>
           {typeof item === 'string' ? (
             <SectionTitle title={item} />
           ) : (
@@ -116,5 +120,6 @@ export default function NoteList({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: UNDER_COMPOSE },
+  beside: { marginEnd: -PANE_GAP },
   tile: { marginBottom: 10 },
 });

@@ -65,6 +65,7 @@ export default function Row({
           variant={strong ? 'button' : 'row'}
           color={ink}
           numberOfLines={cramped ? 5 : 2}
+          style={styles.title}
         >
           {title}
         </Text>
@@ -98,5 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: 14,
   },
   words: { flex: 1 },
+  // A right-to-left name stays beside its icon too.
+  title: { textAlign: 'left' },
   value: { maxWidth: '45%' },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent, View } from 'react-native';
 import { explain } from '../locales/explain';
 import type { Shortcut } from '../platform/ports/shell';
 import type { Glyph } from '../theme/glyphs';
@@ -80,6 +80,8 @@ function createOverlay() {
   const shown = {
     layers: observable<readonly LayerEntry[]>([]),
     toast: observable<ToastRequest | null>(null),
+    /** A button that floats over the page. A toast stays above it. */
+    floating: observable<View | null>(null),
     menu: observable<(MenuRequest & { anchor?: Anchor }) | null>(null),
     dialog: observable<DialogRequest | null>(null),
     sheet: observable<ReactNode>(null),

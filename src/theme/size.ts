@@ -31,3 +31,8 @@ function isCramped() {
 
 /** The text is so large that a line holds only a few words, so what would stand side by side is stacked. */
 export const useCramped = () => useSyncExternalStore(watchWindow, isCramped);
+
+const isLow = () => Dimensions.get('window').height < 600;
+
+/** A small phone, or any phone on its side. */
+export const useLow = () => useSyncExternalStore(watchWindow, isLow);

@@ -7,6 +7,8 @@ export const radius = { tag: 8, input: 12, card: 20, sheet: 28, pill: 999 };
 /** The least size of anything that can be tapped. */
 export const TOUCH = 48;
 
+export const PANE_GAP = 12;
+
 /** Left under whatever scrolls behind the floating "New note" button. */
 export const UNDER_COMPOSE = 84;
 

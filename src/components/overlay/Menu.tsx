@@ -26,18 +26,22 @@ interface Props extends MenuRequest {
   onClose: () => void;
 }
 
-/** Beside its control, on the side that has more room. */
+/** A column as high as the window, and the gap in it before the menu: on the side of its control that has more room. */
 function placeBy(anchor: Anchor, width: number, window: ScaledSize) {
-  const below = window.height - anchor.y - anchor.height;
+  const under = window.height - anchor.height >= 2 * anchor.y;
   const fitsRight = anchor.x + width + space.sm <= window.width;
   return {
-    width,
-    left: fitsRight ? anchor.x : anchor.x + anchor.width - width,
-    maxHeight: Math.max(below, anchor.y) - space.md,
-    ...(below >= anchor.y
-      ? { top: anchor.y + anchor.height + space.xs }
-      : { bottom: window.height - anchor.y + space.xs }),
-  };
+    column: {
+      width,
+      left: fitsRight ? anchor.x : anchor.x + anchor.width - width,
+      flexDirection: under ? 'column' : 'column-reverse',
+    },
+    gap: {
+      height:
+        (under ? anchor.y + anchor.height : window.height - anchor.y) -
+        space.xs,
+    },
+  } as const;
 }
 
 /** A popover on a wide screen, and a sheet on a phone. */
@@ -96,19 +100,31 @@ export default function Menu({ title, items, anchor, onClose }: Props) {
       </Sheet>
     );
   }
+  const { column, gap } = placeBy(anchor, width, window);
   return (
     <Layer label={title} dim={false} onClose={onClose}>
-      <ScrollView style={[styles.popover, placeBy(anchor, width, window)]}>
-        {list}
-      </ScrollView>
+      <View style={[styles.column, column]}>
+        <View style={[styles.gap, gap]} />
+        <ScrollView style={styles.popover}>{list}</ScrollView>
+      </View>
     </Layer>
   );
 }
 
 const styleSheet = ({ colors, dark }: Look) =>
   StyleSheet.create({
-    popover: {
+    column: {
       position: 'absolute',
+      top: space.sm,
+      bottom: space.sm,
+      pointerEvents: 'box-none',
+    },
+    // Gives way first, so that a long menu slides over its control before it scrolls.
+    gap: { flexShrink: 1, pointerEvents: 'none' },
+    popover: {
+      flexGrow: 0,
+      flexShrink: 0,
+      maxHeight: '100%',
       borderRadius: radius.card,
       backgroundColor: dark ? colors.raised : colors.card,
       boxShadow: `0 8px 32px ${colors.shadow}`,

@@ -1,6 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlay } from '../../context/OverlayContext';
 import { useObserved } from '../../hooks/useObserved';
@@ -14,8 +19,8 @@ import Text from '../Text';
 const BRIEF_MS = 4000;
 const LONG_MS = 10_000;
 
-/** Clears the tab bar and the "New note" button, or the editor's toolbar. */
-const PHONE_LIFT = 160;
+/** Clears the tab bar, or the editor's toolbar. */
+const LIFTS = { phone: 108, tablet: 128, desktop: 88 };
 
 interface Props {
   /** At the top of the window, clear of an open sheet's buttons. */
@@ -28,7 +33,15 @@ export default function Toast({ high }: Props) {
   const { shown, attempt } = useOverlay();
   const toast = useObserved(shown.toast);
   const insets = useSafeAreaInsets();
-  const lift = useSize() === 'phone' ? PHONE_LIFT : 88;
+  const lift = LIFTS[useSize()] + insets.bottom;
+
+  const floating = useObserved(shown.floating);
+  const { height } = useWindowDimensions();
+  const [floatingTop, setFloatingTop] = useState(Infinity);
+  useLayoutEffect(() => {
+    if (toast) floating?.measureInWindow((_x, y) => setFloatingTop(y));
+  }, [floating, toast]);
+  const bottom = Math.max(lift, floating ? height - floatingTop + 12 : 0);
 
   // One that is being pointed at, or has the focus, stays.
   const [held, setHeld] = useState<typeof toast>(null);
@@ -51,12 +64,7 @@ export default function Toast({ high }: Props) {
   const { message, action, failure } = toast;
   return (
     <View
-      style={[
-        styles.place,
-        high
-          ? { top: insets.top + space.sm }
-          : { bottom: insets.bottom + lift },
-      ]}
+      style={[styles.place, high ? { top: insets.top + space.sm } : { bottom }]}
     >
       <View role={failure ? 'alert' : 'status'} style={styles.toast}>
         <Text
@@ -115,7 +123,7 @@ const styleSheet = ({ colors }: Look) =>
       backgroundColor: colors.inverse,
       boxShadow: `0 6px 20px ${colors.shadow}`,
     },
-    message: { flex: 1, paddingStart: space.md, paddingVertical: 14 },
+    message: { flex: 1, paddingStart: space.md, marginVertical: 14 },
     action: {
       justifyContent: 'center',
       minHeight: TOUCH,

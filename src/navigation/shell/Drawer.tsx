@@ -5,9 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Layer from '../../components/overlay/Layer';
 import { useStyles, type Look } from '../../theme/look';
+import { useStretch } from '../../theme/size';
 import { radius } from '../../theme/tokens';
-
-const WIDTH = 320;
 
 interface Props {
   onClose: () => void;
@@ -19,7 +18,8 @@ export default function Drawer({ onClose, children }: Props) {
   const styles = useStyles(styleSheet);
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
-  const [translateX] = useState(() => new Animated.Value(still ? 0 : -WIDTH));
+  const width = 320 * useStretch();
+  const [translateX] = useState(() => new Animated.Value(still ? 0 : -width));
 
   useEffect(() => {
     Animated.timing(translateX, {
@@ -36,6 +36,7 @@ export default function Drawer({ onClose, children }: Props) {
         style={[
           styles.drawer,
           {
+            width,
             paddingTop: insets.top,
             paddingBottom: insets.bottom,
             paddingLeft: insets.left,
@@ -53,7 +54,6 @@ const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
     drawer: {
       flex: 1,
-      width: WIDTH,
       maxWidth: '86%',
       overflow: 'hidden',
       borderTopRightRadius: radius.sheet,

@@ -30,7 +30,6 @@ export default function FolderRow({
   const actionsFor = useFolderActions();
   const desktop = useSize() === 'desktop';
   const { name } = folder;
-  const small = [styles.small, desktop && styles.smaller];
   const openMenu = (from: GestureResponderEvent) =>
     menu({
       title: name,
@@ -47,28 +46,33 @@ export default function FolderRow({
       active={active}
       onPress={onPress}
       onMenu={openMenu}
+      toggle={
+        expanded !== undefined && (
+          <Tap
+            aria-label={t(
+              `library.folder.${expanded ? 'collapse' : 'expand'}`,
+              {
+                name,
+              },
+            )}
+            aria-expanded={expanded}
+            onPress={() => onExpand(!expanded)}
+            style={[styles.toggle, desktop && styles.lower]}
+          >
+            <Icon
+              name={expanded ? 'chevron-down' : 'chevron-right'}
+              size={14}
+              color="muted"
+            />
+          </Tap>
+        )
+      }
     >
-      {expanded !== undefined && (
-        <Tap
-          aria-label={t(`library.folder.${expanded ? 'collapse' : 'expand'}`, {
-            name,
-          })}
-          aria-expanded={expanded}
-          onPress={() => onExpand(!expanded)}
-          style={small}
-        >
-          <Icon
-            name={expanded ? 'chevron-down' : 'chevron-right'}
-            size={16}
-            color="muted"
-          />
-        </Tap>
-      )}
       {(active || !desktop) && (
         <Tap
           aria-label={t('library.folder.options', { name })}
           onPress={openMenu}
-          style={small}
+          style={[styles.small, desktop && styles.smaller]}
         >
           <Icon name="ellipsis" size={16} color="muted" />
         </Tap>
@@ -78,6 +82,14 @@ export default function FolderRow({
 }
 
 const styles = StyleSheet.create({
+  toggle: {
+    justifyContent: 'center',
+    width: 44,
+    height: 48,
+    paddingStart: 3,
+    borderRadius: radius.pill,
+  },
+  lower: { height: 38 },
   small: {
     alignItems: 'center',
     justifyContent: 'center',

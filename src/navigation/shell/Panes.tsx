@@ -8,7 +8,7 @@ import EditorPane from '../../screens/editor/EditorPane';
 import ListPane from '../../screens/library/ListPane';
 import { useStyles, type Look } from '../../theme/look';
 import { useSize, useStretch } from '../../theme/size';
-import { radius, space } from '../../theme/tokens';
+import { PANE_GAP, radius, space } from '../../theme/tokens';
 import type { Routes } from '../routes';
 import EdgeSwipe from './EdgeSwipe';
 import PaneTitle from './PaneTitle';
@@ -81,7 +81,7 @@ const styleSheet = ({ colors }: Look) =>
       flexDirection: 'row',
       pointerEvents: 'box-none',
     },
-    spaced: { gap: 12, paddingTop: space.md, paddingEnd: space.md },
+    spaced: { gap: PANE_GAP, paddingTop: space.md, paddingEnd: space.md },
     editor: { flex: 1, pointerEvents: 'box-none' },
     sheet: { position: 'absolute', inset: 0, backgroundColor: colors.page },
     blank: { flex: 1, borderRadius: radius.card, backgroundColor: colors.card },

@@ -26,6 +26,6 @@ export default function SideHeading({ title, hint, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: 40, marginTop: 6, paddingStart: 6 },
-  hint: { paddingHorizontal: 14, paddingBottom: 6 },
+  heading: { minHeight: 40, marginTop: 6, paddingStart: 10 },
+  hint: { paddingHorizontal: 18, paddingBottom: 6 },
 });

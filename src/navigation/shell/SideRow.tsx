@@ -18,7 +18,9 @@ interface Props extends Omit<TapProps, 'children' | 'style'> {
   count?: number;
   active?: boolean;
   depth?: number;
-  /** Small buttons at the end. */
+  /** A button that lies over the icon. */
+  toggle?: ReactNode;
+  /** A small button at the end. */
   children?: ReactNode;
 }
 
@@ -28,12 +30,14 @@ export default function SideRow({
   count,
   active,
   depth = 0,
+  toggle,
   children,
   ...tap
 }: Props) {
   const styles = useStyles(styleSheet);
   const minHeight = useSize() === 'desktop' ? 38 : TOUCH;
-  const paddingStart = 14 + INDENT * Math.min(depth, DEEPEST_INDENT);
+  const indent = INDENT * Math.min(depth, DEEPEST_INDENT);
+  const paddingStart = 18 + indent;
   const ink = active ? 'onTonal' : 'text';
   return (
     <View style={[styles.row, active && styles.active]}>
@@ -59,6 +63,9 @@ export default function SideRow({
           </Text>
         ) : null}
       </Tap>
+      {toggle && (
+        <View style={[styles.toggle, { start: indent }]}>{toggle}</View>
+      )}
       {children}
     </View>
   );
@@ -72,7 +79,8 @@ const styleSheet = ({ colors }: Look) =>
       borderRadius: radius.pill,
     },
     active: { backgroundColor: colors.tonal },
+    toggle: { position: 'absolute' },
     main: { flex: 1, gap: 12, paddingEnd: 14 },
-    label: { flex: 1 },
+    label: { flex: 1, textAlign: 'left' },
     activeLabel: { fontWeight: '600' },
   });

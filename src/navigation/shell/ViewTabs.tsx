@@ -10,12 +10,13 @@ import { views } from '../views';
 
 interface Props {
   here: string;
+  wordless?: boolean;
   style: StyleProp<ViewStyle>;
   tabStyle?: StyleProp<ViewStyle>;
 }
 
 /** The five views as icons with a pill behind the active one, for the bottom bar and the rail. */
-export default function ViewTabs({ here, style, tabStyle }: Props) {
+export default function ViewTabs({ here, wordless, style, tabStyle }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   return (
@@ -26,6 +27,7 @@ export default function ViewTabs({ here, style, tabStyle }: Props) {
           <Tap
             key={name}
             role="tab"
+            aria-label={t(`library.view.${name}`)}
             aria-selected={active}
             onPress={() => showView(name)}
             style={[styles.tab, tabStyle]}
@@ -33,15 +35,17 @@ export default function ViewTabs({ here, style, tabStyle }: Props) {
             <View style={[styles.pill, active && styles.activePill]}>
               <Icon name={icon} color={active ? 'onTonal' : 'muted'} />
             </View>
-            <Text
-              variant="tiny"
-              color={active ? 'text' : 'muted'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
-              style={active && styles.activeLabel}
-            >
-              {t(`library.view.${name}`)}
-            </Text>
+            {!wordless && (
+              <Text
+                variant="tiny"
+                color={active ? 'text' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+                style={active && styles.activeLabel}
+              >
+                {t(`library.view.${name}`)}
+              </Text>
+            )}
           </Tap>
         );
       })}

@@ -109,6 +109,7 @@ function ListPane({ openId }: { openId?: string | null }) {
             openId={openId}
             selection={selection}
             inset={inset}
+            beside={!phone}
             onPress={onPress}
             onLongPress={toggle}
             onMenu={onMenu}
