@@ -44,6 +44,14 @@ test('on plain HTTP the app says that it has no storage, and takes no notes', as
   expect(await page.getByRole('textbox').count()).toBe(0);
 });
 
+test('a browser that could not export notes takes none', async () => {
+  const page = await app.install('phone', {
+    prepare: old =>
+      old.addInitScript('delete FileSystemFileHandle.prototype.createWritable'),
+  });
+  await page.getByText('This page can’t store notes').waitFor();
+});
+
 test('the browser is asked to keep the notes', async () => {
   const page = await app.open('phone', {
     prepare: visit =>

@@ -10,7 +10,7 @@ export default {
     },
     noStorage: {
       title: 'This page can’t store notes',
-      body: 'The browser gives it no storage, so anything you wrote would be lost. Open Quipu over HTTPS or on localhost, outside private browsing.',
+      body: 'The browser gives it no storage, so anything you wrote would be lost. Open Quipu outside private browsing, over HTTPS or on localhost, in an up-to-date Chrome, Edge, Firefox or Safari.',
     },
     newer: {
       title: 'These notes need a newer Quipu',

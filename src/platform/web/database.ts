@@ -93,11 +93,11 @@ function takeLock(patienceMs: number): Promise<(() => void) | null> {
   });
 }
 
-/** Pages on plain HTTP, and some browsers' private windows, get no file storage. */
+/** Pages on plain HTTP, and some browsers' private windows, get no file storage. Safari before 26 could keep no media in it, and export nothing. */
 async function hasStorage(): Promise<boolean> {
   try {
     await navigator.storage.getDirectory();
-    return true;
+    return 'createWritable' in FileSystemFileHandle.prototype;
   } catch {
     return false;
   }
