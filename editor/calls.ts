@@ -63,7 +63,10 @@ export const calls: Handlers<PageCalls> = {
     if (links.length) note?.insertMedia(links);
     return note !== undefined;
   },
-  insertText: ({ noteId, text }) => forAdding(noteId)?.insertSource(text),
+  insertText({ noteId, text }) {
+    const note = forAdding(noteId);
+    note?.writeSourceAfter(note.selection(), text);
+  },
   readFile: ({ id, from, to }) => readOffered(id, from, to),
   dictate({ noteId, utterance, text }) {
     const note = forAdding(noteId);

@@ -79,7 +79,6 @@ export abstract class NoteEditor {
   /** A range as the assistant reads and writes it: with its formatting, as Markdown. */
   abstract sourceIn(span: Span): string;
   abstract writeSource(span: Span, source: string): void;
-  abstract insertSource(source: string): void;
   abstract writeSourceAfter(span: Span, source: string): void;
   /** The end of as much of a range as has a source of at most `limit` characters. */
   abstract cutAt(span: Span, limit: number): number;

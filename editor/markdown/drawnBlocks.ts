@@ -10,6 +10,8 @@ import { Decoration, EditorView, keymap, type Command } from '@codemirror/view';
 import type { Span } from '../../src/notes/types';
 import { RenderedWidget } from '../text/renderedWidget';
 import { isRevealed } from '../text/revealed';
+import { blockTypedIn } from '../text/typedBlock';
+import { blockAt } from './language';
 import { TableWidget } from './tables';
 
 /** How many characters beyond the view are kept up to date. */
@@ -59,18 +61,20 @@ export function drawnBlocks(noteId: string): Extension {
         drawn: Decoration.set(blocksIn(noteId, state, watched)),
       };
     },
-    update({ watched: { from, to }, drawn }, { changes, effects, state }) {
+    update({ watched: { from, to }, drawn }, change) {
+      const { changes, effects, state } = change;
       let watched = {
         from: changes.mapPos(from, -1),
         to: changes.mapPos(to, 1),
       };
       for (const effect of effects)
         if (effect.is(watch)) watched = effect.value;
+      const part = blockTypedIn(change, blockAt) ?? watched;
       drawn = drawn.map(changes).update({
         filter: (start, end) =>
-          (end < watched.from || start > watched.to) &&
+          (end < part.from || start > part.to) &&
           !isRevealed(state, { from: start, to: end }),
-        add: blocksIn(noteId, state, watched),
+        add: blocksIn(noteId, state, part),
       });
       return { watched, drawn };
     },

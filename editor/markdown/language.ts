@@ -10,6 +10,7 @@ import {
 } from '@lezer/markdown';
 import { MATH } from '../../src/notes/markdownTokens';
 import { wikiLinkAt } from '../../src/notes/syntax';
+import type { BlockAt } from '../text/typedBlock';
 import { SectionParser } from './sectionParser';
 
 /** A paragraph is parsed anew at each key, so past this length it goes without emphasis. */
@@ -83,6 +84,15 @@ const noteSyntax: MarkdownConfig = {
   ],
   parseBlock: [
     {
+      // A footnote of one word, or a remark on a wiki-link, would pass for the definition of a label.
+      name: 'NoDefinition',
+      after: 'LinkReference',
+      leaf(_, leaf) {
+        if (/^\[(?:\^|[^\]]*\]:\s*\[\[)/.test(leaf.content)) leaf.parsers = [];
+        return null;
+      },
+    },
+    {
       name: 'RemarkBlock',
       parse(context, line) {
         if (context.depth > 1 || !/^%%(?!.*%%)/.test(line.text)) return false;
@@ -116,6 +126,15 @@ export function ancestry(node: SyntaxNode | null) {
 /** The syntax around a place, innermost first. */
 export const nodesAt = (state: EditorState, at: number, side: -1 | 0 | 1) =>
   ancestry(syntaxTree(state).resolveInner(at, side));
+
+export const blockAt: BlockAt = (state, at) => {
+  const block = nodesAt(state, at, -1).at(-2);
+  if (!block) return null;
+  const [first, last] = [block.from, block.to].map(end =>
+    state.doc.lineAt(end),
+  );
+  return { from: first.from, to: last.to, kind: block.name };
+};
 
 const LITERAL =
   /^(?:InlineCode|FencedCode|CodeBlock|Math|Escape|URL|HTMLTag|(?:Remark|Comment)(?:Block)?)$/;

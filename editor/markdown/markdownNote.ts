@@ -14,7 +14,7 @@ import { paintLinks, widened } from '../text/paintLinks';
 import { showsAllMarks } from '../text/revealed';
 import { TextNote } from '../text/textNote';
 import { drawnBlocks } from './drawnBlocks';
-import { isLiteralAt, noteLanguage } from './language';
+import { blockAt, isLiteralAt, noteLanguage } from './language';
 import { blockPainters } from './paintBlocks';
 import { inlinePainters } from './paintInline';
 import { activeStyles } from './styles';
@@ -58,7 +58,7 @@ export class MarkdownNote extends TextNote {
     return [
       noteLanguage,
       EditorView.lineWrapping,
-      painting(this.id, paintMarkdown),
+      painting(this.id, paintMarkdown, blockAt),
       drawnBlocks(this.id),
       markdownTyping,
       EditorView.domEventHandlers({

@@ -1,5 +1,6 @@
 import type { SyntaxNode } from '@lezer/common';
-import { addressAttributes } from '../links/attributes';
+import { wikiLinkAt } from '../../src/notes/syntax';
+import { addressAttributes, wikiAttributes } from '../links/attributes';
 import type { Painter } from '../text/painter';
 import { paintEmbed } from '../text/paintLinks';
 import { RenderedWidget } from '../text/renderedWidget';
@@ -73,7 +74,13 @@ export const inlinePainters: Painters = {
   Link(painter, node) {
     const { words, address } = partsOf(painter, node);
     if (!address || words.from === words.to) return;
-    painter.wrap(words, 'a', addressAttributes(painter.noteId, address));
+    const { noteId } = painter;
+    const wiki = wikiLinkAt(address, 0);
+    painter.wrap(
+      words,
+      'a',
+      wiki ? wikiAttributes(noteId, wiki) : addressAttributes(noteId, address),
+    );
     painter.markup({ from: node.from, to: words.from });
     painter.markup({ from: words.to, to: node.to });
   },

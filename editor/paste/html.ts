@@ -83,6 +83,19 @@ function keepSpacing(body: HTMLElement) {
   }
 }
 
+/** What was copied from the preview links by attributes, and its addresses lead nowhere. */
+function restoreOwnLinks(body: HTMLElement) {
+  for (const link of body.querySelectorAll<HTMLElement>(
+    'a[data-link][data-from], a.tag[data-tag]',
+  )) {
+    const { link: target, anchor } = link.dataset;
+    const place = anchor ? `${target}#${anchor}` : target;
+    const words = link.textContent;
+    const label = words === place ? '' : `|${words}`;
+    link.replaceWith(place ? `[[${place}${label}]]` : words);
+  }
+}
+
 /** Turns what browsers and word processors put on the clipboard into plain structure. */
 export function cleanHtml(html: string) {
   if (html.includes('data-pm-slice')) return html;
@@ -96,6 +109,7 @@ export function cleanHtml(html: string) {
       media.replaceWith(media.getAttribute('alt') ?? '');
     }
   }
+  restoreOwnLinks(body);
   rebuildWordLists(body);
   markTaskLists(body);
   flattenCode(body);

@@ -11,7 +11,7 @@ import { isInCode } from '../text/survey';
 import { TextNote } from '../text/textNote';
 
 const ADDRESS =
-  /(!?)\[(?:\\.|[^[\]\\\n]){0,500}\]\(([^\s()]{1,1500})\)|\bhttps?:\/\/[^\s<>"]{0,2000}[^\s<>".,;:!?')\]]/g;
+  /(!?)\[(?:\\.|[^[\]\\\n]){0,500}\]\(([^\s()]{1,1500})\)|\bhttps?:\/\/(?:[^\s<>"()]|\([^\s()]{0,200}\)){1,2000}(?<![.,;:!?'\]])/g;
 
 /** Web addresses, and the Markdown links by which a plain note holds its media. */
 function paintAddresses(painter: Painter, range: Span) {
@@ -61,7 +61,9 @@ export class PlainNote extends TextNote {
 
   protected extensions(): Extension {
     return [
-      painting(this.id, paintPlain),
+      painting(this.id, paintPlain, ({ doc }, at) =>
+        appearance().focusMode ? null : doc.lineAt(at),
+      ),
       indentUnit.of('\t'),
       keymap.of([{ key: 'Tab', run: insertTab, shift: indentLess }]),
     ];

@@ -178,10 +178,8 @@ export class RichNote extends NoteEditor {
     scroller.scrollTop += view.coordsAtPos(from).top - y;
   }
 
-  insertMedia = (links: MediaLink[]) =>
-    this.insertSource(links.map(mediaSource).join('\n\n'));
-
-  insertSource(source: string) {
+  insertMedia(links: MediaLink[]) {
+    const source = links.map(mediaSource).join('\n\n');
     const blocks = joining(fromMarkdown(schema, source).content);
     const edit = leaveCursorInText(view.state.tr).replaceSelection(blocks);
     view.dispatch(ownStep(leaveCursorInText(edit)).scrollIntoView());
@@ -257,9 +255,11 @@ export class RichNote extends NoteEditor {
 
   writeSourceAfter({ to }: Span, source: string) {
     const { doc, tr } = view.state;
-    const at = doc.resolve(to).after(1);
+    const $to = doc.resolve(to);
+    const onBlankLine = $to.depth === 1 && $to.parent.content.size === 0;
+    const at = onBlankLine ? $to.before(1) : $to.after(1);
     const { content } = fromMarkdown(schema, source);
-    tr.insert(at, content).setSelection(
+    tr.replaceWith(at, $to.after(1), content).setSelection(
       Selection.near(tr.doc.resolve(at + content.size), -1),
     );
     view.dispatch(ownStep(tr).scrollIntoView());

@@ -10,6 +10,12 @@ export function edit(view: EditorView, spec: TransactionSpec) {
   return true;
 }
 
+/** The line ends that a place lacks, to be parted by so many from the text before it. */
+export function leadAt(state: EditorState, at: number, lineEnds: number) {
+  const [before] = /\n*$/.exec(state.sliceDoc(Math.max(0, at - lineEnds), at))!;
+  return at === 0 ? '' : '\n'.repeat(lineEnds - before.length);
+}
+
 /** Puts text in place of the selection, parted from its neighbours by so many line ends. `cursor` counts within it. */
 export function onOwnLines(
   state: EditorState,
@@ -18,12 +24,9 @@ export function onOwnLines(
   cursor?: number,
 ): TransactionSpec {
   const { from, to } = state.selection.main;
-  const before = state.sliceDoc(Math.max(0, from - lineEnds), from);
-  const after = state.sliceDoc(to, to + lineEnds);
-  const missing = (found: RegExpExecArray | null) =>
-    '\n'.repeat(lineEnds - found![0].length);
-  const lead = from === 0 ? '' : missing(/\n*$/.exec(before));
-  const insert = lead + text + missing(/^\n*/.exec(after));
+  const [after] = /^\n*/.exec(state.sliceDoc(to, to + lineEnds))!;
+  const lead = leadAt(state, from, lineEnds);
+  const insert = lead + text + '\n'.repeat(lineEnds - after.length);
   const anchor = from + lead.length + (cursor ?? text.length + lineEnds);
   return { changes: { from, to, insert }, selection: { anchor } };
 }

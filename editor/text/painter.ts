@@ -10,20 +10,19 @@ import {
 import type { Span } from '../../src/notes/types';
 import { onAnswers } from '../links/lookups';
 import { isRevealed } from './revealed';
+import { blockTypedIn, type BlockAt } from './typedBlock';
 
 const hidden = Decoration.replace({});
 
-/** Collects the decorations of what is in view. */
+/** Collects the decorations of some whole lines. */
 export class Painter {
   readonly ranges: Range<Decoration>[] = [];
-  readonly state: EditorState;
 
   constructor(
     readonly noteId: string,
-    private readonly view: EditorView,
-  ) {
-    this.state = view.state;
-  }
+    readonly state: EditorState,
+    private readonly area: Span,
+  ) {}
 
   text = ({ from, to }: Span) => this.state.sliceDoc(from, to);
 
@@ -67,13 +66,10 @@ export class Painter {
     this.ranges.push(Decoration.widget({ widget, side: 1 }).range(at));
   }
 
-  /** The lines of a range that are in view. */
+  /** The lines of a range that are being painted. */
   *linesOf({ from, to }: Span) {
-    const { viewport } = this.view;
-    for (
-      let at = Math.max(from, viewport.from);
-      at <= Math.min(to, viewport.to);
-    ) {
+    const { area } = this;
+    for (let at = Math.max(from, area.from); at <= Math.min(to, area.to);) {
       const line = this.state.doc.lineAt(at);
       yield line;
       at = line.to + 1;
@@ -117,17 +113,20 @@ function passHiddenEnd(view: EditorView, decorations: DecorationSet) {
 
 const answered = StateEffect.define<null>();
 
-/** Decorates only what is in view, so that a key costs the same in a note of any length. */
+/** Decorates only what is in view, and after a key only its block, so that a key costs the same in a note of any length. */
 export function painting(
   noteId: string,
   paint: (painter: Painter, visible: readonly Span[]) => void,
+  blockAt: BlockAt,
 ) {
-  const decorate = (view: EditorView) => {
-    const painter = new Painter(noteId, view);
-    painter.styleLines(view.viewport, { dir: 'auto' });
-    paint(painter, view.visibleRanges);
-    return Decoration.set(painter.ranges, true);
-  };
+  function paintIn({ state }: EditorView, area: Span, visible = [area]) {
+    const painter = new Painter(noteId, state, area);
+    painter.styleLines(area, { dir: 'auto' });
+    paint(painter, visible);
+    return painter.ranges;
+  }
+  const decorate = (view: EditorView) =>
+    Decoration.set(paintIn(view, view.viewport, [...view.visibleRanges]), true);
   const plugin = ViewPlugin.fromClass(
     class {
       decorations: DecorationSet;
@@ -140,8 +139,22 @@ export function painting(
         );
       }
 
-      update({ view, transactions, viewportChanged }: ViewUpdate) {
-        if (transactions.length || viewportChanged) {
+      update({ view, transactions, changes, viewportMoved }: ViewUpdate) {
+        const block =
+          transactions.length === 1 &&
+          !viewportMoved &&
+          blockTypedIn(transactions[0], blockAt);
+        const holds = ({ from, to }: Span) =>
+          block && from <= block.from && block.to <= to;
+        if (block && view.visibleRanges.some(holds)) {
+          this.decorations = this.decorations.map(changes).update({
+            filterFrom: block.from,
+            filterTo: block.to,
+            filter: () => false,
+            add: paintIn(view, block),
+            sort: true,
+          });
+        } else if (transactions.length || viewportMoved) {
           this.decorations = decorate(view);
         }
       }

@@ -48,7 +48,7 @@ import { keptLength } from '../passages';
 import { offerFiles } from '../paste/files';
 import { say, textboxAttributes } from '../settings';
 import { alignmentOf, spanOfSpot } from '../spots';
-import { edit, onOwnLines, ownStep } from './edits';
+import { edit, leadAt, onOwnLines, ownStep } from './edits';
 import { flash, flashing } from './flash';
 import { revealing, unfocused } from './revealed';
 import { headingBefore, surveying } from './survey';
@@ -255,16 +255,13 @@ export abstract class TextNote extends NoteEditor {
     this.view.dispatch({ changes, annotations: ownStep });
   }
 
-  insertSource(source: string) {
-    edit(this.view, this.view.state.replaceSelection(toLf(source)));
-  }
-
   writeSourceAfter(span: Span, source: string) {
     const { state } = this.view;
     const last = span.from + this.textIn(span).trimEnd().length;
     const from = state.doc.lineAt(last).to;
     const crowded = /^\n[^\n]/.test(state.sliceDoc(from, from + 2));
-    const insert = `\n\n${toLf(source)}${crowded ? '\n' : ''}`;
+    const insert =
+      leadAt(state, from, 2) + toLf(source) + (crowded ? '\n' : '');
     const selection = { anchor: from + insert.length };
     edit(this.view, { changes: { from, insert }, selection });
   }

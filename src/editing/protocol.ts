@@ -176,7 +176,7 @@ export interface PageCalls {
   refresh(): void;
   /** False if that note is no longer the open one. */
   insertMedia(media: InNote & { links: MediaLink[] }): boolean;
-  /** At the cursor, as one undo step. A rich note reads it as Markdown. */
+  /** As paragraphs after the cursor's, in one undo step. A rich note reads it as Markdown. */
   insertText(text: InNote & { text: string }): void;
   /** A part of a file that was offered, as base64. */
   readFile(part: { id: number; from: number; to: number }): string;

@@ -93,12 +93,12 @@ for (const format of NOTE_FORMATS) {
 
       await host.open(format, written.body, { noteId });
       await host.repeat(499, 'run', 'undo');
-      await host.holds('Startx');
+      await host.holds('Start\n\nx');
       await host.type('{Mod+z}{Mod+z}');
       await host.holds('Start');
       await host.hears('toolbar', { canUndo: false, canRedo: true });
       await host.type('{Mod+Shift+Z}');
-      await host.holds('Startx');
+      await host.holds('Start\n\nx');
     });
 
     test('takes an outside change as one undo step, keeps the cursor, and refuses one that missed some typing', async () => {

@@ -44,6 +44,58 @@ test('a link or an image by label is drawn once the label is defined', async () 
   await host.hears('followUrl', 'https://example.org');
 });
 
+test('a footnote of one word is no link, and an address keeps its brackets', async () => {
+  const host = await start();
+  const address = 'https://example.org/Rye_(grain)';
+  for (const format of ['markdown', 'plain'] as const) {
+    await host.open(format, `(See ${address}.)\n\n[^1]: Aside\n`);
+    expect(await host.body.locator('a').allTextContents()).toEqual([address]);
+  }
+});
+
+test('after each key the text looks as it does when it is painted afresh', async () => {
+  const host = await start();
+  const lines = [
+    '# a',
+    'b *c',
+    'd* [[#a]]',
+    'f',
+    '',
+    '- [ ] g',
+    '  h',
+    '> i',
+    '---',
+    '```js',
+    'j',
+    '```',
+    '| k |',
+    '|-|',
+  ];
+  await host.open('markdown', lines.join('\n'));
+  const differing = await host.body.evaluate(async (body, count) => {
+    const found: string[] = [];
+    for (let line = 0; line < count; line++) {
+      const last = body.querySelectorAll('.cm-line')[line];
+      if (last) getSelection()!.collapse(last, last.childNodes.length);
+      await new Promise(requestAnimationFrame);
+      for (const key of 'x #y `*z**') {
+        document.execCommand('insertText', false, key);
+        await new Promise(settle => setTimeout(settle));
+        const typed = body.cloneNode(true);
+        const data = '{"call":"refresh"}';
+        document.dispatchEvent(new MessageEvent('message', { data }));
+        await new Promise(settle => setTimeout(settle));
+        const afresh = body.cloneNode(true);
+        for (const copy of [typed, afresh]) copy.normalize();
+        if (!typed.isEqualNode(afresh)) found.push(`${line} ${key}`);
+      }
+    }
+    return found;
+  }, lines.length);
+  expect(differing).toEqual([]);
+  expect(host.told('changed').length).toBeGreaterThan(100);
+});
+
 test('lists continue and nest, brackets pair, and keys style the text', async () => {
   const host = await start();
   const expected = {

@@ -14,6 +14,10 @@ const FORMATTED = {
     '<style>p{color:red}</style><h2 class="x">Rye</h2><p style="color:red">Use <b>dark</b> <a href="https://example.org/flour" target="_top">flour</a>.</p><ul><li><input type="checkbox" checked> Mix</li></ul><pre><code class="language-py"><div>if a:</div><div>    b()</div></code></pre>',
     '## Rye\n\nUse **dark** [flour](https://example.org/flour).\n\n- [x] Mix\n\n```py\nif a:\n    b()\n```',
   ],
+  'the preview': [
+    '<p><a href="#" data-link="Rye" data-from="1">Rye</a>, <a href="#" data-link="Rye" data-anchor="Why" data-from="1">why</a> <a class="tag" href="#" data-tag="bread">#bread</a></p>',
+    '[[Rye]], [[Rye#Why|why]] #bread',
+  ],
   Word: [
     `<p class=MsoNormal>Steps\nto take<o:p></o:p></p>${wordItem(1, '1.', 'Mix')}${wordItem(2, 'o', 'Slowly')}${wordItem(1, '2.', 'Bake')}`,
     'Steps to take\n\n1. Mix\n   - Slowly\n2. Bake',

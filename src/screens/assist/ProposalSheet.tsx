@@ -13,6 +13,7 @@ import { useEditorSession } from '../../context/OpenNoteContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { explain } from '../../locales/explain';
 import { useStyles, type Look } from '../../theme/look';
+import { useCramped } from '../../theme/size';
 import { radius } from '../../theme/tokens';
 import { toggled } from '../../utils/toggled';
 import Prose from '../chat/Prose';
@@ -42,6 +43,7 @@ export default function ProposalSheet({
   const styles = useStyles(styleSheet);
   const ws = useWorkspace();
   const session = useEditorSession();
+  const cramped = useCramped();
   const copy = useCopy();
   const [leftOut, setLeftOut] = useState<ReadonlySet<number>>(new Set());
   const { text, changes, addition, cut, withheld } = proposal;
@@ -76,7 +78,8 @@ export default function ProposalSheet({
       width={680}
       onClose={idle ? onSettled : onClose}
       actions={
-        changes.length > 0 && (
+        changes.length > 0 &&
+        !cramped && (
           <Text variant="caption" color="muted">
             {t('assist.changes', { count })}
           </Text>
@@ -140,7 +143,7 @@ export default function ProposalSheet({
 
 const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
-    accept: { flex: 1 },
+    accept: { flexGrow: 1 },
     link: { color: colors.accent, textDecorationLine: 'underline' },
     bold: { fontWeight: '700' },
     addition: {

@@ -18,7 +18,11 @@ export default function Inline({ tokens, onFollow }: Props) {
   const styles = useStyles(styleSheet);
   const link = (to: Parameters<Follow>[0]) => ({
     style: styles.link,
-    ...(onFollow && { role: 'link' as const, onPress: () => onFollow(to) }),
+    ...(onFollow && {
+      role: 'link' as const,
+      onPress: () => onFollow(to),
+      onKeyDown: ({ key }: { key: string }) => key === 'Enter' && onFollow(to),
+    }),
   });
 
   function draw(token: MarkdownToken) {

@@ -37,7 +37,7 @@ const Actions = memo(function Actions({
     !segmented && 'note.read',
     'note.focusMode',
     !layout.compact && 'note.wordWrap',
-    layout.sideWidth ? 'note.history' : 'note.contents',
+    layout.sideWidth ? 'note.history' : !layout.narrow && 'note.contents',
     !layout.compact && 'note.export',
     !layout.sideWidth && 'note.sidePane',
   ]);

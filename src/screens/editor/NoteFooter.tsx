@@ -20,12 +20,12 @@ function NoteFooter({ noteId, format, readOnly, layout }: Props) {
   const { colors } = useLook();
   const inset = useBottomInset();
   const typing = useObserved(useEditorSession().focused);
-  const { phone, cramped, width, sideWidth, mode } = layout;
+  const { phone, cramped, low, width, sideWidth, mode } = layout;
   const writing = !readOnly && mode !== 'read';
 
   return (
     <>
-      {!sideWidth && !(typing && cramped) && (
+      {!sideWidth && !low && !(typing && cramped) && (
         <NoteChips noteId={noteId} width={width} />
       )}
       {writing && <Toolbar format={format} phone={phone} />}

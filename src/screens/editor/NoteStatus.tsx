@@ -30,10 +30,12 @@ export default function NoteStatus({ note, layout }: Props) {
   const height =
     typography.caption.lineHeight * useWindowDimensions().fontScale;
   const color = state === 'failed' ? 'danger' : 'muted';
-  const facts = [
-    t('editor.words', { count: note.wordCount }),
-    layout.compact && fileNameOf(folderOf(note.path)),
-  ];
+  const facts = layout.narrow
+    ? []
+    : [
+        t('editor.words', { count: note.wordCount }),
+        layout.compact && fileNameOf(folderOf(note.path)),
+      ];
 
   return (
     <View style={styles.status}>
@@ -45,7 +47,12 @@ export default function NoteStatus({ note, layout }: Props) {
       <View style={[styles.line, { height }]}>
         <View style={styles.state}>
           <Icon name={ICONS[state]} size={14} color={color} />
-          <Text variant="caption" color={color} numberOfLines={1}>
+          <Text
+            variant="caption"
+            color={color}
+            numberOfLines={1}
+            style={styles.word}
+          >
             {t(`editor.save.${state}`)}
           </Text>
         </View>
@@ -67,5 +74,11 @@ const styles = StyleSheet.create({
     columnGap: 4,
     overflow: 'hidden',
   },
-  state: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  state: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: '100%',
+  },
+  word: { flexShrink: 1 },
 });

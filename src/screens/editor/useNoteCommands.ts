@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import ExportSheet from '../../components/export/ExportSheet';
 import { useNoteActions } from '../../components/useNoteActions';
 import { useOfferCommands, type Command } from '../../context/CommandContext';
 import { useOpenNote } from '../../context/OpenNoteContext';
 import { useSettings } from '../../context/SettingsContext';
 import { goBack, goTo } from '../../navigation/go';
-import ExportSheet from '../export/ExportSheet';
 import HistorySheet from '../history/HistorySheet';
 import NearbySheet from '../graph/nearby/NearbySheet';
 import ContentsSheet from './ContentsSheet';
@@ -33,6 +33,7 @@ export function useNoteCommands(layout: PaneLayout): readonly Command[] {
     const otherMode = mode === 'read' ? 'write' : 'read';
     const editable = !readOnly;
     const menu = 'note';
+    const menuIf = (wanted: boolean) => (wanted ? menu : undefined);
 
     const rows: (Command | false)[] = [
       format === 'markdown' && {
@@ -45,7 +46,7 @@ export function useNoteCommands(layout: PaneLayout): readonly Command[] {
       format === 'markdown' &&
         canSplit && {
           id: 'note.split',
-          menu: layout.compact ? menu : undefined,
+          menu: menuIf(layout.compact),
           label: t('editor.mode.sideBySide'),
           icon: 'columns-2',
           checked: mode === 'split',
@@ -68,12 +69,14 @@ export function useNoteCommands(layout: PaneLayout): readonly Command[] {
       },
       format !== 'plain' && {
         id: 'note.contents',
+        menu: menuIf(layout.narrow),
         label: t('editor.contents.title'),
         icon: 'list-tree',
         run: () => showSheet(ContentsSheet),
       },
       {
         id: 'note.backlinks',
+        menu: menuIf(layout.low),
         label: t('editor.links.backlinks'),
         icon: 'link-2',
         shortcut: 'Mod-Shift-l',
@@ -81,6 +84,7 @@ export function useNoteCommands(layout: PaneLayout): readonly Command[] {
       },
       {
         id: 'note.nearby',
+        menu: menuIf(layout.low),
         label: t('graph.nearby.title'),
         icon: 'waypoints',
         run: () => showSheet(NearbySheet),
@@ -104,7 +108,7 @@ export function useNoteCommands(layout: PaneLayout): readonly Command[] {
       },
       editable && {
         id: 'note.header',
-        menu: format === 'plain' ? menu : undefined,
+        menu: menuIf(format === 'plain'),
         label: t('editor.header.edit'),
         icon: 'file-code',
         run: () => showSheet(HeaderSheet),

@@ -3,7 +3,7 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSettings } from '../../context/SettingsContext';
 import type { ViewMode } from '../../editing/protocol';
 import type { NoteFormat } from '../../notes/types';
-import { useSize } from '../../theme/size';
+import { useLow, useSize } from '../../theme/size';
 
 /** About 70 characters, with the padding on each side, at a text size of 16. */
 const COLUMN = 680;
@@ -11,12 +11,15 @@ const LEAST_FOR_SIDE_PANE = 690;
 const LEAST_FOR_SPLIT = 560;
 const LEAST_FOR_BOTH = 1150;
 const LEAST_FOR_FULL_BAR = 540;
+/** Under this width the top bar has no room for Contents. */
+const NARROW = 350;
 /** Under this height, as over a phone's keyboard, the text needs all the room. */
 const CRAMPED = 540;
 
 /** How the pane shares out the room that the shell gave it. */
 export function usePaneLayout(format: NoteFormat | undefined) {
   const size = useSize();
+  const low = useLow();
   const { fontScale, ...window } = useWindowDimensions();
   const { markdownView, sidePane, textSize } = useSettings().settings;
   const [room, setRoom] = useState({ width: window.width, cramped: false });
@@ -41,8 +44,10 @@ export function usePaneLayout(format: NoteFormat | undefined) {
     return {
       phone: size === 'phone',
       width: card,
-      compact: card < LEAST_FOR_FULL_BAR,
+      compact: card < LEAST_FOR_FULL_BAR * fontScale,
+      narrow: card < NARROW * fontScale,
       cramped,
+      low,
       canSplit,
       mode,
       setMode: (next: ViewMode) => setChosen({ mode: next, markdownView }),
@@ -54,7 +59,17 @@ export function usePaneLayout(format: NoteFormat | undefined) {
         ? { width: card, side: Math.min(side, 32) }
         : { width: COLUMN * scale, side },
     };
-  }, [room, format, wanted, size, sidePane, textSize, fontScale, markdownView]);
+  }, [
+    room,
+    format,
+    wanted,
+    size,
+    low,
+    sidePane,
+    textSize,
+    fontScale,
+    markdownView,
+  ]);
 
   function onLayout({ nativeEvent }: LayoutChangeEvent) {
     const { width, height } = nativeEvent.layout;

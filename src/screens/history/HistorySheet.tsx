@@ -128,7 +128,7 @@ export default function HistorySheet({ note, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flexGrow: 1 },
   columns: { flex: 1, flexDirection: 'row', gap: space.md },
   list: { flexGrow: 0, flexShrink: 0, width: 220 },
 });

@@ -100,7 +100,7 @@ export default function TakeSheet({ kind, take, onTaken, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  main: { flex: 1 },
+  main: { flexGrow: 1 },
   viewfinder: { overflow: 'hidden', borderRadius: radius.card },
   limit: { textAlign: 'center' },
 });

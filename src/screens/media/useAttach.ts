@@ -6,10 +6,9 @@ import { useOverlay } from '../../context/OverlayContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { attachFile } from '../../editing/attach';
 import { explain } from '../../locales/explain';
-import { mediaTypeOf } from '../../notes/formats';
 import type { SourceFile } from '../../platform/ports/files';
-import { chunksOf, writeAll } from '../../platform/ports/fileStreams';
 import { Refusal } from '../../utils/refusal';
+import { handOverCopy } from './handOverCopy';
 
 interface Copying {
   label: string;
@@ -33,15 +32,6 @@ export function useAttach() {
       let cancelled = false;
       const onCancel = () => (cancelled = true);
 
-      async function saveCopy(file: SourceFile) {
-        const copy = await device.createOutgoing(
-          file.path,
-          mediaTypeOf(file.path) ?? '',
-        );
-        await writeAll(copy, chunksOf(file));
-        await copy.handOver();
-      }
-
       for (const file of files) {
         if (cancelled) break;
         const label = t('media.adding', { name: file.path });
@@ -61,7 +51,10 @@ export function useAttach() {
             failure: true,
             message: failures.join('\n'),
             action: justTaken
-              ? { label: t('media.saveCopy'), run: () => saveCopy(file) }
+              ? {
+                  label: t('media.saveCopy'),
+                  run: () => handOverCopy(device, file),
+                }
               : undefined,
           });
         }

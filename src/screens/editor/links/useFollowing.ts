@@ -7,12 +7,12 @@ import { showNote, showView } from '../../../navigation/go';
 import { meansNote } from '../../../notes/links/references';
 import { fileNameOf } from '../../../notes/paths';
 import type { LinkTarget } from '../../../notes/types';
-import { chunksOf, writeAll } from '../../../platform/ports/fileStreams';
 import { openAttachment, resolveAttachments } from '../../../store/attachments';
 import { resolveLinks } from '../../../store/links';
 import { followLink } from '../../../store/notes';
 import type { WorkspaceStore } from '../../../store/types';
 import { Refusal } from '../../../utils/refusal';
+import { handOverCopy } from '../../media/handOverCopy';
 
 /** What a press on a link or a tag in a note does. */
 export function useFollowing(): Pick<
@@ -32,9 +32,7 @@ export function useFollowing(): Pick<
     const [attachment] = await resolveAttachments(ws, noteId, [link]);
     const source = attachment && (await openAttachment(ws, attachment));
     if (!attachment || !source) throw new Refusal('editor.noFile', { name });
-    const copy = await files.createOutgoing(name, attachment.mime);
-    await writeAll(copy, chunksOf(source));
-    await copy.handOver();
+    await handOverCopy(files, { ...source, path: name }, attachment.mime);
   }
 
   return {

@@ -11,6 +11,7 @@ import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import { removeProperty, setProperty } from '../../../notes/header/edit';
 import { propertyOf } from '../../../notes/header/read';
+import { useCramped } from '../../../theme/size';
 import { space } from '../../../theme/tokens';
 import { parsedOf } from '../parsed';
 import { useNoteEdit } from '../useNoteEdit';
@@ -25,6 +26,7 @@ const STATUSES = ['todo', 'doing', 'done'] as const;
 export default function PropertiesSheet({ note, onClose }: NoteSheetProps) {
   const { t } = useTranslation();
   const edit = useNoteEdit(note.id);
+  const cramped = useCramped();
   const showSheet = useNoteSheet();
   const [typed, setTyped] = useState({ name: '', value: '' });
   const { properties, warning } = parsedOf(note);
@@ -108,8 +110,8 @@ export default function PropertiesSheet({ note, onClose }: NoteSheetProps) {
                 value={value}
               />
             ))}
-          <View style={styles.addition}>
-            <View style={styles.half}>
+          <View style={[styles.addition, !cramped && styles.row]}>
+            <View style={!cramped && styles.half}>
               <Field
                 label={t('editor.properties.name')}
                 autoCapitalize="none"
@@ -119,7 +121,7 @@ export default function PropertiesSheet({ note, onClose }: NoteSheetProps) {
                 onChangeText={text => setTyped({ ...typed, name: text })}
               />
             </View>
-            <View style={styles.half}>
+            <View style={!cramped && styles.half}>
               <Field
                 label={t('editor.properties.value')}
                 value={typed.value}
@@ -134,7 +136,7 @@ export default function PropertiesSheet({ note, onClose }: NoteSheetProps) {
               label={t('editor.properties.add')}
               disabled={!name || taken}
               onPress={() => void add()}
-              style={styles.add}
+              style={[styles.add, !cramped && styles.besideFields]}
             />
           </View>
         </>
@@ -145,7 +147,9 @@ export default function PropertiesSheet({ note, onClose }: NoteSheetProps) {
 
 const styles = StyleSheet.create({
   label: { marginHorizontal: 2, marginTop: space.sm },
-  addition: { flexDirection: 'row', gap: space.sm, marginTop: space.xs },
+  row: { flexDirection: 'row' },
+  addition: { gap: space.sm, marginTop: space.xs },
   half: { flex: 1 },
-  add: { width: 48, height: 48, marginTop: 26 },
+  add: { width: 48, height: 48 },
+  besideFields: { marginTop: 26 },
 });

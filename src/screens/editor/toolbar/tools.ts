@@ -6,10 +6,10 @@ import type { Glyph } from '../../../theme/glyphs';
 export const TOOL_ICONS = {
   wikiLink: 'brackets',
   bold: 'bold',
+  italic: 'italic',
   heading: 'heading',
   taskList: 'list-checks',
   bulletList: 'list',
-  italic: 'italic',
   orderedList: 'list-ordered',
   blockquote: 'quote',
   codeBlock: 'square-code',
