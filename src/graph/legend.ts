@@ -2,7 +2,7 @@ import type { Clustered } from './atlas';
 import { NO_CLUSTER } from './clusters';
 import { groupNodes, maskOf, neighboursOf } from './network';
 import type { GraphNote, NoteGraph } from './noteGraph';
-import { commonestFirst } from '../utils/tally';
+import { highest, tally } from '../utils/tally';
 
 export type ColorBy = 'cluster' | 'tag' | 'folder';
 
@@ -30,22 +30,23 @@ const LEADERS = 14;
 const rankedNotes = ({ ranked, notes }: NoteGraph) =>
   ranked.subarray(0, notes.length);
 
-const tallyTags = (notes: GraphNote[]) =>
-  commonestFirst(
-    notes.filter(note => note.tags.length > 0).flatMap(note => note.tags),
-  );
-
-const tagTotals = ({ notes }: NoteGraph) => new Map(tallyTags(notes));
+function tagCounts(notes: GraphNote[]) {
+  const counts = new Map<string, number>();
+  for (const { tags } of notes) for (const tag of tags) tally(counts, tag);
+  return counts;
+}
 
 /** A cluster is named after a tag that most of its notes have and few others do, or else after the note at its heart. */
 export function clusterGroups({ graph, clusters }: Clustered): Group[] {
-  const totals = tagTotals(graph);
+  const totals = tagCounts(graph.notes);
   const nameOf = (cluster: number, nodes: number[]) => {
-    const shared = tallyTags(nodes.map(node => graph.notes[node])).find(
-      ([tag, count]) =>
-        2 * count > Math.max(nodes.length, totals.get(tag) ?? 0),
+    const [shared] = highest(
+      [...tagCounts(nodes.map(node => graph.notes[node]))].filter(
+        ([tag, count]) => 2 * count > Math.max(nodes.length, totals.get(tag)!),
+      ),
+      1,
     );
-    if (shared) return `#${shared[0]}`;
+    if (shared) return `#${shared}`;
     const inner = nodes
       .slice(0, NAME_CANDIDATES)
       .map(
@@ -96,7 +97,7 @@ function pathGroups(
 
 /** Each note's most used tag. */
 function mainTags(graph: NoteGraph) {
-  const totals = tagTotals(graph);
+  const totals = tagCounts(graph.notes);
   const uses = (tag: string) => totals.get(tag) ?? 0;
   return graph.notes.map(({ tags }) =>
     tags.reduce((a, b) => (uses(b) > uses(a) ? b : a), ''),

@@ -31,10 +31,10 @@ export function shownNodes(
   choice: Choice,
 ): Int32Array {
   const picked = groups.filter(group => choice.picked.includes(group.id));
-  const inLegend = maskOf(
-    graph.size,
-    (picked.length > 0 ? picked : groups).flatMap(group => group.nodes),
-  );
+  const inLegend = new Uint8Array(graph.size);
+  for (const { nodes } of picked.length > 0 ? picked : groups) {
+    for (const node of nodes) inLegend[node] = 1;
+  }
   const passes = (node: number) =>
     inLegend[node] === 1 && !(choice.hideOrphans && isOrphan(graph, node));
   return graph.ranked.filter(node =>

@@ -47,18 +47,18 @@ async function readPart(
   };
 }
 
-/** Every note and link of the workspace. */
+/** Every note and link of the workspace. The next page is read while one is unpacked, and no more, so that other reads get their turn. */
 export async function readGraph(ws: WorkspaceStore): Promise<GraphRows> {
   const pages = await ws.store.all<{ page: number }>(
     `SELECT DISTINCT key / ${ROWS_A_PAGE} AS page FROM notes WHERE workspace = ? AND deleted_at IS NULL ORDER BY page`,
     [ws.key],
   );
-  const parts = pages.map(({ page }) =>
-    readPart(ws, {
-      sql: 'BETWEEN ? AND ?',
-      params: [page * ROWS_A_PAGE, (page + 1) * ROWS_A_PAGE - 1],
-    }),
-  );
+  const parts: Promise<GraphRows>[] = [];
+  for (const { page } of pages) {
+    const params = [page * ROWS_A_PAGE, (page + 1) * ROWS_A_PAGE - 1];
+    const read = () => readPart(ws, { sql: 'BETWEEN ? AND ?', params });
+    parts.push(parts.at(-2)?.then(read) ?? read());
+  }
   return joined(await Promise.all(parts));
 }
 

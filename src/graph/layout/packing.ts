@@ -1,4 +1,5 @@
 import {
+  type Box,
   boxAround,
   lengthOf,
   middleOf,
@@ -7,7 +8,7 @@ import {
   TURN,
 } from '../geometry';
 
-const BEARINGS = 72;
+const BEARINGS = 36;
 /** Up to this many islands are tucked into the bays of the widest. More go on rings. */
 const MOST_TUCKED = 16;
 
@@ -67,8 +68,10 @@ export function onRings(
       used += arc;
     }
     const spare = (TURN - used) / arcs.length;
-    // None stands at either end of the long axis, where the middle island comes closest.
-    let angle = TURN / arcs.length / (arcs.length % 2 ? 4 : 2) - arcs[0] / 2;
+    // Several keep away from the ends of the long axis, where the middle island comes closest.
+    const count = arcs.length;
+    const offset = count === 1 ? 0 : TURN / count / (count % 2 ? 4 : 2);
+    let angle = offset - arcs[0] / 2;
     for (const arc of arcs) {
       const reach = inner + radii[centres.length];
       centres.push({
@@ -82,58 +85,85 @@ export function onRings(
   return centres;
 }
 
-/** Centres for circles around an island, each where it reaches least far out of an oval. */
-function inBays(
-  { x, y }: Points,
+interface Cape extends Point {
+  room: number;
+}
+
+/** An island's outermost node in each direction. */
+function coastOf({ x, y }: Points, { nodes, room }: Island): Cape[] {
+  const capes = new Map<number, Cape>();
+  const margin = marginFor(nodes.length) + room / 16;
+  nodes.forEach(node => {
+    const bearing = Math.round(
+      (Math.atan2(y[node], x[node]) / TURN) * BEARINGS,
+    );
+    const cape = capes.get(bearing);
+    if (!cape || lengthOf(x[node], y[node]) > lengthOf(cape.x, cape.y))
+      capes.set(bearing, { x: x[node], y: y[node], room: margin });
+  });
+  return [...capes.values()];
+}
+
+/** Where a coast comes to rest that slides in from afar until it touches the land. */
+function mooring(coast: Cape[], land: Cape[], angle: number): Point {
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  let reach = 0;
+  for (const own of coast) {
+    for (const { x, y, room } of land) {
+      const aside = (x - own.x) * sin - (y - own.y) * cos;
+      const overlap = (room + own.room) ** 2 - aside ** 2;
+      if (overlap <= 0) continue;
+      const along = (x - own.x) * cos + (y - own.y) * sin;
+      reach = Math.max(reach, along + Math.sqrt(overlap));
+    }
+  }
+  return { x: cos * reach, y: sin * reach };
+}
+
+/** Moves each island to where it makes the map least larger. */
+function tuckIn(
+  points: Points,
   mainland: Island,
-  radii: number[],
+  others: Island[],
   aspect: number,
 ) {
-  const headings = Array.from({ length: BEARINGS }, (_, at) => ({
-    x: Math.cos((at * TURN) / BEARINGS),
-    y: Math.sin((at * TURN) / BEARINGS),
-  }));
-  const coast = headings.map(() => ({
-    x: 0,
-    y: 0,
-    room: marginFor(mainland.nodes.length) + mainland.room / 12,
-  }));
-  mainland.nodes.forEach(node => {
-    const turn = Math.atan2(y[node], x[node]) / TURN + 1;
-    const cape = coast[Math.round(turn * BEARINGS) % BEARINGS];
-    if (lengthOf(x[node], y[node]) < lengthOf(cape.x, cape.y)) return;
-    cape.x = x[node];
-    cape.y = y[node];
-  });
-
-  return radii.map(room => {
-    const spots = headings.map(heading => {
-      // The circle slides in from afar until it touches something.
-      let reach = 0;
-      for (const cape of coast) {
-        const along = cape.x * heading.x + cape.y * heading.y;
-        const aside = cape.x * heading.y - cape.y * heading.x;
-        const overlap = (room + cape.room) ** 2 - aside ** 2;
-        if (overlap > 0) reach = Math.max(reach, along + Math.sqrt(overlap));
-      }
-      return { x: heading.x * reach, y: heading.y * reach, room };
+  const land = coastOf(points, mainland);
+  let bounds = boxAround(points, mainland.nodes);
+  for (const island of others) {
+    const coast = coastOf(points, island);
+    const own = boxAround(points, island.nodes);
+    const boundsWith = ({ x, y }: Point): Box => ({
+      left: Math.min(bounds.left, own.left + x),
+      top: Math.min(bounds.top, own.top + y),
+      right: Math.max(bounds.right, own.right + x),
+      bottom: Math.max(bounds.bottom, own.bottom + y),
     });
-    const excess = (spot: Point) =>
-      lengthOf(spot.x / aspect, spot.y) * (1 + room / lengthOf(spot.x, spot.y));
-    const best = spots.reduce((a, b) => (excess(b) < excess(a) ? b : a));
-    coast.push(best);
-    return best;
-  });
+    const cost = (spot: Point) => {
+      const { left, top, right, bottom } = boundsWith(spot);
+      return (
+        Math.max((right - left) / aspect, bottom - top) +
+        lengthOf(spot.x / aspect, spot.y) / 2
+      );
+    };
+    const best = Array.from({ length: BEARINGS }, (_, at) =>
+      mooring(coast, land, (at * TURN) / BEARINGS),
+    ).reduce((a, b) => (cost(b) < cost(a) ? b : a));
+    bounds = boundsWith(best);
+    shift(points, island.nodes, best);
+    for (const { x, y, room } of coast)
+      land.push({ x: x + best.x, y: y + best.y, room });
+  }
 }
 
 /** Leaves the widest island at the origin, and moves the others to around it. */
 export function packIslands(points: Points, islands: Island[], aspect: number) {
   if (islands.length < 2) return;
   const [widest, ...others] = islands.sort((a, b) => b.room - a.room);
+  if (others.length <= MOST_TUCKED)
+    return tuckIn(points, widest, others, aspect);
   const radii = others.map(island => island.room);
-  const centres =
-    others.length > MOST_TUCKED
-      ? onRings(widest.room, radii, aspect)
-      : inBays(points, widest, radii, aspect);
-  centres.forEach((spot, at) => shift(points, others[at].nodes, spot));
+  onRings(widest.room, radii, aspect).forEach((spot, at) =>
+    shift(points, others[at].nodes, spot),
+  );
 }

@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Banner from '../../components/Banner';
 import IconButton from '../../components/IconButton';
 import Sheet from '../../components/Sheet';
@@ -18,7 +18,7 @@ import { narrowed, shownNodes } from '../../graph/shown';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFolders } from '../../hooks/useLibrary';
 import { useLook } from '../../theme/look';
-import { useSize } from '../../theme/size';
+import { useSize, useStretch } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import type { MapHandle } from './canvas/MapCanvas';
 import FiltersSheet from './FiltersSheet';
@@ -42,6 +42,8 @@ interface Props {
   onFocused: () => void;
 }
 
+const SIDE_WIDTH = 300;
+
 export default function GraphView({
   atlas,
   keeper,
@@ -60,6 +62,10 @@ export default function GraphView({
   const closeSheet = useCallback(() => setSheet(null), []);
   const [selected, select] = useNodeChoice(graph);
   const path = usePath(graph);
+  const { width, height } = useWindowDimensions();
+  const beside =
+    desktop || (size === 'tablet' && path.active && width > height);
+  const side = { width: SIDE_WIDTH * useStretch() };
 
   const { colorBy, picked, hideOrphans, showUnresolved } =
     useGraphOptions().options;
@@ -144,7 +150,7 @@ export default function GraphView({
         style={[
           styles.fill,
           size !== 'phone' && [styles.wide, { paddingBottom }],
-          desktop && styles.beside,
+          beside && styles.beside,
         ]}
       >
         <MapStage
@@ -153,7 +159,7 @@ export default function GraphView({
           onSelect={select}
           onMounted={setMounted}
         />
-        <View style={desktop ? styles.side : styles.foot}>
+        <View style={beside ? side : styles.foot}>
           {path.active ? (
             <PathPanel
               graph={graph}
@@ -202,7 +208,6 @@ const styles = StyleSheet.create({
   banner: { marginHorizontal: space.md, marginTop: space.sm },
   wide: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.md },
   beside: { flexDirection: 'row', gap: space.md },
-  side: { width: 300 },
   foot: { maxHeight: '52%' },
   inSheet: { paddingHorizontal: space.md },
 });

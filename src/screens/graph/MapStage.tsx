@@ -1,6 +1,6 @@
 import { useCallback, useMemo, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Text from '../../components/Text';
@@ -37,7 +37,8 @@ interface Props {
   onMounted: (mounted: true) => void;
 }
 
-const TALLY_ROOM = { left: 0, top: 0, right: 190, bottom: 42 };
+/** In a view that is lower than this, a full card would hide its own note. */
+const LOW = 320;
 
 type SizedProps = Props &
   Pick<Framed, 'view' | 'savedCamera' | 'onCamera'> & { ground: string };
@@ -63,13 +64,14 @@ function SizedStage({
   const { graph } = atlas;
   const { t } = useTranslation();
   const size = useSize();
+  const { fontScale } = useWindowDimensions();
   const open = useOpenNode();
   const [hovered, hover] = useNodeChoice(graph);
   const named = useMemo(() => leadersOf(legend, nodes), [legend, nodes]);
   const counts = useMemo(() => countShown(graph, nodes), [graph, nodes]);
   const covered = useMemo(
     () => [
-      TALLY_ROOM,
+      { left: 0, top: 0, right: 190 * fontScale, bottom: 26 + 16 * fontScale },
       {
         left: view.width - BUTTONS_ROOM[size],
         top: 0,
@@ -77,7 +79,7 @@ function SizedStage({
         bottom: 56,
       },
     ],
-    [size, view],
+    [fontScale, size, view],
   );
   const attach = useCallback(
     (handle: MapHandle | null) => {
@@ -127,7 +129,14 @@ function SizedStage({
             role="status"
             variant="tiny"
             color="muted"
-            style={[styles.tally, { backgroundColor: ground }]}
+            numberOfLines={1}
+            style={[
+              styles.tally,
+              {
+                backgroundColor: ground,
+                maxWidth: view.width - BUTTONS_ROOM[size] - space.sm,
+              },
+            ]}
           >
             {t('common.notes', { count: counts.notes })} ·{' '}
             {t('graph.links', { count: counts.links })}
@@ -150,6 +159,7 @@ function SizedStage({
             <NodeCard
               atlas={atlas}
               node={carded}
+              brief={view.height < LOW * fontScale}
               passing={selected === null}
               onOpen={() => open(graph, carded)}
               onCloser={() =>

@@ -8,6 +8,7 @@ import type { Atlas } from '../../graph/atlas';
 import { isWritten } from '../../graph/noteGraph';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { summariesOf } from '../../store/lists';
+import { useCramped } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import FloatingCard from './FloatingCard';
 import { linkSummary } from './linkSummary';
@@ -17,6 +18,7 @@ interface Props {
   node: number;
   /** Shown for a hover, so it has no buttons and lets the pointer through. */
   passing: boolean;
+  brief: boolean;
   onOpen: () => void;
   onCloser: () => void;
   onPath: () => void;
@@ -27,6 +29,7 @@ export default function NodeCard({
   atlas,
   node,
   passing,
+  brief,
   onOpen,
   onCloser,
   onPath,
@@ -69,11 +72,11 @@ export default function NodeCard({
       aria-label={title}
       style={[styles.card, passing && styles.passing]}
     >
-      <View style={styles.words}>
-        <Text variant="subheading" numberOfLines={2}>
+      <View style={useCramped() ? styles.line : styles.words}>
+        <Text variant="subheading" numberOfLines={brief ? 1 : 2}>
           {title}
         </Text>
-        {snippet ? (
+        {snippet && !brief ? (
           <Text variant="caption" numberOfLines={1}>
             {snippet}
           </Text>
@@ -104,6 +107,8 @@ export default function NodeCard({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: space.sm,
     padding: 12,
@@ -111,4 +116,5 @@ const styles = StyleSheet.create({
   },
   passing: { pointerEvents: 'none' },
   words: { flex: 1 },
+  line: { width: '100%' },
 });

@@ -12,6 +12,7 @@ import {
 import type { Points } from '../../graph/geometry';
 import { readRows } from '../../graph/noteGraph';
 import { useAction } from '../../hooks/useAction';
+import { afterRefiling } from '../../hooks/useLibrary';
 import { storeKey, useStoreQuery } from '../../hooks/useStoreQuery';
 import { showView } from '../../navigation/go';
 import { readGraph } from '../../store/graph';
@@ -61,6 +62,7 @@ export function useAtlas() {
     KEY,
     (_, signal) => loadAtlas(ws, signal, progress.set),
     {
+      ...afterRefiling,
       structuralSharing: false,
     },
   );

@@ -16,6 +16,7 @@ import {
   toView,
   zoomWithin,
 } from '../../../graph/scene/camera';
+import { useStretch } from '../../../theme/size';
 import { useLens } from './useLens';
 
 /** `whole` says that the camera was showing the whole map, and should go on doing so as the map or the window changes. */
@@ -27,6 +28,8 @@ export interface Framed {
   view: Extent;
   /** The map is fitted anew whenever this changes. */
   topic: string;
+  /** Parts along the view's top that controls lie over. */
+  covered?: readonly Box[];
   savedCamera?: SavedCamera | null;
   onCamera?: (camera: SavedCamera) => void;
 }
@@ -36,10 +39,17 @@ const VISITING_ZOOM = 2.2;
 const CARD_ROOM = 136;
 
 /** The part of the view that nodes are kept in, which leaves room for their labels. */
-function windowOf({ width, height }: Extent, foot = 0): Box {
+function windowOf(
+  { width, height }: Extent,
+  covered: readonly Box[],
+  foot = 0,
+): Box {
   const side = Math.min(80, 0.06 * width);
-  const top = Math.min(56, 0.1 * height);
-  const bottom = height - Math.max(top * 0.4 + 20, Math.min(foot, height / 3));
+  const inset = Math.min(56, 0.1 * height);
+  const controls = Math.max(0, ...covered.map(box => box.bottom + 8));
+  const top = Math.max(inset, Math.min(controls, height / 4));
+  const bottom =
+    height - Math.max(inset * 0.4 + 20, Math.min(foot, height / 2));
   return { left: side, right: width - side, top, bottom };
 }
 
@@ -52,11 +62,13 @@ export function useFraming({
   nodes,
   view,
   topic,
+  covered = [],
   savedCamera,
   onCamera,
 }: Framed) {
   const bounds = useMemo(() => boxAround(points, nodes), [points, nodes]);
-  const whole = fitted(bounds, view, windowOf(view));
+  const open = windowOf(view, covered);
+  const whole = fitted(bounds, view, open);
   const leastZoom = whole.zoom / 3;
   const edges = { left: 0, top: 0, right: view.width, bottom: view.height };
   const showsAll = (camera: Camera) =>
@@ -77,10 +89,7 @@ export function useFraming({
 
   function fit(positions = points, duration?: number) {
     framing.current = 'whole';
-    lens.fly(
-      fitted(boxAround(positions, nodes), view, windowOf(view)),
-      duration,
-    );
+    lens.fly(fitted(boxAround(positions, nodes), view, open), duration);
   }
 
   const seen = useRef({ topic, view });
@@ -92,7 +101,7 @@ export function useFraming({
     else if (framing.current === 'whole') {
       if (view !== before.view || !showsAll(lens.current())) fit();
     } else if (framing.current && view !== before.view) {
-      lens.fly(fitted(framing.current, view, windowOf(view)));
+      lens.fly(fitted(framing.current, view, open));
     }
   });
   useEffect(() => keepUp(), [topic, view, nodes]);
@@ -100,7 +109,7 @@ export function useFraming({
   const steer = () => {
     framing.current = null;
   };
-  const aboveCard = windowOf(view, CARD_ROOM);
+  const aboveCard = windowOf(view, covered, CARD_ROOM * useStretch());
   const flyTo = (node: number, zoom: number) => {
     steer();
     lens.fly(aimed(view, pointOf(points, node), middleOf(aboveCard), zoom));
@@ -114,9 +123,7 @@ export function useFraming({
     fit,
     frame: (some: readonly number[], withCard = false) => {
       framing.current = boxAround(points, some);
-      lens.fly(
-        fitted(framing.current, view, withCard ? aboveCard : windowOf(view)),
-      );
+      lens.fly(fitted(framing.current, view, withCard ? aboveCard : open));
     },
     visit: (node: number) =>
       flyTo(node, Math.max(VISITING_ZOOM, lens.current().zoom)),

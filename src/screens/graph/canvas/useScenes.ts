@@ -1,35 +1,77 @@
 import { useCallback, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Atlas } from '../../../graph/atlas';
 import type { Points } from '../../../graph/geometry';
-import type { Camera, Extent } from '../../../graph/scene/camera';
-import type { Subject } from '../../../graph/scene/projection';
-import { type Detail, drawScene } from '../../../graph/scene/scene';
-import type { Spotlight } from '../../../graph/scene/spotlight';
+import type { Camera } from '../../../graph/scene/camera';
+import { detailFor, drawScene } from '../../../graph/scene/scene';
+import { lightAround, type Spotlight } from '../../../graph/scene/spotlight';
+import { typography } from '../../../theme/tokens';
+import type { Framed } from './useFraming';
 import type { Drag } from './useNodeDrag';
 import { useSliced } from './useSliced';
 
-interface Setting {
-  subject: Subject & { nodes: Int32Array };
+export interface Pictured extends Pick<Framed, 'nodes' | 'view' | 'covered'> {
+  atlas: Atlas;
+  tints: Int8Array;
+  /** The nodes that are labelled before any other. */
+  named: readonly number[];
+  selected: number | null;
+  hovered: number | null;
+  /** Lit in place of the selected or hovered node. */
+  path?: Spotlight | null;
+  /** Marked without dimming the rest: the note that a local map is about, or the start of a path. */
+  centre: number | null;
+}
+
+interface Moment {
   camera: Camera;
-  view: Extent;
-  detail: Detail;
-  light: Spotlight | null;
+  shown: Uint8Array;
   drag: Drag | null;
   /** Where the nodes are on their way to a new layout. */
   passing: Points | null;
 }
 
+const LARGEST_TEXT_SCALE = 1.6;
+const NOTHING: never[] = [];
 const IN_MOTION = { dots: 700, links: 300, labels: 0, margin: 0 };
 
 /** The picture of the map, and that of what is lit over it. */
-export function useScenes({
-  subject,
-  camera,
-  view,
-  detail,
-  light,
-  drag,
-  passing,
-}: Setting) {
+export function useScenes(
+  pictured: Pictured,
+  { camera, shown, drag, passing }: Moment,
+) {
+  const { tints, nodes, named, selected, hovered, path, centre } = pictured;
+  const { view, covered = NOTHING } = pictured;
+  const { graph, points, pinned } = pictured.atlas;
+  const { fontScale } = useWindowDimensions();
+  const fontSize =
+    typography.tiny.fontSize * Math.min(LARGEST_TEXT_SCALE, fontScale);
+  const detail = useMemo(
+    () => detailFor(view, fontSize, covered),
+    [covered, fontSize, view],
+  );
+  const subject = useMemo(
+    () => ({
+      graph,
+      points,
+      pinned,
+      tints,
+      nodes,
+      named,
+      ringed: centre === null ? [] : [centre],
+    }),
+    [graph, points, pinned, tints, nodes, named, centre],
+  );
+
+  const moving = Boolean(drag || passing);
+  const focus = selected ?? hovered ?? centre;
+  const light = useMemo(
+    () =>
+      moving
+        ? null
+        : (path ?? (focus === null ? null : lightAround(graph, shown, focus))),
+    [graph, shown, path, focus, moving],
+  );
   const drawn = useSliced(
     useCallback(
       function* () {
@@ -60,5 +102,18 @@ export function useScenes({
     ),
   );
   // Dropped nodes stay where the drag left them until they are back in the picture.
-  return { base: drawn?.scene ?? null, lit, lifted: drag ?? drawn?.drag };
+  const lifted = drag ?? drawn?.drag;
+  const base = drawn?.scene;
+  const dimmed = Boolean(lifted || (lit && (path || focus !== centre)));
+  const labelled = dimmed ? lit : base;
+  // A hover does not change what can be pressed, or what is under the pointer would flicker.
+  const layers =
+    dimmed && (path || selected !== null)
+      ? [lit, base && { ...base, labels: NOTHING }]
+      : [base];
+
+  const pressable = layers.flatMap(scene =>
+    scene?.graph === graph ? scene : [],
+  );
+  return { base, lit, lifted, dimmed, labelled, pressable, fontSize };
 }

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../components/IconButton';
+import LongList from '../../../components/LongList';
 import { maskOf } from '../../../graph/network';
 import {
   isWritten,
@@ -28,6 +28,8 @@ interface Line {
   under?: number;
 }
 
+const PAGE = 500;
+
 function wayBetween(graph: NoteGraph, from: number, to: number) {
   if (!linksTo(graph, from, to)) return 'linkedFrom';
   return linksTo(graph, to, from) ? 'both' : 'linksTo';
@@ -37,22 +39,23 @@ function wayBetween(graph: NoteGraph, from: number, to: number) {
 export default function NodeList({ graph, tints, nodes, onOpen }: Props) {
   const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState<readonly NodeKey[]>([]);
+  const [listed, setListed] = useState(PAGE);
   const lines = useMemo(() => {
     const shown = maskOf(graph.size, nodes);
-    return [...nodes].flatMap((node): Line | Line[] =>
+    return [...nodes.subarray(0, listed)].flatMap((node): Line | Line[] =>
       unfolded.includes(graph.keys[node])
         ? lightAround(graph, shown, node).nodes.map(other =>
             other === node ? { node } : { node: other, under: node },
           )
         : { node },
     );
-  }, [graph, nodes, unfolded]);
+  }, [graph, nodes, listed, unfolded]);
 
   return (
-    <FlashList
+    <LongList
       data={lines}
+      onEndReached={() => setListed(Math.min(listed, nodes.length) + PAGE)}
       keyExtractor={({ node, under }) => `${under} ${node}`}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: { node, under } }) => {
         const title = graph.titles[node];
         const open = unfolded.includes(graph.keys[node]);

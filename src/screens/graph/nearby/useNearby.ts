@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { type Atlas, chart, toSaved } from '../../../graph/atlas';
 import { readRows } from '../../../graph/noteGraph';
+import { afterRefiling } from '../../../hooks/useLibrary';
 import { usePreference } from '../../../hooks/usePreference';
 import { useStoreQuery } from '../../../hooks/useStoreQuery';
 import { readNearby } from '../../../store/graph';
@@ -42,7 +43,12 @@ export function useNearby(noteId: string) {
       last.current = { nearby: { atlas, centre, cut, topic }, read };
       return last.current.nearby;
     },
-    { enabled: ready, keepPrevious: true, structuralSharing: false },
+    {
+      ...afterRefiling,
+      enabled: ready,
+      keepPrevious: true,
+      structuralSharing: false,
+    },
   );
   return { query, depth, setDepth };
 }
