@@ -8,6 +8,7 @@ import {
   TRIP,
 } from '../../__tests__/suggest/notebook';
 import { modelFaults } from '../../dev/serverModel';
+import { seriousFaults } from '../support/access';
 import {
   agreeToAiNotice,
   says,
@@ -266,8 +267,8 @@ test('Auto-organize merges tags, is cancelled, resumes after a restart, and undo
   await says(page, '2 notes have no tags or no title');
 });
 
-test('Auto-organize takes a selection from the Library', async () => {
-  const page = await library('desktop', {});
+test('Auto-organize takes a selection from the Library, and the untagged notes from Audit', async () => {
+  const page = await library('desktop', { 'Prague.md': TRIP });
   await backToLibrary(page);
   await page.getByTestId('note-tile').first().click({ button: 'right' });
   await menuItem(page, 'Select').click();
@@ -279,4 +280,13 @@ test('Auto-organize takes a selection from the Library', async () => {
   await button(page, 'Start').click();
   await agreeToAiNotice(page);
   await eventually(() => expect(app.server.prompts).toHaveLength(asked + 2));
+
+  await page.goto('/audit');
+  await button(page, 'Auto-organize').press('Enter');
+  await says(page, '1 note selected');
+  await button(page, 'Start').press('Enter');
+  await tagOffer(page, 'travel').waitFor();
+  expect(await seriousFaults(page)).toEqual([]);
+  await button(page, 'Accept all').press('Enter');
+  await says(page, 'Everything is in order');
 });

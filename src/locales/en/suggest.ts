@@ -85,7 +85,6 @@ export default {
     progress: 'Read {{done, number}} of {{total, number}}',
     paused: 'Paused at {{done, number}} of {{total, number}}',
     review: 'To review · {{count, number}}',
-    open: 'Open {{title}}',
     otherTitle: 'Title: {{title}}',
     newTag: '{{tag}} · New',
     acceptAll: 'Accept all',

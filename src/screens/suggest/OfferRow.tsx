@@ -6,6 +6,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import type { Source } from '../../suggest/appraise';
 import { useStyles, type Look } from '../../theme/look';
+import { useCramped } from '../../theme/size';
 import { radius, space, TOUCH } from '../../theme/tokens';
 
 const ICONS = {
@@ -35,6 +36,28 @@ export default function OfferRow({
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   const ink = checked ? 'onTonal' : 'accent';
+  const cramped = useCramped();
+  const badges = (isNew || source !== 'device') && (
+    <View style={styles.badges}>
+      {source !== 'device' && (
+        <View style={styles.source}>
+          <Icon name="sparkles" size={13} color={ink} />
+          <Text variant="tiny" color={ink}>
+            {t('suggest.fromModel')}
+          </Text>
+        </View>
+      )}
+      {isNew && (
+        <Text
+          variant="tiny"
+          color="onTonal"
+          style={[styles.newBadge, checked && styles.onChecked]}
+        >
+          {t('suggest.new')}
+        </Text>
+      )}
+    </View>
+  );
   return (
     <View style={styles.frame}>
       <Row
@@ -45,41 +68,25 @@ export default function OfferRow({
         strong={role === 'checkbox'}
         fill="raised"
         icon={ICONS[role][Number(checked)]}
-        style={[styles.row, onDismiss && styles.besideButton]}
-        trailing={
-          (isNew || source !== 'device') && (
-            <View style={styles.badges}>
-              {source !== 'device' && (
-                <View style={styles.source}>
-                  <Icon name="sparkles" size={13} color={ink} />
-                  <Text variant="tiny" color={ink}>
-                    {t('suggest.fromModel')}
-                  </Text>
-                </View>
-              )}
-              {isNew && (
-                <Text
-                  variant="tiny"
-                  color="onTonal"
-                  style={[styles.newBadge, checked && styles.onChecked]}
-                >
-                  {t('suggest.new')}
-                </Text>
-              )}
-            </View>
-          )
-        }
+        style={[
+          styles.row,
+          cramped
+            ? (onDismiss || badges) && styles.aboveButton
+            : onDismiss && styles.besideButton,
+        ]}
+        trailing={!cramped && badges}
       />
-      {onDismiss && (
-        <View style={styles.button}>
+      <View style={[styles.corner, cramped && styles.below]}>
+        {cramped && badges}
+        {onDismiss && (
           <IconButton
             icon="x"
             color={checked ? 'onTonal' : 'muted'}
             label={t('suggest.dismissTag', { tag: row.title })}
             onPress={onDismiss}
           />
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }
@@ -89,7 +96,14 @@ const styleSheet = ({ colors }: Look) =>
     frame: { justifyContent: 'center' },
     row: { minHeight: 52, gap: 12, paddingHorizontal: 14, paddingVertical: 6 },
     besideButton: { paddingEnd: TOUCH },
-    button: { position: 'absolute', end: 0 },
+    aboveButton: { paddingBottom: TOUCH },
+    corner: {
+      position: 'absolute',
+      end: 0,
+      flexDirection: 'row',
+      pointerEvents: 'box-none',
+    },
+    below: { bottom: 0, height: TOUCH, paddingEnd: space.sm },
     badges: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     source: { flexDirection: 'row', alignItems: 'center', gap: 3 },
     newBadge: {

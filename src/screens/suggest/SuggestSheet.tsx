@@ -15,6 +15,7 @@ import { explain } from '../../locales/explain';
 import { bodyOf } from '../../notes/parts';
 import { changesNothing } from '../../suggest/choice';
 import { useLook } from '../../theme/look';
+import { useCramped } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import type { NoteSheetProps } from '../editor/useNoteSheet';
 import ChangePreview from './ChangePreview';
@@ -27,6 +28,7 @@ import { useSuggestions } from './useSuggestions';
 export default function SuggestSheet({ note, onClose }: NoteSheetProps) {
   const { t } = useTranslation();
   const { colors } = useLook();
+  const cramped = useCramped();
   const online = useOnline();
   const { stage, suggestions, error, askAgain } = useSuggestions(note.id);
   const { offers, choice, choose, dismiss, accept } = useChoice(
@@ -40,7 +42,9 @@ export default function SuggestSheet({ note, onClose }: NoteSheetProps) {
       kind="error"
       message={explain(error)}
       action={
-        online ? { label: t('common.retry'), onPress: askAgain } : undefined
+        online && !(cramped && suggestions)
+          ? { label: t('common.retry'), onPress: askAgain }
+          : undefined
       }
     />
   );
@@ -52,7 +56,7 @@ export default function SuggestSheet({ note, onClose }: NoteSheetProps) {
   return (
     <Sheet
       visible
-      icon="sparkles"
+      icon={cramped ? undefined : 'sparkles'}
       title={t('suggest.title')}
       onClose={onClose}
       actions={
@@ -70,14 +74,17 @@ export default function SuggestSheet({ note, onClose }: NoteSheetProps) {
         suggestions && (
           <View style={styles.footer}>
             {failure}
-            <Text variant="caption" color="muted">
-              {t('suggest.untouched')}
-            </Text>
+            {!cramped && (
+              <Text variant="caption" color="muted">
+                {t('suggest.untouched')}
+              </Text>
+            )}
             <View style={styles.buttons}>
               <Button
                 kind="quiet"
                 label={t('common.dismiss')}
                 onPress={dismissAll}
+                style={cramped && styles.wide}
               />
               <OnceButton
                 label={t(`suggest.accept.${extentOf(choice)}`, {
@@ -85,7 +92,7 @@ export default function SuggestSheet({ note, onClose }: NoteSheetProps) {
                 })}
                 disabled={changesNothing(choice)}
                 run={async () => (await accept()) && onClose()}
-                style={styles.fill}
+                style={styles.wide}
               />
             </View>
           </View>
@@ -149,5 +156,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20 },
   footer: { flex: 1, gap: space.sm, paddingTop: space.xs },
-  buttons: { flexDirection: 'row', gap: space.sm },
+  wide: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -39,11 +39,7 @@ function ProposalCard({ proposal, review }: Props) {
 
   return (
     <View role="group" aria-label={title} style={styles.card}>
-      <Tap
-        aria-label={t('suggest.organize.open', { title })}
-        onPress={() => showNote(id)}
-        style={styles.note}
-      >
+      <Tap role="link" onPress={() => showNote(id)} style={styles.note}>
         <Text variant="subheading" numberOfLines={2}>
           {title}
         </Text>
@@ -142,6 +138,7 @@ const styleSheet = ({ colors }: Look) =>
     tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
     buttons: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       justifyContent: 'flex-end',
       gap: space.xs,
       marginTop: space.xs,

@@ -6,6 +6,7 @@ import SwitchRow from '../../../components/SwitchRow';
 import Text from '../../../components/Text';
 import { explain } from '../../../locales/explain';
 import { useStyles, type Look } from '../../../theme/look';
+import { useCramped } from '../../../theme/size';
 import { radius, space } from '../../../theme/tokens';
 import type { Organizing } from './useOrganizing';
 
@@ -21,6 +22,7 @@ export default function RunCard({ organizing, title, action, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   const { error, offline, withModel, setWantsModel } = organizing;
+  const icon = offline ? 'wifi-off' : 'sparkles';
   return (
     <View style={styles.card}>
       <Text role="heading" aria-level={2} variant="subheading">
@@ -34,7 +36,7 @@ export default function RunCard({ organizing, title, action, onPress }: Props) {
       )}
       {error !== undefined && <Banner kind="error" message={explain(error)} />}
       <SwitchRow
-        icon={offline ? 'wifi-off' : 'sparkles'}
+        icon={useCramped() ? undefined : icon}
         title={t('suggest.organize.askModel')}
         detail={
           offline

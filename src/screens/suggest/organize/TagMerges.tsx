@@ -11,7 +11,7 @@ import { useTags } from '../../../hooks/useLibrary';
 import { usePreference } from '../../../hooks/usePreference';
 import { renameTagEverywhere } from '../../../store/tags';
 import { nearDuplicates } from '../../../suggest/tags/fold';
-import { space } from '../../../theme/tokens';
+import { useCramped } from '../../../theme/size';
 import OnceButton from '../OnceButton';
 
 const AT_FIRST = 3;
@@ -23,6 +23,7 @@ const pairKey = (a: string, b: string) => [a, b].sort().join(' ');
 export default function TagMerges() {
   const { t } = useTranslation();
   const { menu, toast } = useOverlay();
+  const cramped = useCramped();
   const act = useAction();
   const { data: tags } = useTags();
   const [apart, setApart] = usePreference('organize.keptApart', NONE);
@@ -55,52 +56,51 @@ export default function TagMerges() {
         const [from, into] = [pair.from.name, pair.into.name];
         const title = t('suggest.merge.pair', { from, into });
         return (
-          <Row
-            key={from}
-            title={title}
-            detail={t('suggest.merge.pair', {
-              from: t('common.notes', { count: pair.from.noteCount }),
-              into: t('common.notes', { count: pair.into.noteCount }),
-            })}
-            style={styles.row}
-            trailing={
-              <View style={styles.buttons}>
-                <OnceButton
-                  compact
-                  kind="tonal"
-                  label={t('suggest.merge.merge')}
-                  aria-label={t('suggest.merge.named', { from, into })}
-                  run={() => merge(from, into)}
-                />
-                <IconButton
-                  icon="ellipsis-vertical"
-                  color="muted"
-                  label={t('suggest.merge.options', { tag: from })}
-                  onPress={press =>
-                    menu({
-                      title,
-                      from: press,
-                      items: [
-                        {
-                          icon: 'arrow-left-right',
-                          label: t('suggest.merge.named', {
-                            from: into,
-                            into: from,
-                          }),
-                          run: () => merge(into, from),
-                        },
-                        {
-                          icon: 'tags',
-                          label: t('suggest.merge.apart'),
-                          run: () => keepApart(from, into),
-                        },
-                      ],
-                    })
-                  }
-                />
-              </View>
-            }
-          />
+          <View key={from} style={!cramped && styles.line}>
+            <Row
+              title={title}
+              detail={t('suggest.merge.pair', {
+                from: t('common.notes', { count: pair.from.noteCount }),
+                into: t('common.notes', { count: pair.into.noteCount }),
+              })}
+              style={!cramped && styles.pair}
+            />
+            <View style={styles.buttons}>
+              <OnceButton
+                compact
+                kind="tonal"
+                label={t('suggest.merge.merge')}
+                aria-label={t('suggest.merge.named', { from, into })}
+                run={() => merge(from, into)}
+              />
+              <IconButton
+                icon="ellipsis-vertical"
+                color="muted"
+                label={t('suggest.merge.options', { tag: from })}
+                onPress={press =>
+                  menu({
+                    title,
+                    from: press,
+                    items: [
+                      {
+                        icon: 'arrow-left-right',
+                        label: t('suggest.merge.named', {
+                          from: into,
+                          into: from,
+                        }),
+                        run: () => merge(into, from),
+                      },
+                      {
+                        icon: 'tags',
+                        label: t('suggest.merge.apart'),
+                        run: () => keepApart(from, into),
+                      },
+                    ],
+                  })
+                }
+              />
+            </View>
+          </View>
         );
       })}
       {!showAll && merges.length > AT_FIRST && (
@@ -116,6 +116,11 @@ export default function TagMerges() {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: space.sm, paddingEnd: 0 },
-  buttons: { flexDirection: 'row', alignItems: 'center' },
+  line: { flexDirection: 'row' },
+  pair: { flex: 1 },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
 });

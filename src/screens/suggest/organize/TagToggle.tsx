@@ -36,7 +36,7 @@ export default function TagToggle({ offer, checked, onPress }: Props) {
         <Text
           variant="caption"
           color={checked ? ink : 'muted'}
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {t(`suggest.reason.${reason.kind}`, {
             count: reason.count,
