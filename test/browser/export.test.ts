@@ -197,7 +197,7 @@ test('a browser with a share sheet is handed the text or the file, and backing o
   await chooseExport(page, 'Share as text');
   await page.waitForFunction(() => Reflect.get(window, 'shared').length === 1);
   await button(exportSheet(page), 'HTML').click();
-  await page.getByText('Exported “Cords.html”').waitFor();
+  await page.getByText('Exported as HTML').waitFor();
   expect(await page.evaluate('shared')).toEqual([
     'Cords\n\nKnots',
     'Cords.html',

@@ -59,10 +59,7 @@ export async function prepareExport(
   const absent = mediaOf(document.tree).filter(
     ({ place, to }) => place !== 'inline' && !document.fileOf(to.from, to),
   );
-  const about = {
-    name: `${name}.${format}`,
-    missing: new Set(absent.map(({ to }) => to.target)).size,
-  };
+  const missing = new Set(absent.map(({ to }) => to.target)).size;
 
   if (format === 'pdf') {
     const pieces: string[] = [];
@@ -78,11 +75,14 @@ export async function prepareExport(
       paper: design.paper,
       background: design.light.card,
     };
-    return { ...about, file: await printer.prepare(job) };
+    return { missing, file: await printer.prepare(job) };
   }
-  const file = await files.createOutgoing(about.name, MIME_TYPES[format]);
+  const file = await files.createOutgoing(
+    `${name}.${format}`,
+    MIME_TYPES[format],
+  );
   await exportDocument(document, format, design, file, onWritten);
-  return { ...about, file };
+  return { missing, file };
 }
 
 export async function prepareNoteFile(

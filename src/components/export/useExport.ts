@@ -74,21 +74,16 @@ export function useExport(noteId: string, onDone: () => void) {
       run(async goOn => {
         // Lets the progress show before the note is laid out.
         const [{ prepareExport }] = await Promise.all([outputs(), pause(30)]);
-        const { file, name, missing } = await prepareExport(
-          adapters,
-          ws,
-          noteId,
-          {
-            format,
-            withProperties,
-            design: { ...designOf(themeColor, tone), mathFont },
-            onProgress(share) {
-              goOn();
-              const done = Math.round(share * 50) / 50;
-              setStatus(last => (last.done === done ? last : { format, done }));
-            },
+        const { file, missing } = await prepareExport(adapters, ws, noteId, {
+          format,
+          withProperties,
+          design: { ...designOf(themeColor, tone), mathFont },
+          onProgress(share) {
+            goOn();
+            const done = Math.round(share * 50) / 50;
+            setStatus(last => (last.done === done ? last : { format, done }));
           },
-        );
+        });
         goOn();
         if (!(await file.handOver())) return false;
         // A print dialog does not tell whether the user saved.
@@ -96,7 +91,9 @@ export function useExport(noteId: string, onDone: () => void) {
         toast(
           missing
             ? t('export.exportedWithout', { count: missing })
-            : t('export.exported', { name }),
+            : t('export.exported', {
+                format: t(`export.formats.${format}.name`),
+              }),
         );
         return true;
       }, format),

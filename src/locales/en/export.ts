@@ -4,7 +4,7 @@ export default {
   formats: {
     pdf: { name: 'PDF', use: 'To read and print' },
     docx: { name: 'DOCX', use: 'To edit in Word' },
-    html: { name: 'HTML', use: 'One file, with media' },
+    html: { name: 'HTML', use: 'With all its media' },
   },
   withProperties: 'Include tags and properties',
   shareText: 'Share as text',
@@ -14,7 +14,7 @@ export default {
   copyText: 'Copy as plain text',
   working: 'Preparing the {{format}} file…',
   printHint: 'PDF opens the print dialog: choose “Save as PDF”.',
-  exported: 'Exported “{{name}}”',
+  exported: 'Exported as {{format}}',
   exportedWithout_one:
     'Exported without {{count}} media file that is not on this device',
   exportedWithout_other:

@@ -36,12 +36,15 @@ export default {
       'Stopped with {{count, number}} note to go. Import the same files again to add it.',
     left_other:
       'Stopped with {{count, number}} notes to go. Import the same files again to add them.',
+    failed_one: '{{count, number}} file could not be imported.',
+    failed_other: '{{count, number}} files could not be imported.',
     nothing:
       'Quipu reads .md, .markdown, .txt, .qnote and .docx files, and found none there.',
     skipped_one: '{{count, number}} file skipped',
     skipped_other: '{{count, number}} files skipped',
     open: 'Open Library',
     again: 'Import more',
+    anew: 'Choose again',
   },
   export: {
     title: 'Export workspace',
@@ -52,7 +55,7 @@ export default {
     missing_other:
       'Exported without {{count, number}} attachments that are not on this device',
   },
-  counting: 'Looking through the files…',
+  counting: 'Reading files…',
   progress: '{{done, number}} of {{total, number}}',
   refused: {
     tooManyFiles:

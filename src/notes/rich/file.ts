@@ -53,11 +53,11 @@ export function readRich(text: string): RichReading {
     // Trimming also takes off a byte-order mark.
     const source = text.trim();
     json = source ? JSON.parse(source) : emptyFile();
-  } catch (error) {
-    return broken((error as Error).message);
+  } catch {
+    return broken('its file is not valid JSON');
   }
   if (!isRecord(json) || typeof json.version !== 'number') {
-    return broken('no "version"');
+    return broken('its file has no version');
   }
   const { version, header = '', blocks } = json;
   const hasHeader = typeof header === 'string';
@@ -72,8 +72,9 @@ export function readRich(text: string): RichReading {
     const values = { version };
     return { file, warning: { reason: 'notes.warning.newerVersion', values } };
   }
-  if (!hasHeader) return broken('"header" is not text');
-  if (!hasBlocks) return broken('"blocks" are malformed or nested too deeply');
+  if (!hasHeader) return broken('its header is not text');
+  if (!hasBlocks)
+    return broken('its blocks are malformed or nested too deeply');
   return { file, warning: null };
 }
 

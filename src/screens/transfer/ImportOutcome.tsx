@@ -17,6 +17,7 @@ import {
 } from '../../store/transfer/report';
 import { type Look, useStyles } from '../../theme/look';
 import { radius, space } from '../../theme/tokens';
+import OtherApps from './OtherApps';
 import StepCard from './StepCard';
 
 interface Props {
@@ -41,6 +42,9 @@ export default function ImportOutcome({ report, onAgain }: Props) {
     .filter(fact => report[fact] > 0)
     .map(fact => t(`transfer.import.${fact}`, { count: report[fact] }));
   const gotNothing = report.notes === 0 && facts.length === 0;
+  const failed = skipped.filter(file => !isHarmless(file)).length;
+  if (failed) facts.push(t('transfer.import.failed', { count: failed }));
+  const foundNothing = gotNothing && !failed;
 
   const summary = (
     <View style={styles.summary}>
@@ -50,11 +54,7 @@ export default function ImportOutcome({ report, onAgain }: Props) {
       <StepCard
         icon={gotNothing || report.left > 0 ? 'info' : 'check'}
         title={t('transfer.import.imported', { count: report.notes })}
-        message={
-          gotNothing && skipped.every(isHarmless)
-            ? t('transfer.import.nothing')
-            : facts.join(' ')
-        }
+        message={foundNothing ? t('transfer.import.nothing') : facts.join(' ')}
       >
         {!gotNothing && (
           <Button
@@ -67,10 +67,11 @@ export default function ImportOutcome({ report, onAgain }: Props) {
         )}
         <Button
           kind={gotNothing ? 'main' : 'text'}
-          label={t(gotNothing ? 'common.retry' : 'transfer.import.again')}
+          label={t(`transfer.import.${gotNothing ? 'anew' : 'again'}`)}
           onPress={onAgain}
         />
       </StepCard>
+      {foundNothing && <OtherApps />}
       {skipped.length > 0 && (
         <SectionTitle
           title={t('transfer.import.skipped', { count: skipped.length })}
@@ -120,5 +121,5 @@ const styleSheet = ({ colors }: Look) =>
       borderRadius: radius.input,
       backgroundColor: colors.card,
     },
-    words: { flex: 1, gap: 2 },
+    words: { flex: 1, alignItems: 'flex-start', gap: 2 },
   });

@@ -3,22 +3,15 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import Section from '../../components/Section';
 import { useAdapters } from '../../context/AdaptersContext';
 import { explain } from '../../locales/explain';
 import { useSize } from '../../theme/size';
 import ImportOutcome from './ImportOutcome';
+import OtherApps from './OtherApps';
 import StepCard from './StepCard';
 import TallyProgress from './TallyProgress';
 import { useImport } from './useImport';
-
-const SOURCES = [
-  ['obsidian', 'folder-open'],
-  ['joplin', 'notebook-pen'],
-  ['quipu', 'file-archive'],
-] as const;
 
 export default function ImportScreen() {
   const { t } = useTranslation();
@@ -81,16 +74,7 @@ export default function ImportScreen() {
               onPress={() => void start(() => files.pickFiles())}
             />
           </StepCard>
-          <Section title={t('transfer.import.from')}>
-            {SOURCES.map(([source, icon]) => (
-              <Row
-                key={source}
-                icon={icon}
-                title={t(`transfer.import.sources.${source}.name`)}
-                detail={t(`transfer.import.sources.${source}.how`)}
-              />
-            ))}
-          </Section>
+          <OtherApps />
         </>
       )}
     </Screen>

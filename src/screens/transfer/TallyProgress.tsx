@@ -10,12 +10,12 @@ interface Props {
 
 export default function TallyProgress({ tally, onCancel }: Props) {
   const { t } = useTranslation();
+  if (!tally?.total)
+    return <Progress label={t('transfer.counting')} onCancel={onCancel} />;
   return (
     <Progress
-      label={
-        tally ? t('transfer.progress', { ...tally }) : t('transfer.counting')
-      }
-      value={tally && tally.done / tally.total}
+      label={t('transfer.progress', { ...tally })}
+      value={tally.done / tally.total}
       onCancel={onCancel}
     />
   );
