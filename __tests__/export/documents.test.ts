@@ -217,6 +217,20 @@ describe('DOCX', () => {
     ]);
   });
 
+  test('aligned equations have the same number of cells in each row', async () => {
+    const { body } = await wordBody(
+      String.raw`$$\begin{aligned}a&=b\\&=c&d\end{aligned}$$`,
+    );
+    expect(descendants(body, 'mr').map(row => row.children.length)).toEqual([
+      3, 3,
+    ]);
+    expect(descendants(body, 'mcJc').map(side => side.attributes.val)).toEqual([
+      'right',
+      'left',
+      'right',
+    ]);
+  });
+
   test('a table of more columns than Word allows goes on in another', async () => {
     const { body } = await wordBody(`${'|x'.repeat(70)}|\n${'|-'.repeat(70)}|`);
     expect(descendants(body, 'tr').map(row => textIn(row).length)).toEqual([
@@ -306,6 +320,22 @@ test('notes whose names differ only by extension, or leave no room for another, 
     'a (2).html',
     `${'书'.repeat(63)}.html`,
   ]);
+});
+
+test('a paragraph runs the way of most of its words, whichever comes first', async () => {
+  const text = 'Quipu שומר הערות\n\nHello is שלום there\n\n- PDF הוא קובץ';
+  const html = String(
+    await exported(await workspaceOf({ 'A.md': text }), 'A', 'html'),
+  );
+  expect(html.match(/<(?:p|li) dir="\w+/g)).toEqual([
+    '<p dir="rtl',
+    '<p dir="auto',
+  ]);
+  expect(html).toContain('<ul dir="rtl"><li><p>PDF');
+  const { body } = await wordBody(text);
+  expect(
+    descendants(body, 'p').map(one => !!childAt(one, 'pPr', 'bidi')),
+  ).toEqual([false, true, false, true]);
 });
 
 test('the paper is Letter where that is sold, and otherwise A4', () => {

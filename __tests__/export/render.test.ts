@@ -46,6 +46,7 @@ describe('Markdown', () => {
       '**a** *b* ~~c~~ ==d `==`==',
       '<p><strong>a</strong> <em>b</em> <del>c</del> <mark>d <code>==</code></mark></p>',
     ],
+    ['<font color=#f00>a</font>', '<p><span style="color:#f00">a</span></p>'],
     ['a == b == c', '<p>a == b == c</p>'],
     ['one\ntwo', '<p>one<br>two</p>'],
     [
@@ -98,6 +99,16 @@ describe('Markdown', () => {
     ['So $$\na\n$$\nand $$\nb\n$$', ['a', 'b']],
   ])('%j holds the formulas %j', (body, formulas) => {
     expect(html(body).match(/(?<=display"><code>)[^<]*/g)).toEqual(formulas);
+  });
+
+  test('a task without words has its checkbox', () => {
+    const boxes = html('- [ ] \n  - a\n- [x]').match(/<input[^>]*>/g)!;
+    expect(boxes.map(box => box.includes(' checked'))).toEqual([false, true]);
+    expect(words('- [ ] \n  - a\n- [x]')).toBe('a');
+  });
+
+  test('the bare pipe of a wiki-link pushes no cell out of its table', () => {
+    expect(words('|a|b|\n|-|-|\n|[[B|c]]|d|\n\ne')).toBe('a b c d e');
   });
 
   test('a rule under its first lines does not make a heading of a callout', () => {

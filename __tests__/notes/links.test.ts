@@ -87,6 +87,16 @@ describe('resolving', () => {
     expect(found).toEqual(['a/B.md', undefined]);
   });
 
+  test('curled quotes, dashes and no-break spaces match plain ones, unless an exact name is there', () => {
+    const [plain, typed] = ["Cook's - 9 AM", 'Cook’s – 9\u202fAM'];
+    const both = [plain, typed].map(name => noteAt(`a/${name}.md`));
+    const link = (name: string) =>
+      ({ kind: 'path', target: `a/${name}.md` }) as const;
+    expect(follow(link(typed), 'B.md', [both[0]])).toBe(both[0]);
+    expect(follow(link(plain), 'B.md', [both[1]])).toBe(both[1]);
+    expect(follow(link(typed), 'B.md', both)).toBe(both[1]);
+  });
+
   test('the link for any title leads to its note', () => {
     fc.assert(
       fc.property(titles, title => {

@@ -67,7 +67,7 @@ describe('titles', () => {
   });
 
   test('any title is read back from its file, in every format', () => {
-    const titles = textOf([...SIGNS, '读'.repeat(30), 'CON'], 6).filter(
+    const titles = textOf([...SIGNS, '读'.repeat(30), 'CON', '“a?”'], 6).filter(
       title => title.trim() !== '',
     );
     fc.assert(

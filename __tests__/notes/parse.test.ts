@@ -57,6 +57,7 @@ describe('links', () => {
     ['\\[[A]] ``a ` [[B]]`` <code>[[C]]</code> ` [[D]]', ['D']],
     ['## Day\n\t- [[A]]\n\t\t- [[B]]', ['A', 'B']],
     ['a `b\n\n[[A]] c`', ['A']],
+    ['[a](..\\in\\B.md) [c](D\\_e.md)', ['../in/B.md', 'D_e.md']],
     ['[a]([[B]]) [c]([[D e]])', ['B', 'D e']],
     ['<a\n  href="A.md"\n>a</a>', ['A.md']],
     ['<!--\n```\n[[A]]\n\n--> [[B]]\n\n100%% [[C]]', ['B', 'C']],
@@ -207,6 +208,14 @@ describe('a header', () => {
   test('gives no tag of over 256 characters', () => {
     const { tags } = parseNote(headed(`tags: [a, ${'b/'.repeat(129)}]`));
     expect(tags).toEqual(['a']);
+  });
+
+  test('reads curled quotes as quotes', () => {
+    const note = headed('tags: [“a”, ‘b c’]\ndate: “2024-01-02”');
+    expect(parseNote(note)).toMatchObject({
+      tags: ['a', 'b-c'],
+      day: '2024-01-02',
+    });
   });
 
   test('with a mistake says on which line', () => {

@@ -7,8 +7,8 @@ import {
   type TokenizerThis,
 } from 'marked';
 import { LIMITS } from './limits';
+import { blockRules, nextBlockMark } from './markdownBlocks';
 import { scanText } from './scan/blocks';
-import { matchAt } from './splice';
 import { wikiLinkAt, type WikiLink } from './syntax';
 
 type AddedToken = { raw: string } & (
@@ -49,35 +49,6 @@ function nextInlineMark(source: string): number | undefined {
   // A stop between two words cuts no address in two.
   return /^[^]*\S (?=\S)/.exec(near)?.[0].length ?? LOOKAHEAD - 1;
 }
-
-/**
- * Gives the function that finds, before the next blank line, the start of a line that `opening` matches.
- * What `passed` matches may hold such lines, and they do not count.
- */
-function lineStarting(opening: RegExp, passed: RegExp) {
-  const pattern = new RegExp(
-    `${passed.source}|\\n\\n|\\n(?= {0,3}(?:${opening.source}))`,
-    'gi',
-  );
-  return (source: string): number | undefined => {
-    const near = source.slice(0, 10 * LOOKAHEAD);
-    let found = matchAt(pattern, near, 0);
-    while (found && found[0][0] !== '\n') found = pattern.exec(near);
-    return found?.[0] === '\n' ? found.index + 1 : undefined;
-  };
-}
-
-/** Lets a footnote or a block of maths stand right under a paragraph. */
-const nextBlockMark = lineStarting(
-  /\[\^[^\s[\]]{1,200}\]:|\$\$/,
-  /`[^`\n]+`|\$\$(?:\n?.)*?\n?\$\$/,
-);
-
-/** CommonMark lets HTML run on to the next blank line. Here, as for the scanner, a heading, list, quote or fence ends it. */
-const endOfHtml = lineStarting(
-  /#{1,6} |[-+*] |1[.)] |>|```|~~~/,
-  /<(pre|code|script|style|textarea)\b[^]*?(?:<\/\1>|$)|<!--[^]*?(?:-->|$)|<[^<>]*>/,
-);
 
 // Logseq puts a wiki-link under other words as [words]([[Note]]).
 const BEFORE_WIKI_LINK = /^(?=!?\[\[)|^\[([^[\]\n]{1,500})\]\((?=\[\[)/;
@@ -158,34 +129,12 @@ const extensions = [
 
 const NO_EMPHASIS = new RegExp(`\\[\\[[^[\\]\\n]+\\]\\]|${MATH.source}`, 'g');
 
-// The first line of a callout, and lines over an empty list item.
-const NO_HEADING = /^(?:\[!\w|(?:[^-=\n].*\n){1,20}-[ \t]*(?:\n|$))/;
-
-const WIDE = /^.*\n(?:[ :-]*\|){32}/;
-
-/** Marked fills up short rows, so that a few kilobytes could ask for millions of cells. */
-const isMostlyMissing = ([whole, , rule, rows = '']: RegExpExecArray) =>
-  rule.split('|').length * rows.split('\n').length > 10 * whole.length;
-
 const marked = new Marked({
   gfm: true,
   // A line that the writer ended stays ended, as in other note apps.
   breaks: true,
   extensions,
-  // False leaves the source to marked, and undefined says that it is no such block.
-  tokenizer: {
-    html(source) {
-      const end = /^ {0,3}</.test(source) && endOfHtml(source);
-      const raw = end && this.rules.block.html.exec(source.slice(0, end))?.[0];
-      if (!raw) return false;
-      return { type: 'html', block: true, pre: false, raw, text: raw };
-    },
-    table(source) {
-      const table = WIDE.test(source) && this.rules.block.table.exec(source);
-      return table && isMostlyMissing(table) ? undefined : false;
-    },
-    lheading: source => (NO_HEADING.test(source) ? undefined : false),
-  },
+  tokenizer: blockRules,
   hooks: {
     emStrongMask: source =>
       source.replace(NO_EMPHASIS, span => span.replace(/[*_~]/g, 'a')),

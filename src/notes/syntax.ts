@@ -67,10 +67,12 @@ const TAG =
 // A bracket counts only after a space: in [text](#part) and url(#id) the sign begins an address.
 const BEFORE_TAG = /(?:^|[\s>|,，。、；：！？（])[*_~=("'“‘]{0,3}$/;
 
+/** Phones curl the quotes around a header's value, and to YAML they are then part of it. */
+export const uncurled = (text: string) => text.replace(/^[“‘]|[”’]$/g, '');
+
 /** A tag as it is stored: lower case, without `#`, with hyphens for spaces. Empty if nothing is left. */
 export const normalizeTag = (written: string) =>
-  written
-    .trim()
+  uncurled(written.trim())
     .replace(/^#+/, '')
     .toLowerCase()
     .normalize('NFC')

@@ -3,11 +3,11 @@ import {
   candidateKeys,
   type LinkCandidate,
   linkKey,
+  looseKey,
   placeBeside,
   resolveLink,
   spellable,
 } from '../notes/links/resolve';
-import { nameKey } from '../notes/names';
 import { folderOf, resolvePath } from '../notes/paths';
 import type { LinkTarget } from '../notes/types';
 import { type LinkedNote, linkedNotes } from './noteRows';
@@ -41,7 +41,7 @@ export function grouped<Item>(
 /** "a/b.md" is spelled "/a/b.md" from the root, and ends in "a/b.md" and "b.md"; each also without its extension. */
 function* spellingsOf({ path }: LinkCandidate) {
   for (const whole of new Set(
-    [path, withoutNoteExtension(path)].map(nameKey),
+    [path, withoutNoteExtension(path)].map(looseKey),
   )) {
     yield `/${whole}`;
     yield whole;
@@ -64,7 +64,7 @@ function resolverAmongMany<Candidate extends LinkCandidate>(
 ): Resolver<Candidate> {
   const order = new Map(namesakes.map((one, n) => [one, n]));
   const byPath = grouped(namesakes, spellingsOf);
-  const byFolder = grouped(namesakes, one => [nameKey(folderOf(one.path))]);
+  const byFolder = grouped(namesakes, one => [looseKey(folderOf(one.path))]);
   // A target with a slash means a path, unless a name has one too or a path has a sign that links spell otherwise.
   const oddlyNamed = namesakes.filter(
     ({ path, title = '', aliases = [] }) =>
@@ -75,9 +75,9 @@ function resolverAmongMany<Candidate extends LinkCandidate>(
   const fromAfar = new Map<string, Candidate | null>();
 
   return (link, fromPath) => {
-    const here = nameKey(folderOf(fromPath));
-    const wanted = nameKey(link.target);
-    const asked = link.kind + wanted;
+    const here = looseKey(folderOf(fromPath));
+    const wanted = looseKey(link.target);
+    const asked = link.kind + link.target;
     if (!fromAfar.has(asked) && !/^\.\.?\//.test(wanted)) {
       const pool = wanted.includes('/')
         ? (byPath.get(resolvePath('', wanted) ?? '') ?? []).concat(oddlyNamed)

@@ -2,6 +2,7 @@ import { fileNameOf } from '../../notes/paths';
 import { normalizeTag } from '../../notes/syntax';
 import type { LinkTarget } from '../../notes/types';
 import { escapeMarkup, tag, writable, type Attributes } from '../escape';
+import { opensRightToLeft } from '../tree/direction';
 import type { Neighbours } from '../tree/noteTree';
 import {
   BLOCK_TAGS,
@@ -77,12 +78,13 @@ export class HtmlWriter {
   }
 
   /** A box takes its direction from the first text in it that has no `dir` of its own, so a leading block gets none. */
-  private placed({ id, line }: BlockPart, leading: boolean): Attributes {
+  private placed(part: BlockPart, leading: boolean): Attributes {
+    const { id, line } = part;
     const { firstLine, live } = this;
     const counted = line !== undefined && firstLine !== undefined;
     return {
       id: live ? undefined : id,
-      dir: leading ? undefined : 'auto',
+      dir: leading ? undefined : opensRightToLeft(part) ? 'rtl' : 'auto',
       'data-line': counted ? line - firstLine : undefined,
     };
   }

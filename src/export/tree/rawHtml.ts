@@ -151,6 +151,8 @@ export class PartCollector {
       while (ENDS.get(name)?.has(this.open.at(-1)?.name ?? '')) this.open.pop();
       const written = readAttributes(html);
       if (name === 'center') written.set('align', 'center');
+      if (written.has('color'))
+        written.set('style', `color:${written.get('color')}`);
       const attributes = keptAttributes(key => written.get(key));
       const part = { ...element(tag, [], attributes), line };
       if (EMPTY_TAGS.has(tag)) this.add(part);

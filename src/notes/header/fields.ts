@@ -1,6 +1,6 @@
 // The keys that mean something to Quipu.
 import { readDay } from '../days';
-import { scanInline, normalizeTag } from '../syntax';
+import { normalizeTag, scanInline, uncurled } from '../syntax';
 import { wikiReference } from '../links/references';
 import { scanText } from '../scan/blocks';
 import { shifted } from '../splice';
@@ -63,15 +63,21 @@ export function headerFields(header: Header) {
       ? [value.text, ...value.text.split(',')]
       : textsOf(header, entry);
   });
-  const names = [title, ...aliases].map(name => name.trim()).filter(Boolean);
-  const date = readDay(textOfKey(header, 'date'));
+  const names = [
+    title,
+    ...aliases.map(name => (/^“.*”$/.test(name) ? uncurled(name) : name)),
+  ]
+    .map(name => name.trim())
+    .filter(Boolean);
+  const dayUnder = (key: string) => readDay(uncurled(textOfKey(header, key)));
+  const date = dayUnder('date');
   return {
     headerTitle: title || null,
     aliases: [...new Set(names)],
     favorite: /^(?:true|yes)$/i.test(textOfKey(header, 'favorite')),
     day: date.day,
     ambiguousDays: date.ambiguousDays,
-    createdDay: readDay(textOfKey(header, 'created')).day,
+    createdDay: dayUnder('created').day,
   };
 }
 

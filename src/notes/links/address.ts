@@ -28,7 +28,11 @@ export function readAddress(written: string): Address | null {
   const beforeHash = hash < 0 ? written : written.slice(0, hash);
   // "photo.png?raw=true" has a query, and "Why?.md" has none.
   const path = beforeHash.replace(/(\.\w{1,8})\?.*$/s, '$1');
-  const target = decodePath(unescaped(path.replaceAll('&amp;', '&'))).trim();
+  // A backslash before a letter escapes nothing: the path was written on Windows.
+  const slashed = /\\[\p{L}\p{N}]/u.test(path)
+    ? path.replace(/\\+/g, '/')
+    : unescaped(path);
+  const target = decodePath(slashed.replaceAll('&amp;', '&')).trim();
   const anchor = (hash >= 0 && decodePath(written.slice(hash + 1))) || null;
   return { target, anchor, isNote: isNotePath(target), length: path.length };
 }

@@ -13,13 +13,29 @@ export interface LinkCandidate {
 /** A name as a wiki-link can spell it: with hyphens for the signs that would end the target. */
 export const spellable = (name: string) => name.replace(/[#|[\]\\\n]/g, '-');
 
+const PLAIN_SIGNS: Record<string, string> = {
+  '\xa0': ' ',
+  '\u202f': ' ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '—': '-',
+};
+const TYPOGRAPHIC = new RegExp(`[${Object.keys(PLAIN_SIGNS).join('')}]`, 'g');
+
+/** As `nameKey`, and equal too where a keyboard curled a quote, lengthened a dash or typed a no-break space. */
+export const looseKey = (name: string) =>
+  nameKey(name).replace(TYPOGRAPHIC, sign => PLAIN_SIGNS[sign]);
+
 /** The one key under which the candidates for a link's target are looked up. */
 export function linkKey(target: string): string {
   let name = fileNameOf(target).trim();
   // Twice, since the note "README.md" is the file README.md.md.
   if (name.includes('.'))
     name = withoutNoteExtension(withoutNoteExtension(name));
-  return nameKey(spellable(name));
+  return looseKey(spellable(name));
 }
 
 /** Every key under which a link may ask for this candidate. */
@@ -44,14 +60,17 @@ export function resolveLink<Candidate extends LinkCandidate>(
     candidates[0].title === link.target
   )
     return candidates[0];
-  const rank = ranking(link, folderOf(fromPath));
-  let best: Candidate | null = null;
-  let bestRank = Infinity;
-  for (const candidate of candidates) {
-    const own = rank(candidate);
-    if (own < bestRank) [best, bestRank] = [candidate, own];
+  for (const keyOf of [nameKey, looseKey]) {
+    const rank = ranking(link, folderOf(fromPath), keyOf);
+    let best: Candidate | null = null;
+    let bestRank = Infinity;
+    for (const candidate of candidates) {
+      const own = rank(candidate);
+      if (own < bestRank) [best, bestRank] = [candidate, own];
+    }
+    if (best) return best;
   }
-  return best;
+  return null;
 }
 
 /** Where a target leads from a folder. As in Obsidian, a wiki-link that climbs too far stops at the root. */
@@ -64,9 +83,13 @@ export const placeBeside = (
   (kind === 'wiki' ? resolvePath('', target.replaceAll('../', '')) : null);
 
 /** Lower is better, and Infinity is no match. */
-function ranking({ kind, target }: LinkTarget, folder: string) {
-  const wanted = nameKey(target);
-  const here = nameKey(folder);
+function ranking(
+  { kind, target }: LinkTarget,
+  folder: string,
+  keyOf: (name: string) => string,
+) {
+  const wanted = keyOf(target);
+  const here = keyOf(folder);
   const hasFolder = wanted.includes('/');
   const isRelative = /^\.\.?\//.test(wanted);
   const exact = kind === 'path' ? resolvePath(folder, target) : null;
@@ -76,11 +99,11 @@ function ranking({ kind, target }: LinkTarget, folder: string) {
 
   return (candidate: LinkCandidate): number => {
     if (candidate.path === exact) return 0;
-    const path = nameKey(candidate.path);
+    const path = keyOf(candidate.path);
     const spellings = [path, withoutNoteExtension(path)];
     const isAt = (place: string | null) =>
       place !== null && spellings.includes(place);
-    const title = nameKey(candidate.title ?? '');
+    const title = keyOf(candidate.title ?? '');
 
     if (rootFirst && isAt(rooted)) return 1;
     if (isAt(beside)) return title === wanted ? 2 : 3;
@@ -91,7 +114,7 @@ function ranking({ kind, target }: LinkTarget, folder: string) {
     }
     if (kind === 'path') return Infinity;
 
-    const names = [title, ...(candidate.aliases ?? []).map(nameKey)];
+    const names = [title, ...(candidate.aliases ?? []).map(keyOf)];
     if (names.includes(wanted)) return folderOf(path) === here ? 7 : 8;
     const bare = formatOf(wanted) ? withoutNoteExtension(wanted) : null;
     if (bare !== null && spellable(title) === spellable(bare)) return 9;

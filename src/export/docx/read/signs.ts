@@ -68,7 +68,7 @@ export function equationText(node?: XmlNode): string {
   const whole = () => node.children.map(equationText).join('');
   switch (node.name) {
     case 't':
-      return textIn(node);
+      return textIn(node).replaceAll('\u200b', '');
     case 'del':
       return '';
     case 'sup':

@@ -1,3 +1,4 @@
+import { isRightToLeft } from '../../tree/direction';
 import {
   asBlocks,
   element,
@@ -13,7 +14,7 @@ import {
 import { GAP, type Frame } from './frame';
 import { LIST_LEVELS, type Numbering } from './numbering';
 import { setting, STEP, wrapped, type Relationships } from './ooxml';
-import { checkboxXml, isRightToLeft, RunWriter, type Shared } from './runs';
+import { checkboxXml, RunWriter, type Shared } from './runs';
 import { INSET } from './styles';
 import { tableXml } from './tables';
 
@@ -62,7 +63,12 @@ export class BlockWriter {
     if (lead ? !opensWithText : blocks.length === 0)
       blocks.unshift(element('p'));
     if (lead) this.lead = lead;
-    return blocks.map(block => this.block(block, frame)).join('');
+    const written = blocks.map((block, at) => {
+      const touches =
+        blocks[at - 1]?.kind === 'code' && /code|callout/.test(block.kind);
+      return (touches ? GAP : '') + this.block(block, frame);
+    });
+    return written.join('');
   }
 
   private paragraph(

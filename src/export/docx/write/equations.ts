@@ -18,6 +18,10 @@ const math = (name: string, inner: string) => `<m:${name}>${inner}</m:${name}>`;
 const option = (name: string, value: string) =>
   tag(`m:${name}`, { 'm:val': value });
 
+/** LibreOffice marks a slot as faulty if it is empty or starts with a sign such as "=". */
+const NOTHING = math('r', math('t', '\u200b'));
+const SPACE = math('r', math('t', '\u2009'));
+
 function symbols(node: XmlNode): string {
   const text = textIn(node).replace(/[\u2061-\u2064]/g, '');
   const variant = node.attributes.mathvariant ?? '';
@@ -36,9 +40,12 @@ function convert(node: XmlNode): string {
   const { name, children, attributes } = node;
   if (/^m(?:i|n|o|text)$/.test(name)) return symbols(node);
   if (name === 'annotation' || name === 'mphantom') return '';
+  if (name === 'mspace')
+    return parseFloat(attributes.width ?? '') > 0 ? SPACE : '';
+  if (name === 'mtable') return matrix(node);
   const inner = children.map(convert);
   const slots = (...names: string[]) =>
-    names.map((slot, index) => math(slot, inner[index] ?? '')).join('');
+    names.map((slot, index) => math(slot, inner[index] || NOTHING)).join('');
 
   if (name === 'mover' && attributes.accent) {
     return math(
@@ -67,13 +74,33 @@ function convert(node: XmlNode): string {
       );
     case 'mroot':
       return math('rad', math('deg', inner[1]) + slots('e'));
-    case 'mtable':
-      return math('m', inner.join(''));
-    case 'mtr':
-      return math('mr', inner.map(cell => math('e', cell)).join(''));
     default:
       return fenced(children, inner);
   }
+}
+
+/** Also for aligned equations. Every row must have as many cells as the longest. */
+function matrix({ children: rows, attributes }: XmlNode): string {
+  const length = Math.max(0, ...rows.map(row => row.children.length));
+  const each = (write: (column: number) => string) =>
+    Array.from({ length }, (_, column) => write(column)).join('');
+  const sides = attributes.columnalign?.split(' ') ?? [];
+  const columns = each(at =>
+    math(
+      'mc',
+      math(
+        'mcPr',
+        option('count', '1') + option('mcJc', sides[at] ?? 'center'),
+      ),
+    ),
+  );
+  const lines = rows.map(({ children: cells }) =>
+    math(
+      'mr',
+      each(at => math('e', NOTHING + (cells[at] ? convert(cells[at]) : ''))),
+    ),
+  );
+  return math('m', math('mPr', math('mcs', columns)) + lines.join(''));
 }
 
 /** Word wants the combining form of an accent. */

@@ -5,6 +5,7 @@ import type { Palette } from '../../../theme/palette';
 import { escapeMarkup, tag, writable } from '../../escape';
 import { colourCode } from '../../highlight';
 import { CODE_COLORS } from '../../styles';
+import { HAS_RTL, RTL } from '../../tree/direction';
 import type { CodePart, ElementPart, MediaPart, Part } from '../../tree/parts';
 import { equationXml } from './equations';
 import { ink, setting, wrapped, type Relationships } from './ooxml';
@@ -51,9 +52,7 @@ const FONTS: Partial<Record<string, Partial<Font>>> = {
   kbd: { style: 'VerbatimChar' },
 };
 
-const RTL = '\\u0590-\\u08ff\\ufb1d-\\ufdff\\ufe70-\\ufefc';
 const SHAPED = '\\u0900-\\u109f\\u1780-\\u17ff';
-const IS_RTL = new RegExp(`[${RTL}]`);
 // Word orders and shapes these scripts only in runs that say so. The spaces and signs among their words belong to them.
 const COMPLEX_RUN = new RegExp(
   `([${RTL}](?:[${RTL}]|[^\\p{L}\\n]{1,40}(?=[${RTL}]|$))*|[${SHAPED}](?:[${SHAPED}]|\\u200c|\\u200d)*)`,
@@ -80,9 +79,6 @@ const LANGUAGES = Object.entries({
   'km-KH': /[\u1780-\u17ff]/,
 });
 
-export const isRightToLeft = (text: string) =>
-  IS_RTL.test(/\p{L}/u.exec(text)?.[0] ?? '');
-
 function run(inner: string, font: Partial<Font>, script = ''): string {
   const look =
     (font.style ? setting('rStyle', font.style) : '') +
@@ -108,7 +104,7 @@ const textXml = (text: string) =>
 function scriptOf(text: string): string {
   const language = LANGUAGES.find(([, letters]) => letters.test(text))?.[0];
   return (
-    (IS_RTL.test(text) ? '<w:rtl/>' : '<w:cs/>') +
+    (HAS_RTL.test(text) ? '<w:rtl/>' : '<w:cs/>') +
     (language ? `<w:lang w:bidi="${language}"/>` : '')
   );
 }

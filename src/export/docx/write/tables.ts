@@ -1,3 +1,4 @@
+import { isRightToLeft } from '../../tree/direction';
 import { wordsOf, type ElementPart, type Part } from '../../tree/parts';
 import {
   MOST_COLUMNS,
@@ -7,7 +8,6 @@ import {
 } from '../../tree/tableGrid';
 import { GAP, type Frame } from './frame';
 import { setting, shading, wrapped } from './ooxml';
-import { isRightToLeft } from './runs';
 import { TABLE_POINTS } from './styles';
 
 const CELL_MARGIN = 100;
