@@ -1,5 +1,6 @@
 // Markdown as marked reads it, with the syntax that note apps add to CommonMark and GFM.
 import {
+  Lexer,
   Marked,
   type MarkedToken,
   type Token,
@@ -7,7 +8,9 @@ import {
   type TokenizerThis,
 } from 'marked';
 import { LIMITS } from './limits';
+import { toLf } from './lineEnds';
 import { blockRules, nextBlockMark } from './markdownBlocks';
+import { lexWindows, unread } from './markdownWindows';
 import { scanText } from './scan/blocks';
 import { wikiLinkAt, type WikiLink } from './syntax';
 
@@ -125,6 +128,7 @@ const extensions = [
       tokens: lexer.blockTokens(match[2].replace(/^(?: {4}|\t)/gm, '')),
     })),
   },
+  unread,
 ];
 
 const NO_EMPHASIS = new RegExp(`\\[\\[[^[\\]\\n]+\\]\\]|${MATH.source}`, 'g');
@@ -148,5 +152,6 @@ const MAY_BE_TOO_DEEP = new RegExp(`^[ \\t>*+\\d.)-]{${LIMITS.nesting}}`, 'm');
 export function lexMarkdown(body: string): MarkdownToken[] {
   if (MAY_BE_TOO_DEEP.test(body) && scanText(body, 'markdown').isTooDeep)
     throw new RangeError('Nested too deeply');
-  return marked.lexer(body) as MarkdownToken[];
+  const lexer = new Lexer(marked.defaults);
+  return lexer.lex(lexWindows(lexer, toLf(body))) as MarkdownToken[];
 }
