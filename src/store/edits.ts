@@ -81,13 +81,12 @@ const rewrite = (
     writes,
     async batch => {
       // The database writes the last step's notes while these are parsed.
-      const [, parsed] = await Promise.all([
-        tx.batch([]),
-        batch.map(write => ({
-          ...write,
-          parsed: write.parsed ?? parseNote(write),
-        })),
-      ]);
+      const written = tx.batch([]);
+      const parsed = batch.map(write => ({
+        ...write,
+        parsed: write.parsed ?? parseNote(write),
+      }));
+      await written;
       await keepSnapshots(
         tx,
         ws,

@@ -5,6 +5,7 @@ import sync from './migrations/004-sync';
 import chat from './migrations/005-chat';
 import views from './migrations/006-views';
 import reindex from './migrations/007-reindex';
+import plainLeaves from './migrations/008-plain-leaves';
 import type { Store } from './types';
 
 /** A migration's number is its place in this list. Only ever add to the end. */
@@ -16,6 +17,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
   chat,
   views,
   reindex,
+  plainLeaves,
 ];
 
 /** Brings the database up to date in one transaction. False, with nothing written, if it is from a newer version. */

@@ -14,20 +14,17 @@ export interface Written {
   renamed: boolean;
 }
 
-export const SEARCH_TABLES = ['search_text', 'search_titles'];
+/** In the order that their matches are listed in. */
+export const SEARCH_TABLES = ['search_titles', 'search_text'];
 
 const MOST_ITEMS_OF_A_PROPERTY = 100;
-/** All the parents of a tag together would take room by the square of its length. */
-const LONGEST_PARENT_TAG = 200;
 
 function tagRows(ws: WorkspaceStore, { note }: Written) {
   const own = new Set(note.tags);
   const all = new Set(own);
   for (const tag of own) {
-    for (const { index } of tag
-      .slice(0, LONGEST_PARENT_TAG + 1)
-      .matchAll(/\//g)) {
-      if (index > 0) all.add(tag.slice(0, index));
+    for (let end = tag.indexOf('/'); end > 0; end = tag.indexOf('/', end + 1)) {
+      all.add(tag.slice(0, end));
     }
   }
   return Array.from(all, tag => [note.key, tag, Number(own.has(tag)), ws.key]);

@@ -19,6 +19,7 @@ import {
   taggedWith,
   underFolders,
 } from './filter';
+import { SEARCH_TABLES } from './noteIndex';
 import { SUMMARY, type SummaryRow, toSummary } from './noteRows';
 import { LIST, list } from './sql';
 import type {
@@ -100,7 +101,7 @@ async function ranked(
   }
   const match = matchExpression(terms, 'AND');
   await take('notes n WHERE n.title_key = ?', 'n.key', nameKey(typed.trim()));
-  for (const table of ['search_titles', 'search_text']) {
+  for (const table of SEARCH_TABLES) {
     if (keys.size >= count) break;
     const [found] = await store.all<{ count: number; keys: string }>(
       `SELECT count(*) AS count, json_group_array(rowid) AS keys FROM ${table}(?)`,

@@ -99,16 +99,17 @@ async function purge(
       `SELECT id, key FROM notes WHERE workspace = ? AND deleted_at IS NOT NULL AND ${condition}`,
       [ws.key, param],
     );
-    if (notes.length === 0) return [];
-    const keys = list(notes.map(note => note.key));
-    const unused = await releaseMedia(tx, ws, `note IN ${LIST}`, keys);
-    tx.run(`DELETE FROM notes WHERE key IN ${LIST}`, [keys]);
-    tx.announce({
-      workspaceId: ws.id,
-      subject: 'notes',
-      noteIds: notes.map(note => note.id),
+    return inSteps(tx, notes, async batch => {
+      const keys = list(batch.map(note => note.key));
+      const unused = await releaseMedia(tx, ws, `note IN ${LIST}`, keys);
+      tx.run(`DELETE FROM notes WHERE key IN ${LIST}`, [keys]);
+      tx.announce({
+        workspaceId: ws.id,
+        subject: 'notes',
+        noteIds: batch.map(note => note.id),
+      });
+      return unused;
     });
-    return unused;
   });
   await removeMedia(ws.store, orphans);
 }

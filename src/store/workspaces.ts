@@ -1,7 +1,7 @@
 import { Refusal } from '../utils/refusal';
 import { removeMedia } from './mediaUses';
 import { SEARCH_TABLES } from './noteIndex';
-import { newIds } from './sql';
+import { inSteps, LIST, list, newIds } from './sql';
 import { typedName } from './typedName';
 import type {
   Reader,
@@ -104,12 +104,18 @@ export async function removeWorkspace(ws: WorkspaceStore): Promise<void> {
       'SELECT storage_key AS storageKey FROM attachments WHERE workspace = ?',
       [ws.key],
     );
-    for (const table of SEARCH_TABLES) {
-      tx.run(
-        `DELETE FROM ${table} WHERE rowid IN (SELECT key FROM notes WHERE workspace = ?)`,
-        [ws.key],
-      );
-    }
+    const notes = await tx.all<{ key: number }>(
+      'SELECT key FROM notes WHERE workspace = ?',
+      [ws.key],
+    );
+    await inSteps(tx, notes, batch =>
+      tx.batch(
+        [...SEARCH_TABLES, 'notes'].map(table => [
+          `DELETE FROM ${table} WHERE rowid IN ${LIST}`,
+          [list(batch.map(note => note.key))],
+        ]),
+      ),
+    );
     tx.run('DELETE FROM workspaces WHERE key = ?', [ws.key]);
     tx.announce(changeOf(ws.id));
     return stored;
