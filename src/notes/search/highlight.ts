@@ -17,7 +17,7 @@ const WORD = new RegExp(
   'gu',
 );
 const LEAD = 40;
-const LENGTH = 180;
+const LENGTH = 120;
 /** Of a note's characters, word by word, for an excerpt. */
 const MOST_READ = 20_000;
 

@@ -7,6 +7,7 @@ import { nearDay } from '../../locales/dates';
 import i18n from '../../locales/i18n';
 import type { NoteSummary } from '../../store/types';
 import { useStyles, type Look } from '../../theme/look';
+import { useCramped } from '../../theme/size';
 import { radius, space } from '../../theme/tokens';
 import { spoken } from '../../utils/spoken';
 
@@ -20,7 +21,8 @@ interface Props extends TapProps {
 export default function CardFace({ note, style, ...tap }: Props) {
   const styles = useStyles(styleSheet);
   const { tasksDone: done, tasksTotal: total } = note;
-  const tags = note.tags.slice(0, TAGS_SHOWN);
+  const cramped = useCramped();
+  const tags = note.tags.slice(0, cramped ? 1 : TAGS_SHOWN);
   const fact =
     total > 0
       ? i18n.t('library.tasks', { done, total })
@@ -39,7 +41,7 @@ export default function CardFace({ note, style, ...tap }: Props) {
           {note.snippet}
         </Text>
       ) : null}
-      <View style={styles.foot}>
+      <View style={[styles.foot, cramped && styles.wrapped]}>
         {note.favorite && <Icon filled name="star" size={16} color="star" />}
         {tags.map((tag, index) => (
           <TagChip key={index} name={tag} />
@@ -69,5 +71,6 @@ const styleSheet = ({ colors, dark }: Look) =>
       minHeight: 22,
       marginTop: 5,
     },
+    wrapped: { flexWrap: 'wrap' },
     fact: { flexShrink: 0, marginStart: 'auto', fontWeight: '400' },
   });

@@ -85,6 +85,7 @@ export default function MonthCard(props: MonthProps) {
             <Text
               aria-live="polite"
               variant={roomy ? 'heading' : 'subheading'}
+              maxFontSizeMultiplier={1.5}
               style={styles.shrink}
             >
               {title}

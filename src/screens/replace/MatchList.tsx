@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import CardSlice from '../../components/CardSlice';
 import LongList from '../../components/LongList';
@@ -12,8 +12,10 @@ import { useAction } from '../../hooks/useAction';
 import { showNote } from '../../navigation/go';
 import { replaceOne, type Survey } from '../../store/replace';
 import { useStyles, type Look } from '../../theme/look';
+import { useCramped } from '../../theme/size';
 import { radius, space } from '../../theme/tokens';
 import MatchLine from './MatchLine';
+import Tally from './Tally';
 import type { Choices } from './useChoices';
 import { useMatchRows, type MatchRow } from './useMatchRows';
 
@@ -30,6 +32,7 @@ export default function MatchList({ survey, replacement, choices }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
   const act = useAction();
+  const cramped = useCramped();
   const { query, loadMore, showMore } = useMatchRows(survey);
   if (!query.data) return <Pending query={query} />;
   const { rows, search } = query.data;
@@ -37,6 +40,7 @@ export default function MatchList({ survey, replacement, choices }: Props) {
   function draw(row: MatchRow) {
     const { note } = row;
     const included = choices.includes(note);
+    const count = note.inText + note.inLinks;
     switch (row.kind) {
       case 'title':
         return (
@@ -50,16 +54,18 @@ export default function MatchList({ survey, replacement, choices }: Props) {
               {note.title}
             </Text>
             <TagChip
-              name={t('tools.replace.matches', {
-                count: note.inText + note.inLinks,
-              })}
+              name={
+                cramped
+                  ? count.toLocaleString()
+                  : t('tools.replace.matches', { count })
+              }
             />
           </Tick>
         );
       case 'match': {
         const { from, to, inHeader, line } = row.match;
         return (
-          <>
+          <View style={[styles.fill, !cramped && styles.beside]}>
             <Tap
               tooltip={t('tools.replace.open', { title: note.title })}
               onPress={() =>
@@ -84,7 +90,7 @@ export default function MatchList({ survey, replacement, choices }: Props) {
                 )
               }
             />
-          </>
+          </View>
         );
       }
       case 'links':
@@ -130,7 +136,8 @@ export default function MatchList({ survey, replacement, choices }: Props) {
       getItemType={row => row.kind}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      ListHeaderComponent={<Tally survey={survey} choices={choices} />}
       renderItem={({ item }) => (
         <CardSlice first={item.kind === 'title'} last={item.kind === 'end'}>
           {draw(item)}
@@ -143,8 +150,10 @@ export default function MatchList({ survey, replacement, choices }: Props) {
 const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
     fill: { flex: 1 },
+    beside: { flexDirection: 'row', alignItems: 'center' },
     match: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       justifyContent: 'center',
       minHeight: 44,
       paddingStart: 12,

@@ -14,7 +14,6 @@ import type { RouteProps } from '../../navigation/routes';
 import { useSize } from '../../theme/size';
 import { space, TOUCH } from '../../theme/tokens';
 import MatchList from './MatchList';
-import Tally from './Tally';
 import { useChoices } from './useChoices';
 import { useReplaceAll } from './useReplaceAll';
 import { useSurvey } from './useSurvey';
@@ -57,14 +56,11 @@ export default function ReplaceScreen({ route }: RouteProps<'Replace'>) {
     if (found.error) return <Pending query={found} />;
     if (survey?.notes.length) {
       return (
-        <>
-          <Tally survey={survey} choices={choices} />
-          <MatchList
-            survey={survey}
-            replacement={replacement}
-            choices={choices}
-          />
-        </>
+        <MatchList
+          survey={survey}
+          replacement={replacement}
+          choices={choices}
+        />
       );
     }
     return (
@@ -159,6 +155,7 @@ export default function ReplaceScreen({ route }: RouteProps<'Replace'>) {
                   label: t(`tools.replace.${value}`),
                 }))}
                 value={scope}
+                style={styles.scope}
                 onChange={next =>
                   setWidenedFrom(next === 'note' ? undefined : openId)
                 }
@@ -205,5 +202,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   field: { flexGrow: 1, flexBasis: 130 },
+  scope: { maxWidth: '100%' },
   action: { justifyContent: 'center', minHeight: TOUCH },
 });

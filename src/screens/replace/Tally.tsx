@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   tally: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: TOUCH,

@@ -53,7 +53,7 @@ function HitList({ hits, ref, picked, onOpen, onMore }: Props) {
             />
           }
           snippet={
-            item.excerpt.text && (
+            item.excerpt.marks.length === 0 ? undefined : (
               <Marked
                 variant="small"
                 color="muted"

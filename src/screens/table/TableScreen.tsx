@@ -23,7 +23,7 @@ import {
 } from '../../store/table';
 import { useStyles, type Look } from '../../theme/look';
 import { useSize } from '../../theme/size';
-import { radius, space } from '../../theme/tokens';
+import { radius, space, UNDER_COMPOSE } from '../../theme/tokens';
 import { layOutColumns, tableColumns } from './columns';
 import TableHead from './TableHead';
 import TableRow from './TableRow';
@@ -148,6 +148,6 @@ const styleSheet = ({ colors }: Look) =>
     },
     sheet: { flexGrow: 1 },
     table: { flex: 1 },
-    clearOfButton: { paddingBottom: 84 },
+    clearOfButton: { paddingBottom: UNDER_COMPOSE },
     waiting: { position: 'absolute', inset: 0, top: 56 },
   });
