@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Glyph } from '../theme/glyphs';
 import { useLook } from '../theme/look';
+import { useCramped } from '../theme/size';
 import { radius, space, TOUCH } from '../theme/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -43,6 +44,17 @@ export default function Banner({
   const { t } = useTranslation();
   const { colors } = useLook();
   const { fill, ink } = kinds[kind];
+  const cramped = useCramped();
+  const button = action && (
+    <Tap
+      onPress={action.onPress}
+      style={[styles.action, cramped ? styles.under : styles.beside]}
+    >
+      <Text variant="section" color={ink}>
+        {action.label}
+      </Text>
+    </Tap>
+  );
   return (
     <View
       role={kind === 'error' || kind === 'warning' ? 'alert' : 'status'}
@@ -58,14 +70,9 @@ export default function Banner({
         <Text variant="small" color={ink}>
           {message}
         </Text>
+        {cramped && button}
       </View>
-      {action && (
-        <Tap onPress={action.onPress} style={styles.action}>
-          <Text variant="section" color={ink}>
-            {action.label}
-          </Text>
-        </Tap>
-      )}
+      {!cramped && button}
       {onDismiss && (
         <IconButton
           icon="x"
@@ -89,9 +96,10 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, padding: 10 },
   title: { fontWeight: '600' },
+  beside: { maxWidth: '40%' },
+  under: { alignSelf: 'flex-start', marginStart: -12 },
   action: {
     justifyContent: 'center',
-    maxWidth: '40%',
     minHeight: 44,
     paddingHorizontal: 12,
     borderRadius: radius.input,

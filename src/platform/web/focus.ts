@@ -21,14 +21,22 @@ interface Stop {
 
 /** Where the focus has been outside dialogs, the latest first. */
 let trail: Stop[] = [];
-let inDialog = false;
+/** What last had it, if that was in a dialog. */
+let inDialog: HTMLElement | null = null;
 
 function noteFocus() {
   const control = document.activeElement as HTMLElement;
   if (control === document.body) return;
-  inDialog = control.closest('[aria-modal]') !== null;
-  const row = control.closest('[data-row]');
-  if (!inDialog) trail = [{ control, row }, ...trail.slice(0, REMEMBERED)];
+  if (control.closest('[aria-modal]')) {
+    inDialog = control;
+  } else if (inDialog?.isConnected) {
+    // A closing menu hands the focus back even though its item has opened a dialog.
+    inDialog.focus();
+  } else {
+    inDialog = null;
+    const row = control.closest('[data-row]');
+    trail = [{ control, row }, ...trail.slice(0, REMEMBERED)];
+  }
 }
 
 /** Gives a lost focus back: to what had it before a dialog, else to where it last was on the page, else to the page's start. */
