@@ -5,7 +5,8 @@ import { remoteWorkspace } from './workspaces';
 // An item is a note or an attachment. One feed and one kind of write serve both.
 
 export const BATCH_ITEMS = 500;
-export const BATCH_FOLDERS = 20_000;
+/** The most folders or etags in one list. */
+export const BATCH_NAMES = 20_000;
 /** A batch or a page ends with the note that takes it past this. */
 export const BATCH_BYTES = 1024 * 1024;
 
@@ -127,7 +128,18 @@ export const eraseNote = endpoint({
   ...oneNote,
 });
 
-const paths = z.array(z.string()).max(BATCH_FOLDERS);
+export const findLostWrites = endpoint({
+  method: 'POST',
+  path: '/workspaces/:id/lost-writes',
+  summary:
+    'After a void cursor: which of these etags the restored database lacks',
+  access: 'account',
+  params,
+  body: z.object({ etags: z.array(uuid).max(BATCH_NAMES) }),
+  reply: z.object({ lost: z.array(z.string()) }),
+});
+
+const paths = z.array(z.string()).max(BATCH_NAMES);
 
 export const changeFolders = endpoint({
   method: 'PATCH',

@@ -199,3 +199,14 @@ export async function saveItems(
   );
   return new Map(rows.map(({ id, path }) => [id, path]));
 }
+
+/** The item of each of these writes that was made, by its etag. */
+export async function madeWrites(db: Db, workspaceId: string, etags: string[]) {
+  const rows = await db
+    .selectFrom('writes')
+    .select(['etag', 'item_id'])
+    .where('workspace_id', '=', workspaceId)
+    .where('etag', '=', anyOf(etags))
+    .execute();
+  return new Map(rows.map(row => [row.etag, row.item_id]));
+}

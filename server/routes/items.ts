@@ -4,6 +4,7 @@ import type { Received } from '../../contract/endpoint';
 import {
   changeFolders,
   eraseNote,
+  findLostWrites,
   putNote,
   readFeed,
   WRITE_PROBLEMS,
@@ -17,6 +18,7 @@ import {
   removeFolders,
   respellFolders,
 } from '../db/folders';
+import { madeWrites } from '../db/items';
 import { requireRoom } from '../db/room';
 import {
   describeWorkspace,
@@ -90,6 +92,12 @@ export const itemRoutes = [
 
   route(putNote, call => writeOneNote(call, { ...call.body, kind: 'note' })),
   route(eraseNote, call => writeOneNote(call, null)),
+
+  route(findLostWrites, async ({ services: { db }, caller, params, body }) => {
+    const { id } = await ownedWorkspace(db, caller.id, params.id);
+    const made = await madeWrites(db, id, body.etags);
+    return { lost: body.etags.filter(etag => !made.has(etag)) };
+  }),
 
   route(changeFolders, ({ services, caller, params, body }) =>
     holding(

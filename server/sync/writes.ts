@@ -5,18 +5,18 @@ import {
   changeOf,
   growthBy,
   headsBy,
+  madeWrites,
   saveItems,
   takesNewPath,
   type ItemChange,
   type ItemHead,
-  anyOf,
 } from '../db/items';
 import { claimOfBlob, withoutRoom, WRITE_BYTES, type Claim } from '../db/room';
 import type { WorkspaceRow } from '../db/workspaces';
 import type { Services } from '../services/services';
 import { claimBlobs, hashOfBytes } from './blobs';
 import { cursorAt, positionOf } from './cursor';
-import { suitsKind } from './paths';
+import { isPlainPath, suitsKind } from './paths';
 import { askForPass } from './queue';
 
 const isTitle = (title: string | null) =>
@@ -70,13 +70,11 @@ export async function applyItemWrites(
 ): Promise<{ outcomes: Outcome[]; cursor: string }> {
   const { db: tx, media } = services;
   const position = await positionOf(tx, workspace, since);
-  const earlier = await tx
-    .selectFrom('writes')
-    .select(['etag', 'item_id'])
-    .where('workspace_id', '=', workspace.id)
-    .where('etag', '=', anyOf(writes.map(write => write.mutationId)))
-    .execute();
-  const applied = new Map(earlier.map(row => [row.etag, row.item_id]));
+  const applied = await madeWrites(
+    tx,
+    workspace.id,
+    writes.map(write => write.mutationId),
+  );
   const ids = writes.map(write => write.id);
   const heads = new Map(
     (await headsBy(tx, workspace.id, 'id', ids)).map(row => [row.id, row]),
@@ -89,7 +87,9 @@ export async function applyItemWrites(
   );
   // What the sender has not seen at a path may be the very file that it brings, so it is told to look first.
   const upToDate = position === workspace.counter;
-  const keys = upToDate ? [] : states.map(({ path }) => nameKey(path));
+  const keys = upToDate
+    ? []
+    : states.map(({ path }) => nameKey(path)).filter(isPlainPath);
   const unseen = new Set(
     (await headsBy(tx, workspace.id, 'path_key', keys))
       .filter(row => !row.trashed && row.seq > position)

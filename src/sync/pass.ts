@@ -1,4 +1,4 @@
-import { BATCH_FOLDERS, changeFolders } from '../../contract/items';
+import { BATCH_NAMES, changeFolders } from '../../contract/items';
 import {
   MOST_SKIPPED,
   renameRemoteWorkspace,
@@ -8,11 +8,12 @@ import { isProblem } from '../api/http';
 import { reviveAttachments } from '../store/sync/attachmentRows';
 import { heldDeletions } from '../store/sync/deletions';
 import { folderChanges, takeFolders } from '../store/sync/folderList';
-import { agreeOnName, forgetAgreement, readLink } from '../store/sync/links';
+import { agreeOnName, readLink } from '../store/sync/links';
 import { unansweredWrites } from '../store/sync/queue';
 import type { Line } from './line';
 import { pull } from './pull';
 import { push, sendWrites } from './push';
+import { meetRestoredServer } from './restored';
 
 /** Against a device that writes the same note without a pause. What is left waits for the next pass. */
 const MOST_ROUNDS = 4;
@@ -36,8 +37,8 @@ async function exchangeFolders({ ws, connection, remoteId, signal }: Line) {
       params: { id: remoteId },
       // From the end, since a folder goes only with or after those in it.
       body: {
-        add: add.splice(-BATCH_FOLDERS),
-        remove: remove.splice(-BATCH_FOLDERS),
+        add: add.splice(-BATCH_NAMES),
+        remove: remove.splice(-BATCH_NAMES),
       },
       signal,
     });
@@ -54,7 +55,7 @@ export async function syncOnce(line: Line): Promise<RemoteWorkspace> {
     line,
   ).catch(async (error: unknown) => {
     if (!isProblem(error, 'cursorVoid')) throw error;
-    await ws.store.transaction(tx => forgetAgreement(tx, ws));
+    await meetRestoredServer(line);
     return exchangeItems(line);
   });
   let busy = workspace.busy || saved > 0;

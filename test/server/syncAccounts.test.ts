@@ -77,6 +77,8 @@ test("one account can't read or write another's workspace, notes, media or conne
     [`POST ${workspace}/notes`]: { writes: [write] },
     [`PUT ${note}?workspaceId=${owner.id}`]: state,
     [`DELETE ${note}?workspaceId=${owner.id}`]: undefined,
+    [`PUT ${note}`]: state,
+    [`POST ${workspace}/lost-writes`]: { etags: [state.etag] },
     [`PATCH ${workspace}/folders`]: { add: ['X'], remove: [] },
     [`PATCH ${workspace}`]: { name: 'Mine' },
     [`POST ${workspace}/sync`]: undefined,

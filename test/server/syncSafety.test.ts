@@ -212,12 +212,8 @@ test('rule 19: a note written during paging, even by a slow transaction, is not 
   });
 });
 
-test('rule 20: after the database is restored, a full comparison keeps what it lacks', async () => {
-  const { id, laptop, phone, agreed } = await syncedPair(server, {
-    'A.md': 'Old',
-    'B.md': 'B',
-  });
-  server.remotes.shares.down = true;
+/** Gives the way to restore the workspace's rows as they are now. */
+async function backUp(id: string) {
   const tables = {
     workspaces: 'id',
     items: 'workspace_id',
@@ -232,21 +228,54 @@ test('rule 20: after the database is restored, a full comparison keeps what it l
     ),
     'ALTER TABLE backup_items DROP pending',
   ]);
+  const columns = async (table: string) =>
+    Object.keys((await run([`SELECT * FROM backup_${table}`])).rows[0]!);
+  return async () =>
+    run([
+      `DELETE FROM workspaces WHERE id = '${id}'`,
+      ...(await Promise.all(
+        Object.keys(tables).map(
+          async table =>
+            `INSERT INTO ${table} (${await columns(table)}) TABLE backup_${table}`,
+        ),
+      )),
+      'DROP TABLE backup_workspaces, backup_items, backup_writes',
+    ]);
+}
+
+test('rule 20: after a restore, what reached the remote makes no conflict, even on a device that was behind', async () => {
+  const { id, laptop, phone, agreed } = await syncedPair(server, {
+    'A.md': 'Old',
+    'B.md': 'Old',
+    'C.md': 'Old',
+  });
+  const restore = await backUp(id);
+  await laptop.edit('A.md', 'Seen by both');
+  await agreed();
+  await laptop.edit('B.md', 'Unseen by the phone');
+  await laptop.trash('C.md');
+  await laptop.settle();
+
+  await restore();
+  await phone.settle();
+  expect(await agreed()).toEqual({
+    'A.md': 'Seen by both',
+    'B.md': 'Unseen by the phone',
+  });
+});
+
+test('rule 20: after the database is restored, a full comparison keeps what it lacks', async () => {
+  const { id, laptop, phone, agreed } = await syncedPair(server, {
+    'A.md': 'Old',
+    'B.md': 'B',
+  });
+  server.remotes.shares.down = true;
+  const restore = await backUp(id);
   await laptop.edit('A.md', 'New');
   await laptop.add({ 'C.md': 'C' });
   await laptop.settle();
 
-  const columns = async (table: string) =>
-    Object.keys((await run([`SELECT * FROM backup_${table}`])).rows[0]!);
-  await run([
-    `DELETE FROM workspaces WHERE id = '${id}'`,
-    ...(await Promise.all(
-      Object.keys(tables).map(
-        async table =>
-          `INSERT INTO ${table} (${await columns(table)}) TABLE backup_${table}`,
-      ),
-    )),
-  ]);
+  await restore();
   // The counter passes the laptop's cursor, so its number alone would not give the restore away.
   await phone.add(numberedNotes(5));
   await phone.settle();

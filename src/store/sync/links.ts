@@ -1,3 +1,4 @@
+import { list } from '../sql';
 import type {
   Reader,
   Store,
@@ -43,14 +44,32 @@ export const saveCursor = (
     ws.key,
   ]);
 
-/** Nothing counts as agreed any more, so the next pass compares everything, and keeps whatever only one side has. */
-export function forgetAgreement(tx: Transaction, ws: WorkspaceStore): void {
+export const agreedEtags = async (ws: WorkspaceStore) =>
+  (
+    await ws.store.all<{ etag: string }>(
+      'SELECT remote_etag AS etag FROM synced WHERE workspace = ? AND remote_etag IS NOT NULL',
+      [ws.key],
+    )
+  ).map(row => row.etag);
+
+/** These versions, or all, no longer count as agreed. The next pass reads the whole feed, and keeps whatever only one side has. */
+export function forgetAgreement(
+  tx: Transaction,
+  ws: WorkspaceStore,
+  etags?: string[],
+): void {
+  tx.run(
+    `UPDATE synced SET remote_etag = NULL, sending = NULL
+     WHERE workspace = ?1 AND (?2 IS NULL OR remote_etag IS NULL OR remote_etag IN (SELECT value FROM json_each(?2)))`,
+    [ws.key, etags ? list(etags) : null],
+  );
   for (const sql of [
-    'DELETE FROM synced WHERE workspace = ? AND local_id IS NULL',
+    'DELETE FROM synced WHERE workspace = ? AND local_id IS NULL AND remote_etag IS NULL',
     'DELETE FROM synced_folders WHERE workspace = ?',
-    'UPDATE synced SET remote_etag = NULL, sending = NULL WHERE workspace = ?',
-    'UPDATE notes SET dirty = 1 WHERE workspace = ?',
-    'UPDATE attachments SET dirty = 1 WHERE workspace = ?',
+    ...['notes', 'attachments'].map(
+      table => `UPDATE ${table} SET dirty = 1 WHERE workspace = ?
+        AND NOT EXISTS (SELECT 1 FROM synced WHERE local_id = ${table}.id AND remote_etag IS NOT NULL)`,
+    ),
     'UPDATE sync_links SET cursor = NULL, folders_changed = 1 WHERE workspace = ?',
   ]) {
     tx.run(sql, [ws.key]);
