@@ -1,4 +1,4 @@
-import { syntaxTree } from '@codemirror/language';
+import { forceParsing, syntaxTree } from '@codemirror/language';
 import type { Extension } from '@codemirror/state';
 import { EditorView, type ViewUpdate } from '@codemirror/view';
 import type { Command, Spot, ViewMode } from '../../src/editing/protocol';
@@ -69,6 +69,12 @@ export class MarkdownNote extends TextNote {
 
   protected options(): Extension {
     return showsAllMarks.of(appearance().mode === 'split');
+  }
+
+  show() {
+    super.show();
+    // A slow device outlasts CodeMirror's own 20 ms, and would show the bare source first.
+    forceParsing(this.view, this.view.viewport.to, 500);
   }
 
   hide() {
@@ -182,7 +188,9 @@ export class MarkdownNote extends TextNote {
     const place = { from, to };
     this.tracked.set(place, place);
     void import('../paste/markdown')
-      .then(({ htmlToMarkdown }) => htmlToMarkdown(html) || text)
+      .then(({ pastedMarkdown }) =>
+        pastedMarkdown(this.view.state, place, { html, text }),
+      )
       .catch(() => text)
       .then(markdown => {
         this.tracked.delete(place);

@@ -1,8 +1,8 @@
-const FORMATTING =
-  'a[href],b,strong,i,em,s,del,mark,code,pre,img,h1,h2,h3,h4,h5,h6,li,blockquote,table,hr';
+const HEADINGS = 'h1,h2,h3,h4,h5,h6';
+const FORMATTING = `a[href],b,strong,i,em,s,del,mark,code,pre,img,${HEADINGS},li,blockquote,table,hr`;
 const FORMATTING_STYLE =
   /font-weight: ?(?:bold|[6-9]00)|font-style: ?italic|mso-list/;
-const BLOCKS = 'p,div,ul,ol,table,h1,h2,h3,h4,h5,h6';
+const BLOCKS = `p,div,ul,ol,table,${HEADINGS}`;
 
 export const parseHtml = (html: string) =>
   new DOMParser().parseFromString(html, 'text/html').body;
@@ -96,6 +96,32 @@ function restoreOwnLinks(body: HTMLElement) {
   }
 }
 
+function settleMedia(body: HTMLElement) {
+  for (const media of body.querySelectorAll('img,audio,video')) {
+    const alt = media.getAttribute('alt') ?? '';
+    // Any other address means something only to the program that it was copied from.
+    const reachable = /^(?:https?:|data:image\/)/i.test(
+      media.getAttribute('src') ?? '',
+    );
+    const isEmoji = /^\p{Extended_Pictographic}\P{L}*$/u.test(alt);
+    const next = media.nextSibling;
+    if (!reachable || isEmoji) media.replaceWith(alt);
+    else if (next instanceof Text) next.data = next.data.trimStart();
+  }
+}
+
+/** A title that can't be a heading where it stands becomes a bold paragraph. */
+function demoteTitles(body: HTMLElement) {
+  for (const title of body.querySelectorAll(
+    `summary, li > :is(${HEADINGS}):first-child`,
+  )) {
+    const paragraph = body.ownerDocument.createElement('p');
+    const words = body.ownerDocument.createElement('strong');
+    paragraph.appendChild(words).append(...title.childNodes);
+    title.replaceWith(paragraph);
+  }
+}
+
 /** Turns what browsers and word processors put on the clipboard into plain structure. */
 export function cleanHtml(html: string) {
   if (html.includes('data-pm-slice')) return html;
@@ -103,12 +129,8 @@ export function cleanHtml(html: string) {
   body
     .querySelectorAll('script,style,br.Apple-interchange-newline')
     .forEach(noise => noise.remove());
-  for (const media of body.querySelectorAll('img,audio,video')) {
-    // Any other address means something only to the program that it was copied from.
-    if (!/^(?:https?:|data:image\/)/i.test(media.getAttribute('src') ?? '')) {
-      media.replaceWith(media.getAttribute('alt') ?? '');
-    }
-  }
+  settleMedia(body);
+  demoteTitles(body);
   restoreOwnLinks(body);
   rebuildWordLists(body);
   markTaskLists(body);

@@ -1,4 +1,4 @@
-import type { EditorView } from '@codemirror/view';
+import { runScopeHandlers, type EditorView } from '@codemirror/view';
 import { noteTree } from '../../src/export/tree/noteTree';
 import { lastPassing } from '../../src/utils/lastPassing';
 import { afterPause, closestTo, make } from '../dom';
@@ -44,6 +44,9 @@ export class Preview {
     });
     this.column.element.dataset.empty = say('emptyPreview');
     this.scroller.onclick = event => this.tick(event);
+    // A tick or an accepted result can be undone from here too.
+    this.scroller.onkeydown = event =>
+      !(/^[yz]$/i.test(event.key) && runScopeHandlers(view, event, 'editor'));
     document.body.append(this.scroller);
     this.draw();
   }

@@ -159,6 +159,8 @@ test('a checkbox ticked where several lines read the same changes only its line,
   await preview(host).getByRole('checkbox').nth(3).click();
   await preview(host).getByRole('checkbox').nth(1).click();
   await host.holds(tasks('   x'));
+  await host.type('{Mod+z}');
+  await host.holds(tasks(' x x'));
   expect(host.told('focused')).toEqual([]);
 });
 

@@ -14,6 +14,10 @@ const FORMATTED = {
     '<style>p{color:red}</style><h2 class="x">Rye</h2><p style="color:red">Use <b>dark</b> <a href="https://example.org/flour" target="_top">flour</a>.</p><ul><li><input type="checkbox" checked> Mix</li></ul><pre><code class="language-py"><div>if a:</div><div>    b()</div></code></pre>',
     '## Rye\n\nUse **dark** [flour](https://example.org/flour).\n\n- [x] Mix\n\n```py\nif a:\n    b()\n```',
   ],
+  'titles in odd places': [
+    '<details><summary>More</summary>Hid <img alt="🙂" src="https://example.org/e.png"> here</details><ul><li><h3>Card</h3></li></ul>',
+    '**More**\n\nHid 🙂 here\n\n- **Card**',
+  ],
   'the preview': [
     '<p><a href="#" data-link="Rye" data-from="1">Rye</a>, <a href="#" data-link="Rye" data-anchor="Why" data-from="1">why</a> <a class="tag" href="#" data-tag="bread">#bread</a></p>',
     '[[Rye]], [[Rye#Why|why]] #bread',
@@ -66,6 +70,16 @@ for (const format of NOTE_FORMATS) {
     }
   });
 }
+
+test('pasted into a line of Markdown, words keep their spaces and blocks get lines of their own', async () => {
+  const host = await start();
+  await host.open('markdown', 'ad');
+  await host.type('{ArrowLeft}');
+  await host.paste({ 'text/html': ' <b>b</b> ', 'text/plain': ' b ' });
+  await host.holds('a **b** d');
+  await host.paste({ 'text/html': '<h2>c</h2>', 'text/plain': 'c' });
+  await host.holds('a **b** \n\n## c\n\nd');
+});
 
 test("a document's blank lines and indents arrive in a rich note", async () => {
   const host = await start();

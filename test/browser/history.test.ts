@@ -104,6 +104,7 @@ test('converting says first what would be lost, and History keeps the note in it
 
   await button(page, 'History').click();
   await snapshotRows(page).filter({ hasText: 'Rich' }).click();
+  await page.getByRole('dialog').getByText('Some **bold** words').waitFor();
   await button(page, 'Restore').click();
   await noteBody(page).locator('strong').getByText('bold').waitFor();
   expect(await savedPaths(page)).toEqual(['Essay.qnote']);

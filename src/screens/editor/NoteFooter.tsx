@@ -5,6 +5,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useObserved } from '../../hooks/useObserved';
 import type { NoteFormat } from '../../notes/types';
 import { useLook } from '../../theme/look';
+import { space } from '../../theme/tokens';
 import NoteChips from './NoteChips';
 import Toolbar from './toolbar/Toolbar';
 import type { PaneLayout } from './usePaneLayout';
@@ -29,14 +30,12 @@ function NoteFooter({ noteId, format, readOnly, layout }: Props) {
         <NoteChips noteId={noteId} width={width} />
       )}
       {writing && <Toolbar format={format} phone={phone} />}
-      {phone && (
-        <View
-          style={{
-            height: inset,
-            backgroundColor: writing ? colors.card : colors.page,
-          }}
-        />
-      )}
+      <View
+        style={{
+          height: (phone ? inset : 0) + (writing ? 0 : space.xs),
+          backgroundColor: writing ? colors.card : undefined,
+        }}
+      />
     </>
   );
 }

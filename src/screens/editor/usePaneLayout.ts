@@ -73,7 +73,7 @@ export function usePaneLayout(format: NoteFormat | undefined) {
 
   function onLayout({ nativeEvent }: LayoutChangeEvent) {
     const { width, height } = nativeEvent.layout;
-    const cramped = height < CRAMPED;
+    const cramped = height < CRAMPED * Math.max(1, fontScale);
     if (width > 0 && (width !== room.width || cramped !== room.cramped)) {
       setRoom({ width, cramped });
     }

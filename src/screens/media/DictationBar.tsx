@@ -11,6 +11,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { keepListening } from '../../editing/dictation';
 import type { Listening, ListeningEnd } from '../../platform/ports/speech';
 import { useStyles, type Look } from '../../theme/look';
+import { useCramped } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import { Refusal } from '../../utils/refusal';
 import { useObtain } from './useAccess';
@@ -25,6 +26,7 @@ interface Props {
 export default function DictationBar({ noteId, onEnd }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
+  const cramped = useCramped();
   const { speech } = useAdapters();
   const { page } = useEditorSession();
   const { confirm, fail } = useOverlay();
@@ -93,12 +95,13 @@ export default function DictationBar({ noteId, onEnd }: Props) {
           role="status"
           variant="label"
           color="onTonal"
+          numberOfLines={cramped ? 1 : 2}
           style={styles.words}
         >
           {t(`media.dictation.${way}`)}
         </Text>
         <Chip
-          label={name}
+          label={cramped ? language.split('-')[0].toUpperCase() : name}
           trailing="chevron-down"
           tooltip={t('media.dictation.language')}
           onPress={choose}

@@ -38,7 +38,8 @@ export default function TagLine({ note, readOnly }: Props) {
     .filter(([key, value]) => value !== null && !SHOWN_ELSEWHERE.test(key))
     .slice(0, 3)
     .map(([key, value]) => `${key}: ${shownValue(value).slice(0, 80)}`)
-    .join(' · ');
+    .join(' · ')
+    .replace(/\[\[|\]\]/g, '');
 
   const tagMenu = (tag: string, from?: GestureResponderEvent) =>
     menu({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Tap from '../../../components/Tap';
 import Text from '../../../components/Text';
 import { useLook } from '../../../theme/look';
@@ -22,6 +22,7 @@ export default function LinkCard({
   children,
 }: LinkCardProps) {
   const { colors } = useLook();
+  const { fontScale } = useWindowDimensions();
   return (
     <View>
       <Tap
@@ -31,7 +32,7 @@ export default function LinkCard({
         <Text
           variant="button"
           numberOfLines={2}
-          style={action ? styles.besideAction : null}
+          style={action ? { marginEnd: 48 * fontScale } : null}
         >
           {title}
         </Text>
@@ -49,6 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
     borderRadius: 16,
   },
-  besideAction: { marginEnd: 48 },
   action: { position: 'absolute', top: 4, end: 2 },
 });

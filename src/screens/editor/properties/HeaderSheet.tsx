@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import Button from '../../../components/Button';
 import Field from '../../../components/Field';
 import Sheet from '../../../components/Sheet';
@@ -10,6 +10,7 @@ import { readHeader } from '../../../notes/header/read';
 import { headerOf, withHeader } from '../../../notes/parts';
 import { scalable } from '../../../theme/scalable';
 import { typography } from '../../../theme/tokens';
+import { pause } from '../../../utils/pause';
 import { useNoteEdit } from '../useNoteEdit';
 import type { NoteSheetProps } from '../useNoteSheet';
 
@@ -21,6 +22,10 @@ export default function HeaderSheet({ note, onClose }: NoteSheetProps) {
   const [original] = useState(() => headerOf(note) ?? '');
   const [yaml, setYaml] = useState(original);
   const { warning } = useMemo(() => readHeader(yaml), [yaml]);
+  const field = useRef<TextInput>(null);
+
+  // The sheet that this one replaces hands the focus back as it closes.
+  useEffect(() => void pause().then(() => field.current?.focus()), []);
 
   async function save() {
     const done =
@@ -60,8 +65,8 @@ export default function HeaderSheet({ note, onClose }: NoteSheetProps) {
       }
     >
       <Field
+        ref={field}
         multiline
-        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         spellCheck={false}

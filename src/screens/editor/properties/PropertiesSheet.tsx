@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
-import ChipRow from '../../../components/ChipRow';
 import Field from '../../../components/Field';
 import IconButton from '../../../components/IconButton';
 import Sheet from '../../../components/Sheet';
@@ -83,7 +82,7 @@ export default function PropertiesSheet({ note, onClose }: NoteSheetProps) {
             >
               {t('editor.properties.status')}
             </Text>
-            <ChipRow inset={0}>
+            <View style={[styles.row, styles.statuses]}>
               {STATUSES.map(value => (
                 <Chip
                   key={value}
@@ -98,7 +97,7 @@ export default function PropertiesSheet({ note, onClose }: NoteSheetProps) {
                   }
                 />
               ))}
-            </ChipRow>
+            </View>
           </View>
           {Object.entries(properties)
             .filter(([key]) => !withOwnControl.test(key))
@@ -149,6 +148,7 @@ const styles = StyleSheet.create({
   label: { marginHorizontal: 2, marginTop: space.sm },
   row: { flexDirection: 'row' },
   addition: { gap: space.sm, marginTop: space.xs },
+  statuses: { flexWrap: 'wrap', gap: space.sm, paddingVertical: 6 },
   half: { flex: 1 },
   add: { width: 48, height: 48 },
   besideFields: { marginTop: 26 },
