@@ -38,6 +38,22 @@ test.each(['plain', 'rich'] as const)(
   },
 );
 
+test('a text from outside the workspace is tagged by the notes that it links to', async () => {
+  const ws = await freshWorkspace(NOTEBOOK);
+  const { tags } = onDevice(
+    await appraiseText(ws, {
+      format: 'markdown',
+      text: 'As [[Raised beds|there]].',
+    }),
+  );
+  expect(
+    tags
+      .slice(0, 2)
+      .map(({ tag, reason }) => `${tag} ${reason.kind}`)
+      .sort(),
+  ).toEqual(['garden linksTo', 'plans linksTo']);
+});
+
 test('an old note is tagged from the notes written after it too', async () => {
   const ws = await freshWorkspace({
     'Early.md': tagged('learning', 'Cards.'),
@@ -57,6 +73,19 @@ test("a workspace's only tag is not ticked for a note that is like the untagged 
   ]);
   const { found } = await asking(Object.fromEntries(library), TRIP);
   expect(firstChoice(found, 'Untitled').tags).not.toContain('food');
+});
+
+test('a tag that most tagged notes have is not ticked on that account, where most notes have none', async () => {
+  const library = Array.from({ length: 60 }, (_, n) => {
+    const body = `The workspace has a command and a setting for step${n}.`;
+    return [`Page ${n}.md`, n % 3 === 2 ? tagged('recipe', body) : body];
+  });
+  const { found } = await asking(
+    Object.fromEntries(library),
+    'The workspace has a setting for the installer.',
+  );
+  expect(tagNames(found)).toContain('recipe');
+  expect(firstChoice(found, 'Untitled').tags).toEqual([]);
 });
 
 const SILENT = {

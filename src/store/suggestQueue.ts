@@ -209,7 +209,7 @@ export async function workThroughQueue(
       ? found.titles.filter(offer => !promised.has(nameKey(offer.title)))
       : [];
     const suggestions = plausible({ tags: found.tags, titles });
-    const choice = firstChoice(suggestions, title);
+    const choice = firstChoice(suggestions, title, 'inBatch');
     promised.add(nameKey(choice.title ?? ''));
     return { id, title, suggestions, choice };
   }

@@ -137,11 +137,18 @@ export function chooseTags(
     )
     .slice(0, MOST_TAGS - coined.length);
   const wouldTag = chanceOfAnyTag(subject);
+  const { notes, taggedCount } = subject.library;
+  // Where few notes have tags, a tag that most of those have seems likely for any note.
+  const unlessUbiquitous = (tag: string) =>
+    1 -
+    (evidence.used.get(tag)! / taggedCount) * (1 - taggedCount / notes.size);
   return [...kept, ...coined].map(tag => ({
     tag,
     chance:
       chanceFor(tag) *
-      (isNew(tag) || sourceOf(tag) !== 'device' ? 1 : wouldTag),
+      (isNew(tag) || sourceOf(tag) !== 'device'
+        ? 1
+        : wouldTag * unlessUbiquitous(tag)),
     isNew: isNew(tag),
     reason: reasonFor(subject, evidence, tag),
     source: sourceOf(tag),

@@ -14,17 +14,23 @@ export interface Choice {
   tags: string[];
 }
 
+/** The chance from which a tag is ticked. A batch may be accepted unread, so it asks for more. */
+const LIKELY = { singly: 0.3, inBatch: 0.45 };
+
 /** A tag with nothing for it but its frequency must be twice as likely. */
-const isLikely = ({ chance, reason, source }: SuggestedTag) =>
-  chance >= (reason.kind === 'used' && source === 'device' ? 0.6 : 0.3);
+const isLikely = ({ chance, reason, source }: SuggestedTag, least: number) =>
+  chance >= least * (reason.kind === 'used' && source === 'device' ? 2 : 1);
 
 /** What is ticked to begin with. A title that the writer gave is never replaced unasked. */
 export const firstChoice = (
   { tags, titles }: Suggestions,
   title: string,
+  reviewed: keyof typeof LIKELY = 'singly',
 ): Choice => ({
   title: isUntitled(title) ? (titles.at(0)?.title ?? null) : null,
-  tags: tags.filter(isLikely).map(({ tag }) => tag),
+  tags: tags
+    .filter(offer => isLikely(offer, LIKELY[reviewed]))
+    .map(({ tag }) => tag),
 });
 
 export const changesNothing = ({ title, tags }: Choice) =>

@@ -38,6 +38,7 @@ const NEAREST = 8;
 const FAINT = 0.13;
 const RECENT = 150;
 const IN_FOLDER = 200;
+const FOLDER_DOUBT = 2;
 const MOST_NAMED = 40;
 const FROM_EACH_VOTE = 15;
 const NAMING_SAMPLE = 20;
@@ -103,7 +104,7 @@ export function evidenceFor(subject: Subject): Evidence {
     latest: sharesAmong(around, 1, rank => 0.85 ** rank),
     lately: sharesAmong(around, 1, rank => 0.98 ** rank),
     linked: sharesAmong([...linksTo, ...linkedFrom], 1),
-    folder: sharesAmong(inFolder, 2),
+    folder: sharesAmong(inFolder, FOLDER_DOUBT),
     withOwn: companyVotes(subject, own),
   };
   const bestCentre =
@@ -144,7 +145,10 @@ export function evidenceFor(subject: Subject): Evidence {
       latest: Math.sqrt(vote('latest')),
       lately: logit(vote('lately') * 0.99 + 0.003),
       linked: linksTo.length + linkedFrom.length && vote('linked') - share,
-      folder: inFolder.length && vote('folder') - share,
+      folder: Math.log(
+        vote('folder') / share +
+          FOLDER_DOUBT / (inFolder.length + FOLDER_DOUBT),
+      ),
       withOwn: own.length && vote('withOwn') - share,
       alreadyTagged: Number(own.length > 0),
       nameCover: meanOverName(term => Number(vector.has(term))),

@@ -61,7 +61,7 @@ export function reasonFor(
       { kind: 'similar', count: similar.length, other: similar.at(0)?.title },
       similar.length,
     ],
-    [{ kind: 'folder', count: inFolder }, (signals?.folder ?? 0) * 6],
+    [{ kind: 'folder', count: inFolder }, (signals?.folder ?? 0) * 2.5],
     ...(asked.tags ?? []).map((other): [Reason, number] => {
       const count = holders.filter(({ tags }) => tags.includes(other)).length;
       return [
