@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { expect } from 'expect';
 import type { Page } from 'playwright-core';
+import { seriousFaults } from '../support/access';
 import { enterMailedCode, says } from '../support/account';
 import { appUnderTest } from '../support/app';
 import { joinHome, startOnDrive } from '../support/connecting';
@@ -94,6 +95,7 @@ test('acceptance 9: a note edited on two devices exists twice after sync, once t
     .getByRole('group', { name: 'Trip', exact: true })
     .getByText('train')
     .waitFor();
+  expect(await seriousFaults(phone)).toEqual([]);
   await button(phone, `Keep this one: ${copy}`).click();
   await driveHolds({ 'Trip.md': 'Go by boat' });
 });
@@ -137,6 +139,8 @@ test('when many files vanish, the app asks, and can put them back', async () => 
   await syncNow(page);
   await says(page, '5 files are gone from the folder');
   await button(page, 'Review').click();
+  await button(page, 'Put them back').waitFor();
+  expect(await seriousFaults(page)).toEqual([]);
   await button(page, 'Put them back').click();
   await eventually(() => expect(remote.all()).toEqual(notes));
 });

@@ -1,6 +1,8 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import type { Page } from 'playwright-core';
+import { listRemoteWorkspaces } from '../../contract/workspaces';
+import { seriousFaults } from '../support/access';
 import { enterMailedCode, field, says, watchCalls } from '../support/account';
 import { appUnderTest } from '../support/app';
 import {
@@ -19,6 +21,7 @@ import {
   tile,
   writeNote,
 } from '../support/steps';
+import { connectionFor, linkedDevice } from '../support/syncWorld';
 import { freshEmail, startTestServer } from '../support/testServer';
 
 const app = appUnderTest({
@@ -136,6 +139,7 @@ test('connecting a share points at the field that is wrong, and a new folder can
   await page.getByLabel('Password').fill(shares.password);
   await button(page, 'Connect').click();
   await says(page, 'no share with this name');
+  expect(await seriousFaults(page)).toEqual([]);
   await field(page, 'Share').fill('Notes');
   await button(page, 'Connect').click();
 
@@ -154,9 +158,9 @@ test('connecting a share points at the field that is wrong, and a new folder can
 
 test('removing a workspace warns of edits that exist nowhere else, and leaves the files on the drive', async context => {
   const page = await app.install('desktop');
-  const files = app.server.remotes.drives.drive_b.filesOf(
-    await startOnDrive(page, app.server),
-  );
+  const drive = app.server.remotes.drives.drive_b;
+  const email = await startOnDrive(page, app.server);
+  const files = drive.filesOf(email);
   await writeNote(page, 'Markdown', 'Sent', 'Safe');
   await eventually(() => expect(files.text('Home/Sent.md')).toContain('Safe'));
 
@@ -174,7 +178,19 @@ test('removing a workspace warns of edits that exist nowhere else, and leaves th
   await button(page, 'Add Home to this device').click();
   await tile(page, 'Sent').waitFor();
   await openWorkspaces(page);
+  await says(page, 'Up to date');
+  // Another device's edit, which has reached the server but not the drive.
+  drive.fail('offline');
+  context.after(drive.mend);
+  const account = await app.server.signedIn({ email });
+  const connection = connectionFor(app.url, account);
+  const { workspaces } = await connection.call(listRemoteWorkspaces, {});
+  const other = await linkedDevice(connection, workspaces[0].id);
+  await other.add({ 'Elsewhere.md': '' });
+  await other.settle();
   await fromMenuOf(page, 'Home', 'Remove from your account');
+  await says(page, '1 change has not synced yet, and will be lost');
+  await says(page, 'this may be the last copy');
   await button(page, 'Remove').click();
   await says(page, 'has no synced workspaces yet');
   expect(files.text('Home/Sent.md')).toContain('Safe');

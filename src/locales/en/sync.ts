@@ -46,9 +46,8 @@ export default {
       advice: 'Free some space on it. Your edits are kept until then.',
     },
     noRoom: {
-      name: 'Your storage is full',
-      advice:
-        'What doesn’t fit is kept where it is. Empty the Trash, or ask whoever runs the server for more.',
+      name: 'Your server storage is full',
+      advice: 'Nothing is lost. Delete notes and empty the Trash to make room.',
     },
     noRights: {
       name: 'A folder can’t be read',

@@ -68,5 +68,5 @@ export default function ServerSheet({ onClose }: { onClose: () => void }) {
 
 const styles = StyleSheet.create({
   form: { gap: space.md },
-  main: { flex: 1 },
+  main: { flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Banner from '../../components/Banner';
 import { useOverlay } from '../../context/OverlayContext';
+import { shortened } from '../../utils/shortened';
 import ConflictSheet from './ConflictSheet';
 import { useConflicts } from './useConflicts';
 
@@ -27,7 +28,7 @@ export default function ConflictBanner({ noteId, style }: Props) {
       message={
         noteId
           ? t('sync.conflict.inNote')
-          : t('sync.conflict.banner', { count, title: note.title })
+          : t('sync.conflict.banner', { count, title: shortened(note.title) })
       }
       action={{
         label: t('sync.conflict.compare'),

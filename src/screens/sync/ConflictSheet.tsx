@@ -95,28 +95,21 @@ export default function ConflictSheet({ first, onClose }: Props) {
         )
       }
       footer={
-        <>
-          <Text variant="caption" color="muted" style={styles.fill}>
-            {t('sync.conflict.hint')}
-          </Text>
-          <Button
-            kind="quiet"
-            label={t('sync.conflict.keepBoth')}
-            onPress={() =>
-              void act(
-                ws => keepBoth(ws, conflict),
-                t('sync.conflict.keptBoth'),
-              )
-            }
-          />
-        </>
+        <Button
+          kind="quiet"
+          style={styles.fill}
+          label={t('sync.conflict.keepBoth')}
+          onPress={() =>
+            void act(ws => keepBoth(ws, conflict), t('sync.conflict.keptBoth'))
+          }
+        />
       }
     >
-      {sides?.[0].changes.length === 0 && (
-        <Text variant="small" color="muted">
-          {t('sync.conflict.sameWords')}
-        </Text>
-      )}
+      <Text variant="small" color="muted">
+        {t(
+          `sync.conflict.${sides?.[0].changes.length === 0 ? 'sameWords' : 'hint'}`,
+        )}
+      </Text>
       <View style={[styles.sides, wide && styles.beside]}>
         {sides?.map((side, n) => (
           <VersionCard

@@ -42,10 +42,10 @@ export default function DeletionSheet({ workspace, question, onClose }: Props) {
       onClose={onClose}
       title={t(`sync.deletions.${where}.title`, { count })}
       footer={
-        <View style={styles.answers}>
+        <>
           <Button kind="danger" {...button('delete')} />
           <Button {...button('keep')} />
-        </View>
+        </>
       }
     >
       <Text color="muted">{t(`sync.deletions.${where}.message`)}</Text>
@@ -53,7 +53,7 @@ export default function DeletionSheet({ workspace, question, onClose }: Props) {
         {sample.map(path => (
           <View key={path} style={styles.row}>
             <Icon name="file-text" size={16} color="muted" />
-            <Text variant="small" numberOfLines={1} style={styles.path}>
+            <Text variant="small" numberOfLines={2} style={styles.path}>
               {path}
             </Text>
           </View>
@@ -79,6 +79,5 @@ const styleSheet = ({ colors }: Look) =>
     },
     row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     path: { flex: 1 },
-    answers: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     answer: { flexGrow: 1 },
   });

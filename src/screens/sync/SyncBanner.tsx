@@ -4,6 +4,7 @@ import Banner from '../../components/Banner';
 import { useSyncStatus } from '../../context/SyncContext';
 import { useWorkspaceDetails } from '../../context/WorkspaceContext';
 import { useStyles, type Look } from '../../theme/look';
+import { useCramped } from '../../theme/size';
 import { space } from '../../theme/tokens';
 import ConflictBanner from './ConflictBanner';
 import SyncProgress from './SyncProgress';
@@ -14,6 +15,7 @@ import { useSyncSheet } from './useSyncSheet';
 export default function SyncBanner({ inset }: { inset: number }) {
   const { t } = useTranslation();
   const styles = useStyles(styleSheet);
+  const cramped = useCramped();
   const workspace = useWorkspaceDetails();
   const status = useSyncStatus(workspace.id);
   const notice = useSyncNotice(workspace, status);
@@ -33,8 +35,9 @@ export default function SyncBanner({ inset }: { inset: number }) {
         <Banner
           kind="warning"
           icon={notice.icon}
-          title={name}
-          message={advice ?? t('sync.deletions.waits')}
+          // In large text the advice would leave no room for the list.
+          title={cramped ? undefined : name}
+          message={cramped ? name : (advice ?? t('sync.deletions.waits'))}
           action={action}
           style={style}
         />

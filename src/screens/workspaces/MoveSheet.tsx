@@ -4,6 +4,7 @@ import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import { goTo } from '../../navigation/go';
 import type { Workspace } from '../../store/types';
+import { shortened } from '../../utils/shortened';
 import KindRow from './KindRow';
 import { REMOTE_KINDS } from './places';
 
@@ -17,7 +18,7 @@ export default function MoveSheet({ workspace: { id, name }, onClose }: Props) {
   return (
     <Sheet
       visible
-      title={t('workspaces.move.title', { name })}
+      title={t('workspaces.move.title', { name: shortened(name) })}
       onClose={onClose}
     >
       <Text variant="small" color="muted">

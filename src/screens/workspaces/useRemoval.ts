@@ -7,6 +7,7 @@ import { readLink } from '../../store/sync/links';
 import { countUnsent } from '../../store/sync/queue';
 import type { Workspace } from '../../store/types';
 import { inWorkspace } from '../../store/workspaces';
+import { shortened } from '../../utils/shortened';
 import { useWorkspaceExport } from '../transfer/useWorkspaceExport';
 import { placeName } from './places';
 import { useAskAgain, useServerCall } from './queries';
@@ -22,7 +23,7 @@ export function useRemoval(workspace: Workspace) {
   const call = useServerCall();
   const askAgain = useAskAgain();
   const ws = inWorkspace(current.store, workspace);
-  const { name } = workspace;
+  const name = shortened(workspace.name);
 
   async function lossFrom(fromAccount: boolean) {
     await ws.store.flush();

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import type { RemoteConnection } from '../../../../contract/connections';
 import { isProblem } from '../../../api/http';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
+import LongList from '../../../components/LongList';
 import Pending from '../../../components/Pending';
 import { explain } from '../../../locales/explain';
 import LinkRow from '../../account/LinkRow';
@@ -44,7 +44,8 @@ export default function FolderList({ connection, query, onPick }: Props) {
     );
   }
   return (
-    <FlashList
+    <LongList
+      nestedScrollEnabled
       data={query.data.folders}
       contentContainerStyle={styles.list}
       renderItem={({ item }) => (

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { browseFolder } from '../../../../contract/connections';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
@@ -18,6 +18,7 @@ import { typedName } from '../../../store/typedName';
 import { useStyles, type Look } from '../../../theme/look';
 import { radius, space } from '../../../theme/tokens';
 import { collation } from '../../../utils/collate';
+import { shortened } from '../../../utils/shortened';
 import { remoteName } from '../places';
 import { useAccountQuery, useConnections, useSignedIn } from '../queries';
 import FolderList from './FolderList';
@@ -103,53 +104,58 @@ export default function RemoteFolderScreen({
         />
       }
     >
-      {connection && (
-        <FolderTrail connection={connection} path={path} onPick={enter} />
-      )}
-      <View style={styles.card}>
-        <FolderList
-          key={path}
-          connection={connection}
-          query={query}
-          onPick={folder => enter(joinPath(path, folder))}
-        />
-      </View>
-      <View style={styles.footer}>
-        {placing.error && (
-          <Banner kind="error" message={explain(placing.error)} />
+      <ScrollView contentContainerStyle={styles.page}>
+        {connection && (
+          <FolderTrail connection={connection} path={path} onPick={enter} />
         )}
-        <Text variant="caption" color="muted" style={styles.advice}>
-          {query.data ? advice() : ' '}
-        </Text>
-        <Button
-          label={
-            offersOwn
-              ? t('workspaces.folder.useNew', { name: ownFolder })
-              : t('workspaces.folder.use')
-          }
-          busy={busy}
-          disabled={!query.data || !(path || offersOwn)}
-          onPress={() =>
-            placing.mutate({ folder: path || ownFolder, make: offersOwn })
-          }
-        />
-        {!path && wholeRemote ? (
-          <Button
-            kind="text"
-            label={wholeRemote}
-            disabled={busy || !query.data}
-            onPress={() => void takeWholeRemote(wholeRemote)}
+        <View style={styles.card}>
+          <FolderList
+            key={path}
+            connection={connection}
+            query={query}
+            onPick={folder => enter(joinPath(path, folder))}
           />
-        ) : null}
-      </View>
+        </View>
+        <View style={styles.footer}>
+          {placing.error && (
+            <Banner kind="error" message={explain(placing.error)} />
+          )}
+          <Text variant="caption" color="muted" style={styles.advice}>
+            {query.data ? advice() : ' '}
+          </Text>
+          <Button
+            label={
+              offersOwn
+                ? t('workspaces.folder.useNew', { name: shortened(ownFolder) })
+                : t('workspaces.folder.use')
+            }
+            busy={busy}
+            disabled={!query.data || !(path || offersOwn)}
+            onPress={() =>
+              placing.mutate({ folder: path || ownFolder, make: offersOwn })
+            }
+          />
+          {!path && wholeRemote ? (
+            <Button
+              kind="text"
+              label={wholeRemote}
+              disabled={busy || !query.data}
+              onPress={() => void takeWholeRemote(wholeRemote)}
+            />
+          ) : null}
+        </View>
+      </ScrollView>
     </Screen>
   );
 }
 
 const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
+    // With large text or on its side, a phone has no height for all of it, and the page scrolls too.
+    page: { flexGrow: 1 },
     card: {
-      flex: 1,
+      flexGrow: 1,
+      height: 220,
       maxHeight: 640,
       overflow: 'hidden',
       marginHorizontal: space.md,

@@ -38,6 +38,7 @@ export default function ShareForm({ mends, onConnected }: Props) {
   const call = useServerCall();
   const askAgain = useAskAgain();
   const inputs = useRef<(TextInput | null)[]>([]);
+  const focus = (part: Part) => inputs.current[PARTS.indexOf(part)]?.focus();
   const [typed, setTyped] = useState<ShareLogin>({
     host: mends?.smbHost ?? '',
     share: mends?.smbShare ?? '',
@@ -57,6 +58,7 @@ export default function ShareForm({ mends, onConnected }: Props) {
     onError(error) {
       const part = error instanceof ServerProblem && partAtFault[error.code];
       setErrors({ [part || 'form']: explain(error) });
+      if (part) focus(part);
     },
   });
 
@@ -76,7 +78,7 @@ export default function ShareForm({ mends, onConnected }: Props) {
         wrong.map(part => [part, t(`workspaces.share.wrong.${part}`)]),
       ),
     );
-    if (wrong.length > 0) inputs.current[PARTS.indexOf(wrong[0])]?.focus();
+    if (wrong.length > 0) focus(wrong[0]);
     else if (!connecting.isPending)
       connecting.mutate(sorted, { onSuccess: finish });
   }
@@ -107,9 +109,7 @@ export default function ShareForm({ mends, onConnected }: Props) {
               setErrors(before => ({ ...before, [part]: undefined }));
             }}
             onBlur={() => setTyped(withAddressSorted)}
-            onSubmitEditing={
-              last ? submit : () => inputs.current[index + 1]?.focus()
-            }
+            onSubmitEditing={last ? submit : () => focus(PARTS[index + 1])}
           />
         );
       })}

@@ -7,6 +7,7 @@ import { useStore, useWorkspaces } from '../../../context/WorkspaceContext';
 import { goTo } from '../../../navigation/go';
 import type { Routes } from '../../../navigation/routes';
 import { inWorkspace } from '../../../store/workspaces';
+import { shortened } from '../../../utils/shortened';
 import { useServerCall } from '../queries';
 import { useWorkspaceActions } from '../useWorkspaceActions';
 
@@ -34,7 +35,7 @@ export function usePlacing({
       if (!moved)
         return open(await sync.create(name, { connectionId, folder }));
       await sync.link(inWorkspace(store, moved), { connectionId, folder });
-      toast(t('workspaces.move.done', { name }));
+      toast(t('workspaces.move.done', { name: shortened(name) }));
       goTo('Workspaces');
     },
   });
