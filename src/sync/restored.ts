@@ -18,11 +18,11 @@ export async function meetRestoredServer({
   // The remote has most of what the backup lacks. Before the server has looked there, each such note would seem to be in conflict.
   await connection.call(lookAtRemote, { params, signal });
   for (let polls = 0; polls < MOST_POLLS; polls++) {
-    await pause(POLL_MS);
     const { workspaces } = await connection.call(listRemoteWorkspaces, {
       signal,
     });
     if (!workspaces.some(each => each.id === id && each.busy)) break;
+    await pause(POLL_MS);
   }
 
   const unasked = await agreedEtags(ws);

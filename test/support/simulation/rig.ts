@@ -1,6 +1,7 @@
 import fastify from 'fastify';
 import type { KyselyPlugin } from 'kysely';
 import type { ServerCall } from '../../../contract/endpoint';
+import { listRemoteWorkspaces } from '../../../contract/workspaces';
 import { furnishApp } from '../../../server/app';
 import { RemoteError } from '../../../server/connectors/connector';
 import type { Share } from '../../../server/connectors/smb/share';
@@ -106,6 +107,9 @@ export async function startRig() {
     callAs:
       (accessToken: string): ServerCall =>
       async (target, sent) => {
+        // Passes run only on demand here, so a device that waits for one is told of none.
+        if (Object.is(target, listRemoteWorkspaces))
+          return { workspaces: [] } as never;
         const { params, query, headers, body } = JSON.parse(
           JSON.stringify(sent),
         );
