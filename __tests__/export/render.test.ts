@@ -83,6 +83,7 @@ describe('Markdown', () => {
     ['<div align="center">\n# A\n</div>', ['A']],
     ['<details><summary><code>a</code></summary>\n## A\n- b', ['A']],
     ['<br>\n# A', ['A']],
+    ['A\n===\nb\n-\n\nC\n--', ['A', 'C']],
     ['<div><pre>\n# A\n</pre></div>\n# B', ['B']],
     ['<div>\n```\n# A\n```', []],
     ['<div\n  title="a"\n>b</div>\n# A', ['A']],

@@ -34,8 +34,9 @@ const endOfHtml = lineStarting(
   /<(pre|code|script|style|textarea)\b[^]*?(?:<\/\1>|$)|<!--[^]*?(?:-->|$)|<[^<>]*>/,
 );
 
-// The first line of a callout, and lines over an empty list item.
-const NO_HEADING = /^(?:\[!\w|(?:[^-=\n].*\n){1,20}-[ \t]*(?:\n|$))/;
+// Not the first line of a callout, a formula, or the lines over an empty list item.
+const UNDERLINED =
+  /^(?!\[!\w)(?:(?! {0,3}\$\$)[^\n]+\n){1,40}? {0,3}(?:=+|-{2,})[ \t]*(?:\n|$)/;
 
 const TABLE_START = /^.*\n[ :-]*\|/;
 const WIKI_LINK = /\[\[(?! )[^[\]`\n]+\]\]/g;
@@ -54,7 +55,7 @@ export const blockRules: TokenizerObject = {
     return { type: 'html', block: true, pre: false, raw, text: raw };
   },
 
-  lheading: source => (NO_HEADING.test(source) ? undefined : false),
+  lheading: source => (UNDERLINED.test(source) ? false : undefined),
 
   /** A task that has no words yet, as in a template, is still a task. */
   list(source) {
