@@ -24,8 +24,8 @@ export const PICTURE_NEEDS = {
   docx: { unshown: /hei[cf]|svg|webp|avif|icon/, mostBytes: 200 * MEGABYTE },
 } satisfies Record<string, PictureNeeds>;
 
-// From 360 dots an inch across a page down to 150.
-const SIDES = [2400, 1600, 1000];
+// From 360 dots an inch across a page down to 100.
+const SIDES = [2400, 1600, 1000, 640];
 const SVG = 'image/svg+xml';
 const SVG_DENSITY = 3;
 const USUAL_SVG_SIDE = 300;
