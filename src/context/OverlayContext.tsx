@@ -115,8 +115,13 @@ function createOverlay() {
     shown,
     choose,
     /** Shows a sheet from code that draws nothing itself, such as a command. */
-    present: (draw: (close: () => void) => ReactNode) =>
-      shown.sheet.set(draw(() => shown.sheet.set(null))),
+    present: (draw: (close: () => void) => ReactNode) => {
+      // One that closes late must not close another that has taken its place.
+      const sheet = draw(() => {
+        if (shown.sheet.get() === sheet) shown.sheet.set(null);
+      });
+      shown.sheet.set(sheet);
+    },
     toast: (message: string, action?: ToastRequest['action']) =>
       shown.toast.set({ message, action }),
     fail,
