@@ -37,6 +37,10 @@ export interface NoteTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Marked text is shown whole, or its marks might be out of sight. */
+const linesFor = (text: ReactNode) =>
+  typeof text === 'string' ? 2 : undefined;
+
 function NoteTile({
   note,
   onPress,
@@ -80,7 +84,11 @@ function NoteTile({
       style={[styles.tile, (checked ?? open) && styles.picked, style]}
     >
       <View style={styles.head}>
-        <Text variant="subheading" numberOfLines={2} style={styles.grow}>
+        <Text
+          variant="subheading"
+          numberOfLines={linesFor(title)}
+          style={styles.grow}
+        >
           {title}
         </Text>
         {note.favorite && (
@@ -100,7 +108,7 @@ function NoteTile({
         )}
       </View>
       {snippet ? (
-        <Text variant="small" color="muted" numberOfLines={2}>
+        <Text variant="small" color="muted" numberOfLines={linesFor(snippet)}>
           {snippet}
         </Text>
       ) : null}
