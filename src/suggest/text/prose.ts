@@ -9,7 +9,7 @@ import {
   wholeCharacter,
 } from '../../notes/splice';
 import type { NoteText, Span, TextEdit } from '../../notes/types';
-import { languageOf, type Language } from './languages';
+import { languageOf, smallWord, type Language } from './languages';
 import { READ_LENGTH } from './terms';
 
 /** In a passage's text, these stand around what the writer set off: bold, italic, code or a link. */
@@ -28,8 +28,7 @@ const BULLET = /^[\s>]{0,40}(?:[-*+•]|\d{1,3}[.)])\s/;
 const WIKI_LINK = /!?\[\[(?:[^[\]|\n]{0,400}\|)?([^[\]\n]{1,400})\]\]/g;
 // A shorter line was ended by the writer, not by wrapping, unless its sentence plainly goes on.
 const WRAPPED_LENGTH = 55;
-const UNFINISHED = /(?: \S{1,40}){3}$/;
-const GOES_ON = /^\ue000?\p{Ll}/u;
+const GOES_ON = /^[(\ue000]?\p{Ll}/u;
 const CODE_LANGUAGE = /^[\s>]{0,40}[`~]{3,20} ?([\w+#-]{1,20})/;
 
 export interface Passage {
@@ -98,7 +97,14 @@ function signsFor(body: string, scan: BodyScan): TextEdit[] {
   );
 }
 
-function passagesOf(signed: string): Passage[] {
+function goesOn(before: string, line: string, language: Language): boolean {
+  if (before.length >= WRAPPED_LENGTH) return true;
+  const words = before.split(' ');
+  const last = smallWord(words[words.length - 1], language) ?? 'other';
+  return last !== 'other' || (words.length > 3 && GOES_ON.test(line));
+}
+
+function passagesOf(signed: string, language: Language): Passage[] {
   const passages: Passage[] = [];
   let before = '';
   for (const line of signed.split('\n')) {
@@ -111,11 +117,8 @@ function passagesOf(signed: string): Passage[] {
       before = '';
       continue;
     }
-    const continues =
-      kind === 'paragraph' &&
-      (before.length >= WRAPPED_LENGTH ||
-        (UNFINISHED.test(before) && GOES_ON.test(text)));
-    if (continues) passages[passages.length - 1].text += ` ${text}`;
+    if (kind === 'paragraph' && goesOn(before, text, language))
+      passages[passages.length - 1].text += ` ${text}`;
     else passages.push({ kind, text });
     before = isHeading(passages[passages.length - 1]) ? '' : text;
   }
@@ -132,10 +135,11 @@ export function readProse(note: NoteText): Prose {
     .replace(WIKI_LINK, '$1')
     .normalize('NFC');
   const text = unmarked(signed);
+  const language = languageOf(text);
   return {
-    language: languageOf(text),
+    language,
     text,
-    passages: passagesOf(signed),
+    passages: passagesOf(signed, language),
     codeLanguages: scan.code
       .map(({ from }) => CODE_LANGUAGE.exec(body.slice(from, from + 80))?.[1])
       .join(' '),

@@ -67,6 +67,7 @@ function sureOfEnd(
   if (
     LONE_KANJI.test(word.text) ||
     looksLikeAdjective(lowerCase) ||
+    (before?.role === 'preposition' && /^\d\d?$/.test(word.text)) ||
     RUSSIAN_ADJECTIVE.test(lowerCase) ||
     (mayBeVerb && before.key === 'to' && !word.text.endsWith('s')) ||
     isVerb(word, keyword) ||

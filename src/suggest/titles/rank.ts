@@ -23,7 +23,7 @@ function readability(
   if (kind === 'fragment') return 0.01;
   if (kind !== 'sentence')
     return (
-      (0.3 + 0.7 * whole) * (words.length === 1 && style.size > 2 ? 0.85 : 1)
+      (0.3 + 0.7 * whole) * (words.length === 1 && style.size > 2 ? 0.8 : 1)
     );
   const isChatty = words.some(({ role }) => role === 'other');
   // A jotting that dwells on no word is best told by how it starts.
