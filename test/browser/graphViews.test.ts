@@ -120,6 +120,7 @@ test('search flies to a note, and a path quotes the sentence behind each step', 
   await choose(page, 'Starter');
   await page.getByRole('group', { name: 'Starter' }).waitFor();
   expect((await dotsOn(map)).Starter.x).toBeCloseTo(390 / 2, -1);
+  await map.and(page.locator(':focus')).waitFor();
 
   await button(page, 'Path').click();
   const path = page.getByRole('region', { name: 'Path' });

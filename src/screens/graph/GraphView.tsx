@@ -20,6 +20,7 @@ import { useFolders } from '../../hooks/useLibrary';
 import { useLook } from '../../theme/look';
 import { useSize, useStretch } from '../../theme/size';
 import { space } from '../../theme/tokens';
+import { pause } from '../../utils/pause';
 import type { MapHandle } from './canvas/MapCanvas';
 import FiltersSheet from './FiltersSheet';
 import GraphChips from './GraphChips';
@@ -97,6 +98,7 @@ export default function GraphView({
   const find = (node: number) => {
     path.close();
     visit(node);
+    void pause().then(map.current?.focus);
   };
 
   const focusOn = useEffectEvent((node: number) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { useAdapters } from '../../../context/AdaptersContext';
 import type { Points } from '../../../graph/geometry';
 import { maskOf } from '../../../graph/network';
 import DragLayer from './DragLayer';
@@ -22,6 +23,8 @@ export interface MapHandle extends Pick<
 > {
   /** Animates to the positions that the atlas is about to have. */
   glideTo: (points: Points) => void;
+  /** Sends the keys to the map, where it takes any. */
+  focus: () => void;
 }
 
 interface Props extends Omit<Framed, 'points'>, Pictured, Intents {
@@ -37,6 +40,7 @@ export default function MapCanvas(props: Props) {
   const { label, atlas, tints, nodes, ground, view, onMove, ref } = props;
   const { graph, points } = atlas;
   const { t } = useTranslation();
+  const { mapInput } = useAdapters();
   const surface = useRef<View>(null);
   const shown = useMemo(() => maskOf(graph.size, nodes), [graph, nodes]);
   const framing = useFraming({ ...props, points });
@@ -64,6 +68,7 @@ export default function MapCanvas(props: Props) {
 
   useImperativeHandle(ref, () => ({
     ...framing,
+    focus: () => mapInput && surface.current?.focus(),
     glideTo(next) {
       morph(next);
       framing.fit(next, MORPH_MS);
