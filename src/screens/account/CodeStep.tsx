@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   code: scalable({
     fontFamily: fonts.mono,
     fontSize: 28,
-    letterSpacing: 10,
+    letterSpacing: 6,
     textAlign: 'center',
   }),
   others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
