@@ -43,7 +43,11 @@ export const calls: Handlers<PageCalls> = {
     openNote()?.focus();
     if (at) openNote()?.placeCursor(at);
   },
-  blur: dropFocus,
+  blur(why) {
+    const note = openNote();
+    if (note && why) note.leaving = true;
+    dropFocus();
+  },
   run(command) {
     // Undo from a button should not bring up the keyboard.
     if (command !== 'undo' && command !== 'redo') ifWritable()?.focus();

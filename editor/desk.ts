@@ -63,6 +63,7 @@ export async function open(request: Parameters<PageCalls['open']>[0]) {
   held.set(noteId, note);
   note.number = request.number;
   note.readOnly = request.readOnly;
+  note.leaving = false;
   note.forgetReports();
   if (current !== note) note.show();
   current = note;

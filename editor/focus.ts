@@ -23,7 +23,8 @@ export function takeIdleFocus() {
       outside === frame
         ? document.activeElement === document.body
         : outside?.matches(IDLE);
-    if (idle && !frame.closest('[aria-hidden=true]')) openNote()?.focus();
+    const covered = frame.closest('[aria-hidden=true]');
+    if (idle && !covered && !openNote()?.leaving) openNote()?.focus();
   });
 }
 

@@ -35,6 +35,8 @@ export abstract class NoteEditor {
   number = 0;
   readOnly = false;
   wasFocused = false;
+  /** Still on show, but only until the next note has loaded. */
+  leaving = false;
   /** Ranges that follow the edits. Text typed at either end stays outside. */
   readonly tracked = new Map<object, Span>();
   private readonly reported = new Map<string, string>();

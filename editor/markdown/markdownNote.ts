@@ -49,6 +49,8 @@ function paintMarkdown(painter: Painter, visible: readonly Span[]) {
 export class MarkdownNote extends TextNote {
   private mode: ViewMode = 'write';
   private preview?: Preview;
+  /** The top line of a note that was put away with its preview, until it is on show again. */
+  private leftAt?: number;
 
   constructor(id: string, text: string) {
     super(id, 'markdown', text);
@@ -78,16 +80,19 @@ export class MarkdownNote extends TextNote {
   }
 
   hide() {
-    const line = this.mode === 'read' ? this.preview!.lineAt(0) : null;
-    const top = line === null ? null : this.preview!.positionOf(line);
+    const { preview } = this;
+    this.leftAt = preview && this.topLine(preview);
     super.hide();
-    if (top !== null)
+    if (preview) {
+      const top = preview.positionOf(this.leftAt!);
       this.scrolledTo = EditorView.scrollIntoView(top, { y: 'start' });
+    }
     this.closePreview();
   }
 
   configure() {
     this.switchTo(appearance().mode);
+    this.leftAt = undefined;
     super.configure();
   }
 
@@ -138,12 +143,15 @@ export class MarkdownNote extends TextNote {
     this.reportReading(preview!.scroller, reading);
   }
 
+  private topLine(preview: Preview) {
+    return this.mode === 'read' ? preview.lineAt(0) : preview.editorLine();
+  }
+
   /** Keeps the line at the top where it is. */
   private switchTo(mode: ViewMode) {
     if (mode === this.mode) return;
-    const wasReading = this.mode === 'read';
     const preview = (this.preview ??= this.openPreview());
-    const line = wasReading ? preview.lineAt(0) : preview.editorLine();
+    const line = this.leftAt ?? this.topLine(preview);
     const leaving = mode === 'read' ? this.view.dom : preview.scroller;
     if (leaving.matches(':focus-within')) {
       dropFocus();

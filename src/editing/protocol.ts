@@ -166,8 +166,8 @@ export interface PageCalls {
   read(note: InNote): { number: number; body: Content['body'] } | null;
   /** With no place, the cursor stays where it was. */
   focus(place: { at?: 'start' | 'end' }): void;
-  /** Ends any composition and puts the keyboard away. */
-  blur(): void;
+  /** Ends any composition and puts the keyboard away. A note that is being left does not take the keys back. */
+  blur(why?: 'leaving'): void;
   run(command: Command): void;
   /** Links the selection to a web address, or with null takes the link off. */
   setWebLink(href: string | null): void;

@@ -176,8 +176,8 @@ export class EditorSession {
   }
 
   /** Ends the word being composed, puts the keyboard away, and so saves. */
-  async blur(): Promise<void> {
-    if (this.ready) await this.page.ask('blur').catch(ignore);
+  async blur(why?: 'leaving'): Promise<void> {
+    if (this.ready) await this.page.ask('blur', why).catch(ignore);
   }
 
   run(command: Command): void {
@@ -197,7 +197,7 @@ export class EditorSession {
     const held = this.shown?.held;
     if (!held) return;
     void held.save();
-    await this.blur();
+    await this.blur('leaving');
     if (held.note.id !== nextId) void held.close();
   }
 

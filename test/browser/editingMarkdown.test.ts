@@ -205,6 +205,11 @@ test('the preview follows typing, scrolls in step, and a cycle of embeds stops',
   await host.configure({ mode: 'read' });
   await host.ask('jump', { anchor: '^b12' });
   await host.hears('scrolled', { heading: 12 });
+  const { noteId } = host;
+  const { body } = await host.content();
+  await host.open('markdown', 'Another');
+  await host.open('markdown', body, { noteId, focus: false });
+  await host.hears('scrolled', { noteId, heading: 12 });
   await host.ask('jump', { heading: 20 });
   await host.configure({ mode: 'write' });
   await eventually(async () =>
