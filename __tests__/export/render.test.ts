@@ -83,6 +83,7 @@ describe('Markdown', () => {
     ['<div align="center">\n# A\n</div>', ['A']],
     ['<details><summary><code>a</code></summary>\n## A\n- b', ['A']],
     ['<br>\n# A', ['A']],
+    ['So:\n$$a$$\n---', []],
     ['A\n===\nb\n-\n\nC\n--', ['A', 'C']],
     ['<div><pre>\n# A\n</pre></div>\n# B', ['B']],
     ['<div>\n```\n# A\n```', []],
@@ -100,6 +101,12 @@ describe('Markdown', () => {
     ['So $$\na\n$$\nand $$\nb\n$$', ['a', 'b']],
   ])('%j holds the formulas %j', (body, formulas) => {
     expect(html(body).match(/(?<=display"><code>)[^<]*/g)).toEqual(formulas);
+  });
+
+  test('items that are indented right under a heading are a list, and after a blank line code', () => {
+    expect(html('# A\n\t- b\n\t\t- c\n\n\t- d\n# E\n\n\t- f')).toMatch(
+      /^<h1>A<\/h1><ul.*b<\/p><ul>.*c.*d<\/p><\/li><\/ul><h1>E<\/h1><pre>/,
+    );
   });
 
   test('a task without words has its checkbox', () => {

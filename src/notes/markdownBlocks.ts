@@ -1,5 +1,9 @@
 // Where blocks start and end as note apps and their users see it, rather than as CommonMark does.
-import { Tokenizer, type TokenizerObject } from 'marked';
+import {
+  Tokenizer,
+  type TokenizerExtension,
+  type TokenizerObject,
+} from 'marked';
 import { matchAt } from './splice';
 
 /** Marked asks once for each block, so looking to the end of the text would be quadratic. */
@@ -36,7 +40,7 @@ const endOfHtml = lineStarting(
 
 // Not the first line of a callout, a formula, or the lines over an empty list item.
 const UNDERLINED =
-  /^(?!\[!\w)(?:(?! {0,3}\$\$)[^\n]+\n){1,40}? {0,3}(?:=+|-{2,})[ \t]*(?:\n|$)/;
+  /^(?!\[!\w)(?:(?![^\n]*\$\$)[^\n]+\n){1,40}? {0,3}(?:=+|-{2,})[ \t]*(?:\n|$)/;
 
 const TABLE_START = /^.*\n[ :-]*\|/;
 const WIKI_LINK = /\[\[(?! )[^[\]`\n]+\]\]/g;
@@ -82,5 +86,21 @@ export const blockRules: TokenizerObject = {
     const table =
       escaped !== whole && Tokenizer.prototype.table.call(this, escaped);
     return table ? { ...table, raw: whole.trimEnd() } : false;
+  },
+};
+
+const INDENTED_ITEMS = /^(?:\t| {4})[-+*] .*(?:\n+(?:\t| {4}).*)*/;
+
+/** Outliners such as Logseq indent the items right under a heading. They are a list, not code. */
+export const outline: TokenizerExtension = {
+  name: 'outline',
+  level: 'block',
+  tokenizer(source, earlier) {
+    const items =
+      earlier.at(-1)?.type === 'heading' && INDENTED_ITEMS.exec(source)?.[0];
+    if (!items) return undefined;
+    const [list] = this.lexer.blockTokens(items.replace(/^(?:\t| {4})/gm, ''));
+    const lines = list.raw.trimEnd().split('\n').length;
+    return { ...list, raw: items.split('\n', lines).join('\n') };
   },
 };

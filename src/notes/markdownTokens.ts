@@ -9,7 +9,7 @@ import {
 } from 'marked';
 import { LIMITS } from './limits';
 import { toLf } from './lineEnds';
-import { blockRules, nextBlockMark } from './markdownBlocks';
+import { blockRules, nextBlockMark, outline } from './markdownBlocks';
 import { lexWindows, unread } from './markdownWindows';
 import { scanText } from './scan/blocks';
 import { wikiLinkAt, type WikiLink } from './syntax';
@@ -128,6 +128,7 @@ const extensions = [
       tokens: lexer.blockTokens(match[2].replace(/^(?: {4}|\t)/gm, '')),
     })),
   },
+  outline,
   unread,
 ];
 

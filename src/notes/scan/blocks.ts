@@ -86,7 +86,10 @@ class BlockScanner {
   }
 
   private isIndented(): boolean {
-    return this.column - this.margin >= this.codeIndent;
+    if (this.column - this.margin < this.codeIndent) return false;
+    // Outliners indent the items under a heading.
+    const followsHeading = this.scan.headings.at(-1)?.to === this.lineStart - 1;
+    return !(followsHeading && this.sees(LIST_MARK));
   }
 
   private cut(from: number, to: number): void {
@@ -127,7 +130,11 @@ class BlockScanner {
       if (
         (sign === '=' || sign === '-') &&
         !this.inTable &&
-        this.sees(UNDERLINE)
+        this.sees(UNDERLINE) &&
+        !this.body
+          .slice(this.paragraph.from, this.paragraph.to)
+          .trimEnd()
+          .endsWith('$$')
       ) {
         if (this.endParagraph(sign === '=' ? 1 : 2)) {
           this.cut(this.lineStart, this.lineEnd);
@@ -226,9 +233,6 @@ class BlockScanner {
   private readLeaf(hasSign: boolean): boolean {
     const { lineStart, lineEnd: to, at: from } = this;
     if (this.isIndented()) {
-      // Outliners indent the items under a heading.
-      const followsHeading = this.scan.headings.at(-1)?.to === lineStart - 1;
-      if (followsHeading && this.sees(LIST_MARK)) return false;
       this.scan.code.push({ from, to });
       return true;
     }
