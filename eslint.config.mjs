@@ -74,6 +74,18 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
     },
   },
+  {
+    files: ['src/screens/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXIdentifier[name=FlashList]',
+          message: 'Use LongList, which the keyboard can walk.',
+        },
+      ],
+    },
+  },
   { files: tests, languageOptions: { globals: globals.jest } },
   layer(['contract/**'], [...react, ...folders('src', 'server')]),
   layer(['src/utils/**'], [...pure, ...folders('notes')]),

@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
-import { seriousFaults } from '../support/access';
+import { seriousFaults, wordsCutOff } from '../support/access';
 import { agreeToAiNotice, field, says, signInAsPro } from '../support/account';
 import { appUnderTest } from '../support/app';
 import { importNotes } from '../support/importing';
@@ -19,11 +19,20 @@ const app = appUnderTest({
   serve: root => startTestServer({ env: { WEB_ROOT: root } }),
 });
 
-const looks = [
-  { device: 'phone', mode: 'dark', tone: 'chic', themeColor: 'glacier' },
-  { device: 'tablet', mode: 'light', tone: 'vivid', themeColor: 'violet' },
-  { device: 'desktop', mode: 'light', tone: 'chic', themeColor: 'glacier' },
-] as const;
+const visits = {
+  phone: { device: 'phone', look: { mode: 'dark', tone: 'chic' } },
+  'large text': {
+    device: 'phone',
+    look: { mode: 'light', tone: 'vivid', themeColor: 'violet' },
+    viewport: { width: 320, height: 700 },
+    textScale: 2,
+  },
+  tablet: {
+    device: 'tablet',
+    look: { mode: 'dark', tone: 'vivid', themeColor: 'amber' },
+  },
+  desktop: { device: 'desktop', look: { mode: 'light', tone: 'chic' } },
+} as const;
 
 /** Each page's address, and words that show it has loaded. */
 const pages = {
@@ -41,9 +50,10 @@ const pages = {
   'settings/support': 'Send',
 };
 
-for (const { device, ...look } of looks) {
-  test(`axe finds nothing serious on any screen (${device})`, async () => {
+for (const [name, { device, look, ...visit }] of Object.entries(visits)) {
+  test(`no screen cuts off its words, and axe finds nothing serious (${name})`, async () => {
     const page = await app.install(device, {
+      ...visit,
       prepare: fresh =>
         fresh.addInitScript(
           `localStorage['quipu.settings'] ??= '${JSON.stringify(look)}'`,
@@ -57,13 +67,12 @@ for (const { device, ...look } of looks) {
         .first()
         .waitFor()
         .catch(() => faults.push(`${screen}: never said “${words}”`));
-      faults.push(
-        ...(await seriousFaults(page)).map(fault => `${screen}: ${fault}`),
-      );
+      for (const found of [await seriousFaults(page), await wordsCutOff(page)])
+        faults.push(...found.map(fault => `${screen}: ${fault}`));
       if (process.env.SCREENSHOTS) {
         await page.mouse.move(0, 0);
         await page.screenshot({
-          path: `${process.env.SCREENSHOTS}/${device}-${screen.replace(/\W+/g, '-')}.png`,
+          path: `${process.env.SCREENSHOTS}/${`${name} ${screen}`.replace(/\W+/g, '-')}.png`,
         });
       }
     }

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
+import LongList from '../../components/LongList';
 import Pending from '../../components/Pending';
 import Screen from '../../components/Screen';
 import SearchBar from '../../components/SearchBar';
@@ -59,11 +59,9 @@ export default function TagsScreen() {
             onChangeText={setTyped}
             style={styles.search}
           />
-          <FlashList
+          <LongList
             data={tags}
             keyExtractor={tag => tag.name}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={
               <EmptyState icon="search-x" title={t('tools.tags.notFound')} />
             }
