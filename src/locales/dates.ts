@@ -3,10 +3,18 @@ import i18n from './i18n';
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
+/** On iOS Hermes takes a calendar only as a part of the locale. */
+function formatFor({ calendar, ...options }: Intl.DateTimeFormatOptions) {
+  const own = new Intl.DateTimeFormat([], options);
+  if (!calendar) return own;
+  const [locale] = own.resolvedOptions().locale.split('-u-');
+  return new Intl.DateTimeFormat(`${locale}-u-ca-${calendar}`, options);
+}
+
 /** A time in the device's own language and order. */
 export function spell(time: number, options: Intl.DateTimeFormatOptions) {
   const key = JSON.stringify(options);
-  const format = formats.get(key) ?? new Intl.DateTimeFormat([], options);
+  const format = formats.get(key) ?? formatFor(options);
   formats.set(key, format);
   return format.format(time);
 }
