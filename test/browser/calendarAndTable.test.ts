@@ -122,7 +122,7 @@ for (const device of phoneAndDesktop) {
     await day(page, '24 February 2026').and(page.locator(':focus')).waitFor();
     await button(page, 'February 2026').click();
     await button(page, 'Previous year').click();
-    await button(page, 'June 2025').click();
+    await button(page, 'Jun').click();
     await day(page, '30 June 2025').waitFor();
   });
 
