@@ -35,7 +35,10 @@ const EACH_WAY = 40;
 
 /** Queries for the keys of notes that may match. Each stops after a few, whatever the library's size. */
 function waysToMatch(ws: WorkspaceStore, query: string) {
-  const words = [...new Set(searchTokens(query))];
+  // The longest rules out the most.
+  const words = [...new Set(searchTokens(query))].sort(
+    (a, b) => b.length - a.length,
+  );
   const start = nameKey(query);
   const byStart = {
     sql: `SELECT key FROM notes WHERE ${LIVE} AND title_key >= ? AND title_key < ? ORDER BY title_key`,
