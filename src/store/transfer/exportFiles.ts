@@ -1,4 +1,4 @@
-import { deflateSync, Zip, ZipPassThrough } from 'fflate';
+import { Zip, ZipDeflate } from 'fflate';
 import { encodeText } from '../../notes/encoding';
 import { MEGABYTE } from '../../notes/limits';
 import { safeName } from '../../notes/names';
@@ -20,7 +20,6 @@ import type { Watch } from './report';
 export interface WorkspaceFile {
   path: string;
   modifiedAt: number;
-  isNote: boolean;
   chunks: Chunks;
 }
 
@@ -81,7 +80,6 @@ export async function eachFile(
       await take({
         path,
         modifiedAt,
-        isNote: true,
         chunks: async give => give(encodeText(text)),
       });
       report.notes++;
@@ -101,22 +99,12 @@ export async function eachFile(
     await take({
       path,
       modifiedAt: createdAt,
-      isNote: false,
       chunks: chunksOf(stored),
     });
     report.attachments++;
     tell();
   }
   return report;
-}
-
-/** For a file that is pushed in one piece. fflate's streaming deflater sets up 250 KB of tables for each file. */
-class ZipWhole extends ZipPassThrough {
-  compression = 8;
-
-  protected process(bytes: Uint8Array, last: boolean) {
-    this.ondata(null, deflateSync(bytes), last);
-  }
 }
 
 /** Writes the workspace as a ZIP and closes it. Null, with nothing left behind, if it was cancelled. */
@@ -150,26 +138,20 @@ export async function exportZip(
       await give(joinBytes(packed.splice(0)));
     }
 
-    async function add({
-      path,
-      modifiedAt,
-      isNote,
-      chunks: content,
-    }: WorkspaceFile) {
-      // Media is packed already.
-      const entry = new (isNote ? ZipWhole : ZipPassThrough)(
-        joinPath(wrapper, path),
-      );
+    async function add({ path, modifiedAt, chunks: content }: WorkspaceFile) {
+      // Media is packed already, and packing notes takes six times as long without a JIT. Entries that are not
+      // deflated at all, and have their size at their end, cannot be unpacked as a stream.
+      const entry = new ZipDeflate(joinPath(wrapper, path), { level: 0 });
       entry.mtime = Math.min(
         LATEST_IN_ZIP,
         Math.max(EARLIEST_IN_ZIP, modifiedAt),
       );
       zip.add(entry);
       await content(bytes => {
-        entry.push(bytes, isNote);
+        entry.push(bytes);
         return drain(MEGABYTE);
       });
-      if (!isNote) entry.push(new Uint8Array(), true);
+      entry.push(new Uint8Array(), true);
     }
 
     report = await eachFile(ws, add, watch);
