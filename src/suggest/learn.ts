@@ -32,6 +32,8 @@ const WORDS_PER_NOTE = 60;
 // Up to this share of the notes before an example is hidden too. Otherwise a run of notes on one subject teaches that
 // the next note always has the last one's tags.
 const LONGEST_BACKLOG = 0.4;
+/** And at most so many, since each hidden note takes time. */
+const MOST_HIDDEN = 400;
 const GOLDEN_RATIO = 0.618;
 /** For a full sample. A few notes repeat each other's accidents, so they are held closer to the priors. */
 const FIRMNESS = 20;
@@ -92,9 +94,8 @@ export function* lessonsFrom(
       title: turn % 5 === 0 ? note.title : undefined,
       tags: turn % 7 === 0 && tags.length > 1 ? [tags[turn % tags.length]] : [],
     };
-    const horizon = Math.ceil(
-      place * (1 - LONGEST_BACKLOG * ((turn * GOLDEN_RATIO) % 1)),
-    );
+    const hidden = Math.min(MOST_HIDDEN, place * LONGEST_BACKLOG);
+    const horizon = Math.ceil(place - hidden * ((turn * GOLDEN_RATIO) % 1));
     const subject = subjectOf(
       library,
       asked,

@@ -68,6 +68,9 @@ export class Library {
   };
   private readonly titles = new Map<string, number>();
   private readonly changed = new Set<number>();
+  // Both repeat what the notes hold, since reading 100,000 scattered objects takes ten times as long.
+  private lengths: number[] = [];
+  private readonly tagPlaces = new Map<string, Uint32Array>();
 
   put(facts: NoteFacts): void {
     const place = this.notes.get(facts.id)?.place ?? this.placed.length;
@@ -99,7 +102,10 @@ export class Library {
 
   private count(note: KnownNote, by: 1 | -1): void {
     this.changed.add(note.place);
-    for (const tag of note.tags) regroup(this.tagged, tag, note, by);
+    for (const tag of note.tags) {
+      regroup(this.tagged, tag, note, by);
+      this.tagPlaces.delete(tag);
+    }
     if (note.tags.length) {
       this.taggedCount += by;
       if (note.folderId) regroup(this.filed, note.folderId, note, by);
@@ -109,6 +115,15 @@ export class Library {
       if (isInTitle(entry) && countIn(entry))
         tally(this.titleTerms, termIn(entry), by);
     });
+  }
+
+  /** Of the notes that have a tag. */
+  placesOf(tag: string): Uint32Array {
+    const places =
+      this.tagPlaces.get(tag) ??
+      Uint32Array.from(this.tagged.get(tag) ?? [], ({ place }) => place);
+    this.tagPlaces.set(tag, places);
+    return places;
   }
 
   hasTitle(title: string): boolean {
@@ -137,22 +152,24 @@ export class Library {
     });
     this.placed = notes;
     this.postings = postings;
+    this.lengths = lengths;
     this.changed.clear();
+    this.tagPlaces.clear();
   }
 
   /** A vector's cosine with each note, by place. */
   likenesses(vector: Vector): Float32Array {
-    const { postings, placed } = this;
+    const { postings, placed, lengths } = this;
     const found = new Float32Array(placed.length);
     found.set(productsWith(postings, vector));
+    for (let place = 0; place < lengths.length; place++)
+      found[place] /= lengths[place];
     this.changed.forEach(place => {
       const note = placed[place];
-      if (!note) return;
-      note.length ||= lengthOf(postings, note.entries);
-      found[place] = productWith(postings, vector, note.entries);
-    });
-    placed.forEach((note, place) => {
-      found[place] = note ? found[place] / note.length : 0;
+      if (note) note.length ||= lengthOf(postings, note.entries);
+      found[place] = note
+        ? productWith(postings, vector, note.entries) / note.length
+        : 0;
     });
     return found;
   }
@@ -165,14 +182,15 @@ export class Library {
   ): Neighbour[] {
     const best: Neighbour[] = [];
     let least = 0;
-    likenesses.forEach((likeness, place) => {
+    for (let place = 0; place < likenesses.length; place++) {
+      const likeness = likenesses[place];
       const note = likeness > least && this.placed[place];
-      if (!note || !wanted(note)) return;
+      if (!note || !wanted(note)) continue;
       let rank = best.length;
       while (rank > 0 && best[rank - 1].likeness < likeness) rank--;
       best.splice(rank, 0, { note, likeness });
       if (best.length > most) least = best.pop()!.likeness;
-    });
+    }
     return best;
   }
 }

@@ -58,11 +58,12 @@ const SPREAD = 0.08;
 /** Each tag's notes' likenesses, summed. */
 export function likenessOfTags({ library, likenesses }: Subject): Votes {
   const sums: Votes = new Map();
-  library.tagged.forEach((notes, tag) => {
+  for (const tag of library.tagged.keys()) {
+    const places = library.placesOf(tag);
     let sum = 0;
-    notes.forEach(note => (sum += likenesses[note.place]));
+    for (let at = 0; at < places.length; at++) sum += likenesses[places[at]];
     if (sum > 0) sums.set(tag, sum);
-  });
+  }
   return sums;
 }
 
