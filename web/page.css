@@ -75,3 +75,8 @@ body {
     overflow: hidden;
   }
 }
+
+/* As on a phone, a long word breaks rather than push its neighbours off the edge. */
+:where([dir='auto']) {
+  min-width: 0;
+}
