@@ -1,4 +1,5 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { useOverlay } from '../../context/OverlayContext';
 
 interface Props {
@@ -18,6 +19,11 @@ interface Props {
 export default function Layer({ label, onClose, dim = true, children }: Props) {
   const { layers } = useOverlay().shown;
   const id = useId();
+
+  // A browser's modal takes the focus. On a phone a field under the layer would keep it, and the keyboard.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
 
   useLayoutEffect(() => {
     const entry = { id, label, dim, onClose, content: children };
