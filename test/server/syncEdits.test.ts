@@ -18,7 +18,7 @@ test('rule 1: after a kill at any point, a saved edit still uploads', async () =
   for (let survives = 0, died = true; died; survives++) {
     let left = survives;
     laptop.disk.around = execute => async statements => {
-      if (statements[0][0] !== 'ROLLBACK' && left-- <= 0)
+      if (statements[0]?.[0] !== 'ROLLBACK' && left-- <= 0)
         throw new Error('Killed');
       return execute(statements);
     };
@@ -28,7 +28,10 @@ test('rule 1: after a kill at any point, a saved edit still uploads', async () =
       .then(() => ((saved = `Edit ${survives}`), laptop.pass()))
       .then(
         () => false,
-        () => true,
+        (error: Error) => {
+          if (error.message !== 'Killed') throw error;
+          return true;
+        },
       );
     delete laptop.disk.around;
     await laptop.settle();

@@ -78,7 +78,7 @@ export async function shakyPass(
     const how =
       fault === 'crash' &&
       ownTurn &&
-      statements[0][0] !== 'ROLLBACK' &&
+      statements[0]?.[0] !== 'ROLLBACK' &&
       mishap();
     if (how === 'after') await execute(statements);
     if (how) throw crash;
