@@ -106,7 +106,6 @@ export default {
     remove: 'Remove from all notes',
     removed_one: 'Removed “{{name}}” from {{count, number}} note',
     removed_other: 'Removed “{{name}}” from {{count, number}} notes',
-    working: 'Changing notes',
   },
   refused: {
     intoChild: 'A tag can’t be merged into one that is under it.',

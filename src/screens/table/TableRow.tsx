@@ -10,11 +10,10 @@ import { folderOf } from '../../notes/paths';
 import type { TableColumn } from '../../store/table';
 import type { NoteSummary } from '../../store/types';
 import { useStyles, type Look } from '../../theme/look';
+import { useSize } from '../../theme/size';
 import { TOUCH } from '../../theme/tokens';
 import { type Cells, ROW_INSET } from './columns';
 import TitleCell, { type Shift } from './TitleCell';
-
-const TAGS_SHOWN = 2;
 
 interface Props {
   note: NoteSummary;
@@ -25,7 +24,8 @@ interface Props {
 
 function TableRow({ note, cells, shift, onMenu }: Props) {
   const styles = useStyles(styleSheet);
-  const moreTags = note.tags.length - TAGS_SHOWN;
+  const tagsShown = useSize() === 'desktop' ? 2 : 1;
+  const moreTags = note.tags.length - tagsShown;
   const fact = (column: TableColumn, text: string) => (
     <View role="cell" style={cells[column]}>
       <Text variant="small" color="muted" numberOfLines={1} style={styles.text}>
@@ -49,7 +49,7 @@ function TableRow({ note, cells, shift, onMenu }: Props) {
       </TitleCell>
       {fact('folder', folderOf(note.path))}
       <View role="cell" style={cells.tags}>
-        {note.tags.slice(0, TAGS_SHOWN).map((tag, index) => (
+        {note.tags.slice(0, tagsShown).map((tag, index) => (
           <TagChip key={index} name={tag} />
         ))}
         {moreTags > 0 && (

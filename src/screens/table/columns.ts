@@ -3,12 +3,12 @@ import type { TableColumn } from '../../store/table';
 
 /** Each column's least width at the usual text size, and its share of any more room. */
 const SIZES: Record<TableColumn, [least: number, share: number]> = {
-  title: [170, 4],
-  folder: [140, 1],
-  tags: [210, 1.5],
-  created: [116, 0],
-  updated: [116, 0],
-  words: [88, 0],
+  title: [155, 4],
+  folder: [96, 1.5],
+  tags: [124, 2.2],
+  created: [118, 0],
+  updated: [118, 0],
+  words: [84, 0],
 };
 
 export const tableColumns = Object.keys(SIZES) as TableColumn[];
