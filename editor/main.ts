@@ -6,7 +6,7 @@ import { calls } from './calls';
 import { openNote } from './desk';
 import { make } from './dom';
 import { noteTypedIn, watchFocus } from './focus';
-import { host, serve } from './host';
+import { serve } from './host';
 import { watchCompletion } from './links/completion';
 import { watchLinks } from './links/following';
 import { offerFiles } from './paste/files';

@@ -91,8 +91,16 @@ export const RichTyping = Extension.create({
   name: 'richTyping',
   priority: 200,
 
-  // "- " has made a bullet by the time that "[ ] " follows it.
   addInputRules: () => [
+    // Tiptap links an address only if no sign follows it.
+    new InputRule({
+      find: /\b(https?:\/\/\S*[\w/])[.,;:!?] $/,
+      handler({ state: { tr, schema }, range: { from }, match: [, href] }) {
+        const link = schema.mark('link', { href });
+        tr.addMark(from, from + href.length, link);
+      },
+    }),
+    // "- " has made a bullet by the time that "[ ] " follows it.
     new InputRule({
       find: /^\[([ x]?)\] $/,
       handler({ state, range, match, chain }) {

@@ -45,6 +45,16 @@ test('Markdown shortcuts make blocks and marks, which the toolbar is told of', a
   }
 });
 
+test('an address at the end of a sentence becomes a link', async () => {
+  const host = await start();
+  await host.open('rich', 'See');
+  await host.type(' https://example.org/a. Then');
+  expect(await host.body.innerText()).toBe('See https://example.org/a. Then');
+  expect(await host.body.locator('a').getAttribute('href')).toBe(
+    'https://example.org/a',
+  );
+});
+
 test('a key sends only its block, and a tick changes only its task', async () => {
   const host = await start();
   await host.open('rich', 'One\n\n- [ ] same\n- [ ] same\n\nTwo');
