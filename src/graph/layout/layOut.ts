@@ -85,17 +85,16 @@ export function* layOut(network: Network, aspect = WIDE): Work<Points> {
   }
   const points = blankPoints(network.size);
   const islands = yield* shapeIslands(network, points);
-  packIslands(points, islands, aspect);
-  yield;
-
   const order = busiestFirst(network);
   const linked = islands.reduce((sum, { nodes }) => sum + nodes.length, 0);
-  ringOrphans(
-    points,
-    order.subarray(linked),
-    order.subarray(0, linked),
-    aspect,
-  );
+  const orphans = order.subarray(linked);
+  // A lone orphan would make no ring, and only shrink the map.
+  if (orphans.length === 1)
+    islands.push({ nodes: orphans, room: marginFor(1) });
+  packIslands(points, islands, aspect);
+  yield;
+  if (orphans.length > 1)
+    ringOrphans(points, orphans, order.subarray(0, linked), aspect);
   yield;
 
   const ground = new Ground(points, degreesOf(network).map(radiusFor));

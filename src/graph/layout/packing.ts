@@ -14,7 +14,7 @@ const MOST_TUCKED = 16;
 
 /** The space around an island of so many nodes. A small one is nearly all coast, and needs more if its own notes are to be each other's nearest. */
 export const marginFor = (size: number) =>
-  16 + Math.min(12 * size, 90 / Math.sqrt(size));
+  16 + Math.min(16 * size, 90 / Math.sqrt(size));
 
 export interface Island {
   nodes: Int32Array;
@@ -68,10 +68,8 @@ export function onRings(
       used += arc;
     }
     const spare = (TURN - used) / arcs.length;
-    // Several keep away from the ends of the long axis, where the middle island comes closest.
-    const count = arcs.length;
-    const offset = count === 1 ? 0 : TURN / count / (count % 2 ? 4 : 2);
-    let angle = offset - arcs[0] / 2;
+    // They keep away from the ends of the long axis, where the middle island comes closest.
+    let angle = TURN / arcs.length / (arcs.length % 2 ? 4 : 2) - arcs[0] / 2;
     for (const arc of arcs) {
       const reach = inner + radii[centres.length];
       centres.push({

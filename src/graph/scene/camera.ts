@@ -13,6 +13,8 @@ export interface Extent {
 /** Close enough that two touching nodes each have room for a label. */
 const MOST_ZOOM = 14;
 const MOST_FITTED_ZOOM = 3.4;
+/** In the map's units, so that a map of a few notes keeps clear of the view's edges. */
+const AIR = 30;
 /** From here on links have arrows, and every note that has room has a label. */
 export const READING_ZOOM = 1.8;
 
@@ -58,8 +60,8 @@ export function zoomWithin(zoom: number, factor: number, least: number) {
 export function fitted(box: Box, view: Extent, window: Box): Camera {
   const zoom = Math.min(
     MOST_FITTED_ZOOM,
-    Math.max(1, window.right - window.left) / (box.right - box.left),
-    Math.max(1, window.bottom - window.top) / (box.bottom - box.top),
+    Math.max(1, window.right - window.left) / (box.right - box.left + AIR),
+    Math.max(1, window.bottom - window.top) / (box.bottom - box.top + AIR),
   );
   return aimed(view, middleOf(box), middleOf(window), zoom);
 }

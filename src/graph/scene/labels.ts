@@ -1,4 +1,6 @@
+import { highest } from '../../utils/tally';
 import { type Box, boxesMeet } from '../geometry';
+import { neighboursOf } from '../network';
 import { type Extent, READING_ZOOM } from './camera';
 import { RING_GAP } from './dots';
 import { titleWidth } from './labelText';
@@ -99,14 +101,27 @@ function spotsAround(
   ];
 }
 
+/** How many of a node's first links a label would lie over, at each of `spotsAround`. */
+function linksUnder({ graph, points: { x, y } }: Subject, node: number) {
+  const counts = [0, 0, 0, 0];
+  for (const other of neighboursOf(graph.all, node).subarray(0, 12)) {
+    const dx = x[other] - x[node];
+    const dy = y[other] - y[node];
+    if (Math.abs(dy) > Math.abs(dx) / 4) counts[dy > 0 ? 0 : 1]++;
+    if (Math.abs(dy) < Math.abs(dx) * 0.7) counts[dx > 0 ? 2 : 3]++;
+  }
+  return counts;
+}
+
 /** Labels for as many of the drawn nodes as have room, the most important first. No two overlap. */
 export function placeLabels(
-  { graph, named, ringed = [] }: Subject,
+  subject: Subject,
   drawn: readonly number[],
   { xs, ys, radii, zoom }: Projection,
   view: Extent,
   { labels: limit, fontSize, covered }: LabelRules,
 ): Label[] {
+  const { graph, named, ringed = [] } = subject;
   const labels: Label[] = [];
   if (limit === 0) return labels;
   const inView = (node: number) =>
@@ -157,9 +172,14 @@ export function placeLabels(
       height: Math.ceil(fontSize * LINE_HEIGHT),
     };
     const reach = radii[node] + 3 + (ringed.includes(node) ? RING_GAP : 0);
-    const open = spotsAround(xs[node], ys[node], reach, size, view).filter(
-      isOpen,
-    );
+    const crossed = linksUnder(subject, node);
+    const open = highest(
+      spotsAround(xs[node], ys[node], reach, size, view).map((box, side) => [
+        box,
+        -crossed[side],
+      ]),
+      Infinity,
+    ).filter(isOpen);
     const isAlone = (box: Box) =>
       !labels.some(other => boxesMeet(grown(box, 4 * fontSize), other));
     const spot =
