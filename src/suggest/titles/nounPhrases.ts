@@ -39,6 +39,7 @@ function sureOfStart(
   // What follows a number is often a unit, and what follows "we", "can" or "to" a verb.
   if (before.role === 'number') return UNLIKELY;
   if (before.role === 'other' || before.role === 'and' || before.key === 'to') {
+    if (looksLikeVerb(word.text)) return UNLIKELY;
     return keyword.afterLink || word.text.endsWith('ing') ? 0.8 : 0.5;
   }
   if (before.role !== 'content') return hasCases ? UNLIKELY : 1;

@@ -93,6 +93,12 @@ export function distinctTitles(
   return Array.from(kept.keys());
 }
 
+/** A lone word or a later heading, which says little unless the note dwells on it. */
+const isSlight = ({ kind, words, marked, sentence }: Phrase) =>
+  kind === 'heading'
+    ? sentence > 1
+    : kind === 'phrase' && words.length === 1 && !marked;
+
 export function rankTitles(
   material: Material,
   chances: Chances,
@@ -113,10 +119,8 @@ export function rankTitles(
     phrase.kind === 'fragment' ||
     phrase.whole <= UNLIKELY ||
     (phrase.kind === 'framed' && phrase !== framed) ||
-    (phrase.kind === 'phrase' &&
-      phrase.words.length === 1 &&
-      !phrase.marked &&
-      keywords.get(phrase.words[0].key)!.uses === 1);
+    (isSlight(phrase) &&
+      phrase.words.every(({ key }) => (keywords.get(key)?.uses ?? 1) === 1));
   const [titles, spares] = [false, true].map(makeshift =>
     ranked
       .filter(phrase => isMakeshift(phrase) === makeshift)
