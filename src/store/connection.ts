@@ -79,6 +79,7 @@ export function storeOn(connection: Connection, media: MediaFiles): Store {
     let cancelled = false;
     const send: Execute = async statements => {
       if (cancelled) throw new Refusal('store.refused.cancelled');
+      if (queued.length + statements.length === 0) return [];
       const writes = queued;
       queued = [];
       sent = execute(writes.concat(statements));
