@@ -16,34 +16,38 @@ export const NO_FILE = {
   recheck: false,
 };
 
-/** The items that have a file, or may have one. */
-export const mirroredItems = (
-  db: Db,
-  workspaceId: string,
-): Promise<ItemHead[]> =>
-  itemsOf(db, workspaceId)
-    .select(HEAD)
-    .where(sql<boolean>`(remote IS NOT NULL OR sending IS NOT NULL)`)
-    .orderBy('seq')
-    .execute();
-
 /** Equal for a file as it is listed and as it is known, while nothing about it has changed. */
 export const stampOf = ({ id, version, path }: RemoteFile) =>
   `${id ?? ''}\t${version}\t${path}`;
 
-/** The stamps of the known files, which are much quicker to read than their rows. One that is in doubt matches no file. */
-export async function knownStamps(db: Db, workspaceId: string) {
+/** That of a file in doubt matches none. */
+const STAMP = sql`CASE WHEN recheck OR sending IS NOT NULL THEN '?'
+  ELSE coalesce(remote ->> 'id', '') || chr(9) || (remote ->> 'version') || chr(9) || (remote ->> 'path') END`;
+
+/** Sets aside the files that are just as known, and gives the other files and items. Stamps are much quicker to read than rows. */
+export async function compareWithKnown(
+  db: Db,
+  workspaceId: string,
+  listed: RemoteFile[],
+) {
   const { stamps } = await itemsOf(db, workspaceId)
-    .select(
-      sql<
-        string | null
-      >`string_agg(CASE WHEN recheck OR sending IS NOT NULL THEN '?'
-        ELSE coalesce(remote ->> 'id', '') || chr(9) || (remote ->> 'version') || chr(9) || (remote ->> 'path') END, chr(10))`.as(
-        'stamps',
-      ),
-    )
+    .select(sql<string | null>`string_agg(${STAMP}, chr(10))`.as('stamps'))
     .executeTakeFirstOrThrow();
-  return new Set(stamps?.split('\n'));
+  const unseen = new Set(stamps?.split('\n'));
+  const unchanged: RemoteFile[] = [];
+  const files: RemoteFile[] = [];
+  for (const file of listed) {
+    (unseen.delete(stampOf(file)) ? unchanged : files).push(file);
+  }
+  const rows: ItemHead[] =
+    unseen.size === 0
+      ? []
+      : await itemsOf(db, workspaceId)
+          .select(HEAD)
+          .where(sql<boolean>`${STAMP} = ANY(${[...unseen]})`)
+          .orderBy('seq')
+          .execute();
+  return { unchanged, files, rows };
 }
 
 export async function saveMirrors(

@@ -20,6 +20,8 @@ export interface ReadFile {
   /** Of a note. An attachment's bytes are in media storage by now. */
   text: Buffer | null;
   title?: string;
+  /** Its time is long past by the remote's own clock, so an edit would show in the listing. */
+  atRest?: boolean;
 }
 
 /** An item's file, a file that is no item yet, or an item whose file has gone. */
@@ -55,12 +57,12 @@ export const conflictCopyOf = (read: ReadFile, beside: string) =>
 
 /**
  * Takes what was seen on the remote into the items, in one transaction. It writes nothing to the remote. `listedAt`
- * has, by an item's id, the path at which the listing shows its file, and gains the items that are made here.
+ * has, by an item's id, where the listing shows its file, if anywhere, for those whose rows may not know yet.
  */
 export const absorb = (
   pass: Pass,
   sightings: Sighting[],
-  listedAt?: Map<string, string>,
+  listedAt?: Map<string, string | null>,
 ) =>
   holding(pass.db, pass.workspace, async (tx, workspace) => {
     const ids = sightings.flatMap(({ id }) => id ?? []);
@@ -83,7 +85,11 @@ export const absorb = (
     const there: ItemChange[] = [];
     const others: ItemChange[] = [];
     const mirrors = new Map<string, Mirror>();
-    const fileAs = (id: string, { file, kind }: ReadFile, path: string) =>
+    const fileAs = (
+      id: string,
+      { file, kind, atRest }: ReadFile,
+      path: string,
+    ) =>
       mirrors.set(id, {
         id,
         remote: file,
@@ -92,6 +98,7 @@ export const absorb = (
         recheck:
           !pass.connector.exactVersions &&
           kind === 'note' &&
+          !atRest &&
           file.sha256 !== rows.get(id)?.remote?.sha256,
       });
 
@@ -135,7 +142,8 @@ export const absorb = (
     for (const row of holders) {
       if (row.trashed || !claimed.has(row.path_key)) continue;
       const filePath =
-        mirrors.get(row.id)?.remote?.path ?? listedAt?.get(row.id);
+        mirrors.get(row.id)?.remote?.path ??
+        (listedAt?.has(row.id) ? listedAt.get(row.id) : row.remote?.path);
       if (filePath && nameKey(filePath) === row.path_key) continue;
       // Its file has moved or gone, which is yet to be taken in. It was not renamed here.
       if (!mirrors.has(row.id) && row.path === row.mirrored_path) {
@@ -151,7 +159,5 @@ export const absorb = (
     for (const id of numberedOnly)
       mirrors.get(id)!.mirrored_path = paths.get(id)!;
     await saveMirrors(tx, workspace.id, [...mirrors.values()]);
-    for (const { id, remote } of mirrors.values()) {
-      if (remote) listedAt?.set(id, remote.path);
-    }
+    for (const id of mirrors.keys()) listedAt?.delete(id);
   });

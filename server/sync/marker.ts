@@ -46,4 +46,5 @@ export async function checkMarker(connector: Connector, mark: Mark) {
   if (marker?.id !== mark.id || marker.placement !== mark.placement) {
     throw new RemoteError('notFound');
   }
+  return marker.file;
 }

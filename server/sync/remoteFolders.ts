@@ -58,7 +58,7 @@ export async function sendSpellings({ db, connector, workspace }: Pass) {
   for (const { path, path_key } of rows) {
     await connector
       .respellFolder(path)
-      .catch(nullOn('notFound', 'refused', 'exists'));
+      .catch(nullOn('notFound', 'refused', 'exists', 'changed'));
     await db
       .updateTable('folders')
       .set({ respelled: false })

@@ -1,5 +1,6 @@
 import { BATCH_ITEMS } from '../../contract/items';
 import type { RemoteWorkspace } from '../../contract/workspaces';
+import { formatOf } from '../../src/notes/formats';
 import { isMassDeletion, SAMPLE_OF_DELETED } from '../../src/sync/plan';
 import type { Listing } from '../connectors/connector';
 import { headsBy, type ItemHead } from '../db/items';
@@ -16,12 +17,11 @@ const isNote = (row: ItemHead) => row.kind === 'note';
 
 function questionAbout(
   doomed: ItemHead[],
-  all: ItemHead[],
+  filed: string[],
 ): RemoteWorkspace['vanished'] {
-  const filed = all.filter(row => row.remote && !row.trashed);
   const many =
     isMassDeletion(doomed.length, filed.length) ||
-    isMassDeletion(doomed.filter(isNote).length, filed.filter(isNote).length);
+    isMassDeletion(doomed.filter(isNote).length, filed.filter(formatOf).length);
   if (!many) return null;
   const sorted = (key: 'id' | 'path') => doomed.map(row => row[key]).sort();
   return {
@@ -32,10 +32,10 @@ function questionAbout(
   };
 }
 
-/** Acts on the items whose files a whole listing lacks. True if none of them is left open. */
+/** Acts on the items whose files a whole listing lacks, out of those at the paths `filed`. True if none of them is left open. */
 export async function takeInLosses(
   pass: Pass,
-  all: ItemHead[],
+  filed: string[],
   missing: ItemHead[],
   listing: Listing,
 ): Promise<boolean> {
@@ -49,7 +49,7 @@ export async function takeInLosses(
   const doomed = lost.filter(
     row => !row.trashed && planFor(row, null).result.trashed,
   );
-  const question = questionAbout(doomed, all);
+  const question = questionAbout(doomed, filed);
   const answer =
     question?.id === workspace.answer?.id ? workspace.answer?.answer : null;
   if (answer === 'keep') {

@@ -5,7 +5,11 @@ import { BATCH_ITEMS, type Item } from '../../contract/items';
 import { LIMITS, MEGABYTE } from '../../src/notes/limits';
 import { emptyTrash } from '../../src/store/trash';
 import { sharedServer } from '../support/syncServer';
-import { placedWorkspace, syncedPair } from '../support/syncWorld';
+import {
+  numberedNotes,
+  placedWorkspace,
+  syncedPair,
+} from '../support/syncWorld';
 
 const server = sharedServer();
 const megabytes = (count: number, letter = 'x') =>
@@ -154,4 +158,16 @@ test('a request with more writes than a batch is refused, and one with millions 
     await post(BATCH_ITEMS + 1, write),
     await post(2_000_000, {}),
   ]).toEqual([200, 400, 413]);
+});
+
+test('a long upload ends its turn after a minute, and goes on in the next', async t => {
+  const { laptop, remote } = await syncedPair(server);
+  const notes = numberedNotes(150);
+  await laptop.add(notes);
+  const passes = t.mock.method(server.services.shares, 'open');
+  let minutes = 0;
+  t.mock.method(performance, 'now', () => ++minutes * 61_000);
+  await laptop.settle();
+  expect(passes.mock.callCount()).toBe(3);
+  expect(remote.all()).toEqual(notes);
 });
