@@ -88,7 +88,7 @@ export async function press(title: string | RegExp, role = 'button') {
 
 export const arriveAt = (name: string) =>
   soon(() => {
-    expect(pilot.getCurrentRoute()?.name).toBe(name);
+    expect(pilot.isReady() && pilot.getCurrentRoute()?.name).toBe(name);
     const waiting = screen.UNSAFE_queryAllByType(Pending);
     expect(waiting.map(({ props }) => props.query?.status)).toEqual([]);
   });
@@ -104,6 +104,7 @@ export async function launch(
   const ws = await freshWorkspace(files, adapters);
   render(<App adapters={adapters} />);
   await screen.findByText(/^Search .*notes?$/);
+  await waitFor(() => expect(pilot.isReady()).toBe(true));
   return {
     ws,
     async open(title: string) {
