@@ -219,8 +219,9 @@ describe('DOCX', () => {
 
   test('aligned equations have the same number of cells in each row', async () => {
     const { body } = await wordBody(
-      String.raw`$$\begin{aligned}a&=b\\&=c&d\end{aligned}$$`,
+      String.raw`$$\begin{aligned}a&=b\\&=c&d\end{aligned}$$ $\begin{matrix}\end{matrix}$`,
     );
+    expect(descendants(body, 'm')).toHaveLength(1);
     expect(descendants(body, 'mr').map(row => row.children.length)).toEqual([
       3, 3,
     ]);
@@ -228,6 +229,17 @@ describe('DOCX', () => {
       'right',
       'left',
       'right',
+    ]);
+  });
+
+  test('a sign that stands alone in a formula is text, and a struck one is one character', async () => {
+    const { body } = await wordBody(String.raw`$(a+b)^+\not=c$`);
+    const runs = descendants(descendants(body, 'oMath')[0], 'r');
+    expect(runs.map(textIn).join('')).toBe('(a+b)+≠c');
+    expect(runs.filter(run => childAt(run, 'rPr', 'nor')).map(textIn)).toEqual([
+      '(',
+      ')',
+      '+',
     ]);
   });
 

@@ -141,7 +141,8 @@ test('an export right after typing, or after another export, holds the chosen no
 
 test('exporting asks for nothing but the app’s own code, not even for a remote image', async () => {
   const page = await openNote('desktop', {
-    'Cords.md': `![Far](${app.url}/far.png) $\\sqrt{2}$`,
+    'Cords.md': `![Far](${app.url}/far.png) $\\sqrt{2}$ ![[dot.svg]]`,
+    'dot.svg': `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 4 2"><image href="${app.url}/far.png"/></svg>`,
   });
   const asked: string[] = [];
   page.context().on('request', request => asked.push(request.url()));
@@ -150,7 +151,8 @@ test('exporting asks for nothing but the app’s own code, not even for a remote
     /data:font\/woff2[^]*<msqrt>/,
   );
   await page.getByText('Exported without 1 media file').waitFor();
-  await download(page, 'DOCX');
+  const docx = filesOfDocx((await download(page, 'DOCX')).bytes);
+  expect(Object.keys(docx)).toContain('word/media/image1.png');
   await printed(page);
   expect(asked.filter(url => !/^(?:data|blob):|\/assets\//.test(url))).toEqual(
     [],

@@ -63,6 +63,17 @@ export default function ExportSheet({ note, visible, onClose }: Props) {
       {status.failure !== undefined && (
         <Banner kind="error" message={explain(status.failure)} />
       )}
+      {status.format && (
+        <View style={[styles.inset, styles.progress]}>
+          <Progress
+            label={t('export.working', {
+              format: t(`export.formats.${status.format}.name`),
+            })}
+            value={status.done ?? 0}
+            onCancel={cancel}
+          />
+        </View>
+      )}
       <View style={[styles.formats, !stacked && styles.across]}>
         {FORMATS.map(format => (
           <FormatCard
@@ -78,17 +89,6 @@ export default function ExportSheet({ note, visible, onClose }: Props) {
         <Text variant="caption" color="muted" style={styles.inset}>
           {t('export.printHint')}
         </Text>
-      )}
-      {status.format && (
-        <View style={[styles.inset, styles.progress]}>
-          <Progress
-            label={t('export.working', {
-              format: t(`export.formats.${status.format}.name`),
-            })}
-            value={status.done ?? 0}
-            onCancel={cancel}
-          />
-        </View>
       )}
       {hasHeader && !busy && (
         <SwitchRow

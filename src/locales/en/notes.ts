@@ -26,7 +26,7 @@ export default {
       'The header is larger than {{limit}} KB, so its tags and properties can be neither read nor changed.',
     newerVersion:
       'This note was saved by a newer version of Quipu (format {{version}}). Update the app to edit it.',
-    brokenRich: 'This rich note cannot be read: {{cause}}',
+    brokenRich: 'This rich note cannot be read: {{cause}}.',
   },
   loss: {
     formatting: 'Bold, italic and other text styles no longer show',

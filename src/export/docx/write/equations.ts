@@ -18,23 +18,32 @@ const math = (name: string, inner: string) => `<m:${name}>${inner}</m:${name}>`;
 const option = (name: string, value: string) =>
   tag(`m:${name}`, { 'm:val': value });
 
-/** LibreOffice marks a slot as faulty if it is empty or starts with a sign such as "=". */
-const NOTHING = math('r', math('t', '\u200b'));
-const SPACE = math('r', math('t', '\u2009'));
+const unseen = (text: string) =>
+  math('r', math('rPr', '<m:nor/>') + math('t', text));
 
-function symbols(node: XmlNode): string {
-  const text = textIn(node).replace(/[\u2061-\u2064]/g, '');
+/** LibreOffice marks a slot as faulty if it is empty or starts with a sign such as "=". */
+const NOTHING = unseen('\u200b');
+const SPACE = unseen('\u2009');
+
+function symbols(node: XmlNode, asText = node.name === 'mtext'): string {
+  const text = textIn(node)
+    .normalize('NFC')
+    .replace(/[\u2061-\u2064]/g, '');
   const variant = node.attributes.mathvariant ?? '';
   const slanted = node.name === 'mi' && text.length === 1 && !variant;
   const look =
     (ALPHABETS.test(variant) ? option('scr', variant) : '') +
     (slanted ? '' : option('sty', variant.startsWith('bold') ? 'b' : 'p'));
   const words = tag('m:t', { 'xml:space': 'preserve' }, escapeMarkup(text));
-  return (
-    text &&
-    math('r', math('rPr', node.name === 'mtext' ? '<m:nor/>' : look) + words)
-  );
+  return text && math('r', math('rPr', asText ? '<m:nor/>' : look) + words);
 }
+
+/** LibreOffice fails on a bracket or a sign that lacks a partner in its own slot, as in (a+b)² or x⁺, unless it is text. */
+const standsAlone = (node: XmlNode, isAtEnd: boolean) =>
+  /^m[io]$/.test(node.name) &&
+  (isAtEnd && node.name === 'mo' ? /^[^{}∏-∑∫-∳⋀-⋃]$/ : /^[()[\]|∣#±]$/).test(
+    textIn(node),
+  );
 
 function convert(node: XmlNode): string {
   const { name, children, attributes } = node;
@@ -43,7 +52,11 @@ function convert(node: XmlNode): string {
   if (name === 'mspace')
     return parseFloat(attributes.width ?? '') > 0 ? SPACE : '';
   if (name === 'mtable') return matrix(node);
-  const inner = children.map(convert);
+  const inner = children.map((child, at) =>
+    standsAlone(child, at === 0 || at === children.length - 1)
+      ? symbols(child, true)
+      : convert(child),
+  );
   const slots = (...names: string[]) =>
     names.map((slot, index) => math(slot, inner[index] || NOTHING)).join('');
 
@@ -82,6 +95,7 @@ function convert(node: XmlNode): string {
 /** Also for aligned equations. Every row must have as many cells as the longest. */
 function matrix({ children: rows, attributes }: XmlNode): string {
   const length = Math.max(0, ...rows.map(row => row.children.length));
+  if (length === 0) return '';
   const each = (write: (column: number) => string) =>
     Array.from({ length }, (_, column) => write(column)).join('');
   const sides = attributes.columnalign?.split(' ') ?? [];
