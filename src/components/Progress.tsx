@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLook, useStyles, type Look } from '../theme/look';
+import { useCramped } from '../theme/size';
 import { radius, space } from '../theme/tokens';
 import AccentFill from './AccentFill';
 import Button from './Button';
@@ -17,13 +18,14 @@ export default function Progress({ label, value, onCancel }: Props) {
   const { t } = useTranslation();
   const { colors } = useLook();
   const styles = useStyles(styleSheet);
+  const cramped = useCramped();
   const percent = Math.round(Math.min(1, value || 0) * 100);
   return (
-    <View style={styles.progress}>
+    <View style={cramped ? styles.stacked : styles.progress}>
       {value === undefined && (
         <ActivityIndicator aria-label={label} color={colors.accent} />
       )}
-      <View style={styles.body}>
+      <View style={cramped ? styles.stacked : styles.body}>
         <Text variant="small" color="muted" numberOfLines={2}>
           {label}
         </Text>
@@ -52,6 +54,7 @@ export default function Progress({ label, value, onCancel }: Props) {
 const styleSheet = ({ colors }: Look) =>
   StyleSheet.create({
     progress: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    stacked: { gap: space.sm },
     body: { flex: 1, gap: space.sm },
     track: {
       height: 6,
