@@ -1,6 +1,7 @@
 import { commonmarkLanguage } from '@codemirror/lang-markdown';
-import { Language, syntaxTree } from '@codemirror/language';
+import { forceParsing, Language, syntaxTree } from '@codemirror/language';
 import type { EditorState } from '@codemirror/state';
+import type { EditorView } from '@codemirror/view';
 import type { SyntaxNode } from '@lezer/common';
 import {
   GFM,
@@ -116,6 +117,10 @@ export const noteLanguage = new Language(
   [],
   'markdown',
 );
+
+/** A slow device outlasts the 20 ms that CodeMirror parses for, and would then take a list or a heading for plain text. */
+export const finishParsing = (view: EditorView) =>
+  void forceParsing(view, view.viewport.to, 500);
 
 export function ancestry(node: SyntaxNode | null) {
   const nodes = [];

@@ -1,4 +1,4 @@
-import { forceParsing, syntaxTree } from '@codemirror/language';
+import { syntaxTree } from '@codemirror/language';
 import type { Extension } from '@codemirror/state';
 import { EditorView, type ViewUpdate } from '@codemirror/view';
 import type { Command, Spot, ViewMode } from '../../src/editing/protocol';
@@ -14,7 +14,7 @@ import { paintLinks, widened } from '../text/paintLinks';
 import { showsAllMarks } from '../text/revealed';
 import { TextNote } from '../text/textNote';
 import { drawnBlocks } from './drawnBlocks';
-import { blockAt, isLiteralAt, noteLanguage } from './language';
+import { blockAt, finishParsing, isLiteralAt, noteLanguage } from './language';
 import { blockPainters } from './paintBlocks';
 import { inlinePainters } from './paintInline';
 import { activeStyles } from './styles';
@@ -75,8 +75,7 @@ export class MarkdownNote extends TextNote {
 
   show() {
     super.show();
-    // A slow device outlasts CodeMirror's own 20 ms, and would show the bare source first.
-    forceParsing(this.view, this.view.viewport.to, 500);
+    finishParsing(this.view);
   }
 
   hide() {

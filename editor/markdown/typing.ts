@@ -10,7 +10,7 @@ import { EditorView, keymap, type Command } from '@codemirror/view';
 import type { Command as NoteCommand } from '../../src/editing/protocol';
 import { STYLE_KEYS } from '../shortcuts';
 import { edit } from '../text/edits';
-import { nodesAt } from './language';
+import { finishParsing, nodesAt } from './language';
 import { liftItems, nestItems } from './lists';
 import { styleEdit } from './styles';
 import { continueTable, stepCell } from './tables';
@@ -18,6 +18,7 @@ import { tickLine } from './widgets';
 
 /** False where Markdown has no way of its own to do it. */
 export function runInMarkdown(view: EditorView, command: NoteCommand) {
+  finishParsing(view);
   if (command === 'indent') return nestItems(view);
   if (command === 'outdent') return liftItems(view);
   const change = !view.state.readOnly && styleEdit(view.state, command);
@@ -102,6 +103,11 @@ export const markdownTyping: Extension = [
   wrapSelection,
   typeOverFence,
   pasteURLAsLink,
+  EditorView.domEventObservers({
+    keydown({ key }, view) {
+      if (key === 'Enter' || key === 'Tab') finishParsing(view);
+    },
+  }),
   keymap.of([
     { key: 'Enter', run: closeFence },
     { key: 'Enter', run: continueTable },
