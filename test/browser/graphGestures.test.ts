@@ -131,27 +131,21 @@ test('a flung map coasts, a double tap zooms in, and Tidy glides back to the who
   const hand = await pointers(page, 'touch');
   const start = await dotsOn(map);
   const box = (await map.boundingBox())!;
-  const blank = { x: box.x + 20, y: box.y + 100 };
-  // A busy machine may deliver the events too slowly to count as either gesture.
-  const tryUntil = (check: () => Promise<void>) =>
-    eventually(async () => {
-      await button(page, 'Fit').click();
-      await dotsOn(map);
-      await check();
-    }, 40_000);
-
-  await tryUntil(async () => {
-    await hand.down(blank);
-    await hand.move([offset(blank, 60)], 8);
-    await hand.up();
-    expect((await dotsOn(map)).Memory.x).toBeGreaterThan(start.Memory.x + 90);
-  });
-  await tryUntil(async () => {
+  const blank = { x: box.x + box.width / 2, y: box.y + 30 };
+  const inward = Math.sign(blank.x - start.Memory.x);
+  await hand.fling(blank, 60 * inward);
+  expect(
+    ((await dotsOn(map)).Memory.x - start.Memory.x) * inward,
+  ).toBeGreaterThan(90);
+  // A busy machine may deliver two taps too slowly to count as a double one.
+  await eventually(async () => {
+    await button(page, 'Fit').click();
+    await dotsOn(map);
     const { x, y } = offset(start.Memory, 50, -50);
     await page.touchscreen.tap(x, y);
     await page.touchscreen.tap(x, y);
     expect(scale(start, await dotsOn(map))).toBeCloseTo(2.2, 1);
-  });
+  }, 40_000);
   await button(page, 'Tidy').click();
   await eventually(async () =>
     expect(moved(start, await dotsOn(map))).toEqual([]),

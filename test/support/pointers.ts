@@ -8,9 +8,13 @@ const nextFrame = (page: Page) =>
 export async function pointers(page: Page, kind: 'touch' | 'mouse') {
   const session: CDPSession = await page.context().newCDPSession(page);
   let at: Point[] = [];
-  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd') =>
+  const touch = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    timestamp?: number,
+  ) =>
     session.send('Input.dispatchTouchEvent', {
       type,
+      timestamp,
       touchPoints: at.map(({ x, y }, id) => ({ x, y, id })),
     });
 
@@ -32,6 +36,16 @@ export async function pointers(page: Page, kind: 'touch' | 'mouse') {
         if (kind === 'touch') await touch('touchMove');
         else await page.mouse.move(at[0].x, at[0].y);
       }
+    },
+    /** A swipe whose events say that they came a frame apart, however slowly a busy machine delivers them. */
+    async fling(from: Point, dx: number, steps = 8) {
+      const start = Date.now() / 1000;
+      for (let step = 0; step <= steps; step++) {
+        at = [offset(from, (dx * step) / steps)];
+        await touch(step ? 'touchMove' : 'touchStart', start + step / 60);
+      }
+      at = [];
+      await touch('touchEnd', start + steps / 60);
     },
     async up() {
       at = [];
