@@ -121,7 +121,9 @@ export class Library {
   placesOf(tag: string): Uint32Array {
     const places =
       this.tagPlaces.get(tag) ??
-      Uint32Array.from(this.tagged.get(tag) ?? [], ({ place }) => place);
+      new Uint32Array(
+        Array.from(this.tagged.get(tag) ?? [], ({ place }) => place),
+      );
     this.tagPlaces.set(tag, places);
     return places;
   }
