@@ -34,6 +34,26 @@ const layer = (files, group) => ({
   },
 });
 
+const isOnlyIterable = type =>
+  !type.getProperty('length') &&
+  type.getProperties().some(({ name }) => name.startsWith('__@iterator'));
+
+const typedArraySource = {
+  create: context => ({
+    'NewExpression[callee.name=/\\dArray$/], CallExpression[callee.object.name=/\\dArray$/]':
+      ({ arguments: [node] }) => {
+        const type =
+          node && context.sourceCode.parserServices.getTypeAtLocation(node);
+        if (type && (type.types ?? [type]).some(isOnlyIterable))
+          context.report({
+            node,
+            message:
+              'Hermes makes an empty typed array of a set or an iterator.',
+          });
+      },
+  }),
+};
+
 export default defineConfig(
   { ignores: ['android/', 'ios/', 'dist/', '.cache/', 'coverage/'] },
   js.configs.recommended,
@@ -73,6 +93,11 @@ export default defineConfig(
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
     },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    plugins: { hermes: { rules: { 'typed-array-source': typedArraySource } } },
+    rules: { 'hermes/typed-array-source': 'error' },
   },
   {
     files: ['src/screens/**'],
