@@ -1,7 +1,4 @@
 import {
-  defaultKeymap,
-  history,
-  historyKeymap,
   indentLess,
   indentMore,
   isolateHistory,
@@ -11,20 +8,13 @@ import {
   undoDepth,
 } from '@codemirror/commands';
 import {
-  Annotation,
   Compartment,
   EditorState,
   Transaction,
   type Extension,
   type StateEffect,
 } from '@codemirror/state';
-import {
-  dropCursor,
-  EditorView,
-  keymap,
-  placeholder,
-  type ViewUpdate,
-} from '@codemirror/view';
+import { EditorView, placeholder, type ViewUpdate } from '@codemirror/view';
 import { mediaSource } from '../../src/editing/mediaSource';
 import type {
   Command,
@@ -36,48 +26,19 @@ import type {
 import { toLf } from '../../src/notes/lineEnds';
 import type { Span } from '../../src/notes/types';
 import { trimCommonEnds, wordDifferences } from '../../src/utils/difference';
-import {
-  NoteEditor,
-  REACH,
-  READING_LINE,
-  UNDO_STEPS,
-  type Body,
-} from '../noteEditor';
+import { NoteEditor, REACH, READING_LINE, type Body } from '../noteEditor';
 import { updateCompletion } from '../links/completion';
 import { keptLength } from '../passages';
 import { offerFiles } from '../paste/files';
 import { say, textboxAttributes } from '../settings';
 import { alignmentOf, spanOfSpot } from '../spots';
+import { basics, fromHost } from './basics';
 import { edit, leadAt, onOwnLines, ownStep } from './edits';
-import { flash, flashing } from './flash';
-import { revealing, unfocused } from './revealed';
+import { flash } from './flash';
+import { unfocused } from './revealed';
 import { headingBefore, surveying } from './survey';
 
-const fromHost = Annotation.define<true>();
 const configurable = new Compartment();
-
-const basics: Extension = [
-  history({
-    minDepth: UNDO_STEPS,
-    joinToEvent: (change, adjacent) =>
-      adjacent && (change.isUserEvent('input') || change.isUserEvent('delete')),
-  }),
-  keymap.of([
-    ...defaultKeymap,
-    ...historyKeymap,
-    { key: 'Mod-Shift-z', run: redo, preventDefault: true },
-  ]),
-  // Not every one of CodeMirror's commands asks first.
-  EditorState.changeFilter.of(
-    change =>
-      !change.startState.readOnly || change.annotation(fromHost) === true,
-  ),
-  EditorView.perLineTextDirection.of(true),
-  EditorView.scrollMargins.of(() => ({ top: 8, bottom: 32 })),
-  dropCursor(),
-  revealing,
-  flashing,
-];
 
 /** What Markdown and plain notes share: a CodeMirror state, and a view of it while the note is on show. */
 export abstract class TextNote extends NoteEditor {
