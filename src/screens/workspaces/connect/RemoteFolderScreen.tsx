@@ -155,7 +155,7 @@ const styleSheet = ({ colors }: Look) =>
     page: { flexGrow: 1 },
     card: {
       flexGrow: 1,
-      height: 220,
+      height: 160,
       maxHeight: 640,
       overflow: 'hidden',
       marginHorizontal: space.md,
