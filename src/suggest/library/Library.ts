@@ -2,7 +2,7 @@ import { nameKey } from '../../notes/names';
 import { inBatches, type Work } from '../../utils/work';
 import { tally } from '../../utils/tally';
 import { TERM_COUNT, type Term } from '../text/terms';
-import { countIn, isInTitle, termIn } from './entries';
+import { countIn, termIn, titleEntries } from './entries';
 import {
   buildPostings,
   lengthOf,
@@ -111,10 +111,9 @@ export class Library {
       if (note.folderId) regroup(this.filed, note.folderId, note, by);
     }
     tally(this.titles, nameKey(note.title), by);
-    note.entries.forEach(entry => {
-      if (isInTitle(entry) && countIn(entry))
-        tally(this.titleTerms, termIn(entry), by);
-    });
+    for (const entry of titleEntries(note.entries)) {
+      if (countIn(entry)) tally(this.titleTerms, termIn(entry), by);
+    }
   }
 
   /** Of the notes that have a tag. */

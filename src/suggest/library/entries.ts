@@ -12,15 +12,17 @@ const OPENING_TERMS = 30;
 /** The most entries that a note has. */
 export const MOST_ENTRIES = 400;
 
-const WEIGHTS = Float32Array.from({ length: USE + 1 }, (_, use) => {
-  const count =
-    (use & COUNT) + (use & IN_OPENING ? 1 : 0) + (use & IN_TITLE ? 4 : 0);
-  return count && 1 + Math.log(count);
-});
+const weighedCount = (use: number) =>
+  (use & COUNT) + (use & IN_OPENING ? 1 : 0) + (use & IN_TITLE ? 4 : 0);
+
+const WEIGHTS = Float32Array.from(
+  { length: USE + 1 },
+  (_, use) => use && 1 + Math.log(weighedCount(use)),
+);
 
 export const termIn = (entry: number): Term => entry >>> USE_BITS;
 export const countIn = (entry: number) => entry & COUNT;
-export const isInTitle = (entry: number) => (entry & IN_TITLE) !== 0;
+const isInTitle = (entry: number) => (entry & IN_TITLE) !== 0;
 export const weightOf = (entry: number) => WEIGHTS[entry & USE];
 
 /** The weightiest first, so that a large workspace can load only the start of each list. */
@@ -34,13 +36,29 @@ export function entriesFor(
     if (countIn(use) < COUNT) uses.set(term, use + 1);
   }
   for (const term of title) uses.set(term, (uses.get(term) ?? 0) | IN_TITLE);
-  const weighty: number[] = [];
-  const usedOnce: number[] = [];
+  // Sorted by counting, since this runs for every note.
+  const byCount: number[][] = [];
   uses.forEach((use, term) =>
-    (use === 1 ? usedOnce : weighty).push((term << USE_BITS) | use),
+    (byCount[weighedCount(use)] ??= []).push((term << USE_BITS) | use),
   );
-  weighty.sort((a, b) => weightOf(b) - weightOf(a));
-  return new Uint32Array(weighty.concat(usedOnce).slice(0, MOST_ENTRIES));
+  const entries = new Uint32Array(Math.min(uses.size, MOST_ENTRIES));
+  let at = 0;
+  for (let count = byCount.length - 1; count > 0; count--) {
+    for (const entry of byCount[count] ?? []) {
+      if (at < entries.length) entries[at++] = entry;
+    }
+  }
+  return entries;
+}
+
+/** Those of the title. They are among the weightiest, so the search ends early. */
+export function titleEntries(entries: Uint32Array): number[] {
+  const found = [];
+  for (const entry of entries) {
+    if (isInTitle(entry)) found.push(entry);
+    else if (weightOf(entry) < WEIGHTS[IN_TITLE]) break;
+  }
+  return found;
 }
 
 export function entriesOf(plainText: string, title: string): Uint32Array {

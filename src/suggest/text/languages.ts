@@ -150,11 +150,12 @@ for (const candidate of LANGUAGES) {
 /** The language of which a text uses the most small words. One word is not enough to tell it from English. */
 export function languageOf(text: string): Language {
   const found = new Map([[ENGLISH, 1]]);
-  const words = text.slice(0, SAMPLE_LENGTH).toLowerCase().split(' ');
-  for (const word of new Set(
-    words.filter(({ length }) => length <= TELLING_LENGTH),
-  )) {
-    speakers.get(word)?.forEach(candidate => tally(found, candidate));
+  const seen = new Set<Language[]>();
+  for (const word of text.slice(0, SAMPLE_LENGTH).toLowerCase().split(' ')) {
+    const candidates = word.length <= TELLING_LENGTH && speakers.get(word);
+    if (!candidates || seen.has(candidates)) continue;
+    seen.add(candidates);
+    for (const candidate of candidates) tally(found, candidate);
   }
   return highest(found, 1)[0];
 }

@@ -18,8 +18,9 @@ export const LETTER = `(?:(?![${PAIRED}])[\\p{L}\\p{N}\\p{M}])`;
 export const ADDRESS = `https?://[^\\s${PAIRED}]{1,2000}`;
 export const HASHTAG = '(?<!\\S)#[\\p{L}_][\\p{L}\\p{M}\\p{N}_/-]{0,255}';
 
+// The guards keep spaces and stops from being looked up among all the letters.
 const PIECE = new RegExp(
-  `${ADDRESS}|${HASHTAG}|[${PAIRED}]{1,500}|(?:[a-z\\d]{1,100}|${LETTER}){1,100}(?:\\+\\+|#(?!\\w))?`,
+  `(?![ .,])(?:${ADDRESS}|${HASHTAG}|[${PAIRED}]{1,500}|(?:[a-z\\d]{1,100}|(?![ .,])${LETTER}){1,100}(?:\\+\\+|#(?!\\w))?)`,
   'gu',
 );
 const NUMBER = /^\d+$/;

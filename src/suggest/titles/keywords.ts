@@ -1,5 +1,5 @@
-import { countIn, isInTitle, termIn } from '../library/entries';
-import type { KnownNote, Neighbour } from '../library/Library';
+import { countIn, termIn, titleEntries } from '../library/entries';
+import type { Neighbour } from '../library/Library';
 import { holderCount, rarity } from '../library/postings';
 import type { Signals } from '../logistic';
 import type { WordSignal } from '../priors';
@@ -89,9 +89,6 @@ export function keywordsOf(lines: readonly Line[]): Map<string, Keyword> {
   return keywords;
 }
 
-const titleEntries = (note: KnownNote | undefined) =>
-  Array.from(note?.entries.filter(isInTitle) ?? []);
-
 /** For each keyword, what tells whether this writer would put it in the title. */
 export function keywordSignals(
   { library, self, counts }: Subject,
@@ -99,11 +96,13 @@ export function keywordSignals(
   neighbours: readonly Neighbour[],
 ): Map<string, Signals<WordSignal>> {
   const { postings } = library;
-  const own = new Set(titleEntries(self).filter(countIn).map(termIn));
+  const own = new Set(
+    self && titleEntries(self.entries).filter(countIn).map(termIn),
+  );
   const nearTitles = new Map<Term, number>();
   const nearWeight = 0.02 + sumOf(neighbours, ({ likeness }) => likeness ** 2);
   for (const { note, likeness } of neighbours) {
-    for (const entry of titleEntries(note))
+    for (const entry of titleEntries(note.entries))
       tally(nearTitles, termIn(entry), likeness ** 2 / nearWeight);
   }
 
