@@ -129,6 +129,23 @@ describe('a folder', () => {
     ]);
   });
 
+  test('a note from Joplin keeps the time of its last change', async () => {
+    const ws = await freshWorkspace();
+    const modifiedAt = Date.UTC(2024, 0, 1);
+    const files = pickedFolder({
+      'A.md': '---\nupdated: 2021-05-01 16:40:00Z\n---\n',
+      'B.md': '---\nupdated: last spring\n---\n',
+    });
+    await importFiles(
+      ws,
+      files.map(file => ({ ...file, modifiedAt })),
+    );
+    expect((await noteTitled(ws, 'A')).updatedAt).toBe(
+      Date.UTC(2021, 4, 1, 16, 40),
+    );
+    expect((await noteTitled(ws, 'B')).updatedAt).toBe(modifiedAt);
+  });
+
   test('nothing in the workspace is replaced, and each note keeps its own picture', async () => {
     const ws = await freshWorkspace();
     const first = {

@@ -45,6 +45,18 @@ export function writeForFile({
   };
 }
 
+/** Joplin dates every file by the export, and writes a note's own last change in its header. */
+function withOwnTime(file: NoteFile): NoteFile {
+  const { path, text } = file;
+  const parsed = file.parsed ?? parseNote({ format: formatOf(path)!, text });
+  const { updated } = parsed.properties;
+  const stated =
+    typeof updated === 'string' && /^[\d-]{10} [\d:]{8}Z$/.test(updated)
+      ? Date.parse(updated.replace(' ', 'T'))
+      : NaN;
+  return { ...file, parsed, modifiedAt: stated || file.modifiedAt };
+}
+
 /**
  * Gives the function that makes notes of one source's files, a batch at a time and in order. A later namesake gets a
  * number in its title. A file keeps its name, unless a note from elsewhere has that path.
@@ -58,7 +70,7 @@ export function fileTaker(ws: WorkspaceStore) {
     tx: Transaction,
     files: readonly NoteFile[],
   ): Promise<Note[]> => {
-    const writes = files.map(writeForFile);
+    const writes = files.map(withOwnTime).map(writeForFile);
     const places = placesIn(tx, ws, titleNumbers);
     await places.expect(writes);
     for (const write of writes) {
