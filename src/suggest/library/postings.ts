@@ -55,13 +55,10 @@ export function* buildPostings(notes: readonly Uint32Array[]): Work<Postings> {
   return { starts, uses, noteCount: notes.length };
 }
 
-export const placeIn = (use: number) => use >>> USE_BITS;
+const placeIn = (use: number) => use >>> USE_BITS;
 
 export const holderCount = ({ starts }: Postings, term: Term) =>
   starts[term + 1] - starts[term];
-
-export const usesOf = ({ starts, uses }: Postings, term: Term) =>
-  uses.subarray(starts[term], starts[term + 1]);
 
 /** How often the text of the note at a place has a term. */
 export function countAt(
