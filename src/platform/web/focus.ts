@@ -64,7 +64,15 @@ const regainSoon = () => requestAnimationFrame(regainFocus);
 window.addEventListener('focusin', noteFocus);
 // All that tells of the focus going into the editor's frame.
 window.addEventListener('blur', () => setTimeout(noteFocus));
-window.addEventListener('keyup', regainSoon, true);
+window.addEventListener(
+  'keyup',
+  event => {
+    // Not while typing: once a key asks for a frame, Chromium holds the database's answers until it is drawn.
+    if (!inTextField(event) || ['Enter', 'Escape'].includes(event.key))
+      regainSoon();
+  },
+  true,
+);
 window.addEventListener('click', () => inDialog && regainSoon(), true);
 
 /** Sends the focus back to where it was before it came to this part of the page. */
