@@ -24,16 +24,22 @@ export const stampOf = ({ id, version, path }: RemoteFile) =>
 const STAMP = sql`CASE WHEN recheck OR sending IS NOT NULL THEN '?'
   ELSE coalesce(remote ->> 'id', '') || chr(9) || (remote ->> 'version') || chr(9) || (remote ->> 'path') END`;
 
-/** Sets aside the files that are just as known, and gives the other files and items. Stamps are much quicker to read than rows. */
+/** Stamps are much quicker to read than rows. */
+export async function knownStamps(db: Db, workspaceId: string) {
+  const { stamps } = await itemsOf(db, workspaceId)
+    .select(sql<string | null>`string_agg(${STAMP}, chr(10))`.as('stamps'))
+    .executeTakeFirstOrThrow();
+  return stamps?.split('\n') ?? [];
+}
+
+/** Sets aside the files that are just as known, and gives the other files and items. */
 export async function compareWithKnown(
   db: Db,
   workspaceId: string,
   listed: RemoteFile[],
+  stamps: string[] | null,
 ) {
-  const { stamps } = await itemsOf(db, workspaceId)
-    .select(sql<string | null>`string_agg(${STAMP}, chr(10))`.as('stamps'))
-    .executeTakeFirstOrThrow();
-  const unseen = new Set(stamps?.split('\n'));
+  const unseen = new Set(stamps ?? (await knownStamps(db, workspaceId)));
   const unchanged: RemoteFile[] = [];
   const files: RemoteFile[] = [];
   for (const file of listed) {

@@ -6,6 +6,7 @@ import type { Listing, RemoteFile } from '../connectors/connector';
 import type { ItemHead } from '../db/items';
 import {
   compareWithKnown,
+  knownStamps,
   remoteCursorOf,
   saveRemoteCursor,
   stampOf,
@@ -56,13 +57,17 @@ const isAsKnown = ({ remote, sending }: ItemHead, file: RemoteFile) =>
   remote && !sending && stampOf(remote) === stampOf(file);
 
 /** True if nothing in the listing is left to a later look. */
-async function takeInFiles(pass: Pass, listing: Listing): Promise<boolean> {
+async function takeInFiles(
+  pass: Pass,
+  listing: Listing,
+  stamps: string[] | null,
+): Promise<boolean> {
   pass.skipped.clear();
   const {
     rows,
     unchanged,
     files: others,
-  } = await compareWithKnown(pass.db, pass.workspace.id, listing.files);
+  } = await compareWithKnown(pass.db, pass.workspace.id, listing.files, stamps);
   const match = matchFiles(rows, others);
   const unread = others.filter(file => {
     const row = match.rowOf.get(file);
@@ -137,8 +142,13 @@ async function takeInFiles(pass: Pass, listing: Listing): Promise<boolean> {
 export async function look(pass: Pass, { whole = false } = {}): Promise<void> {
   const { db, connector, workspace } = pass;
   const stored = await remoteCursorOf(db, workspace.id);
-  const { listing, cursor } = await connector.list(whole ? null : stored);
-  const complete = !listing || (await takeInFiles(pass, listing));
+  const from = whole ? null : stored;
+  // Only a pass changes a stamp, so where a listing is sure to come they are read meanwhile.
+  const [{ listing, cursor }, stamps] = await Promise.all([
+    connector.list(from),
+    from ? null : knownStamps(db, workspace.id),
+  ]);
+  const complete = !listing || (await takeInFiles(pass, listing, stamps));
   if (listing) await takeInFolders(pass, listing);
   const next = complete ? cursor : null;
   if (next !== stored) await saveRemoteCursor(db, workspace.id, next);
